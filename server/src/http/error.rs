@@ -1,0 +1,111 @@
+use axum::{
+    Json,
+    http::StatusCode,
+    response::{IntoResponse, Response},
+};
+use serde::Serialize;
+use utoipa::ToSchema;
+
+pub type ApiResult<T> = Result<T, ApiError>;
+
+/// Stable identifiers that the app maps to the user's words.
+#[derive(Debug, Clone, Copy, PartialEq, Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum ErrorCode {
+    Unauthorized,
+    NotAMember,
+    OwnerRequired,
+    NotFound,
+    InvalidShareCode,
+    LaterEventExists,
+    IdConflict,
+    ChainHasHistory,
+    GearAlreadyImported,
+    OwnBike,
+    AlreadyMember,
+    StravaReconnectRequired,
+    StravaPermissionMissing,
+    PayloadTooLarge,
+    InvalidInput,
+    LimitReached,
+    BikeLinked,
+    ChainKindMismatch,
+    ChainRetired,
+    ReminderPaused,
+    RateLimited,
+    TooManyAttempts,
+    Internal,
+    Unavailable,
+    StravaRateLimited,
+    StravaUnavailable,
+}
+
+impl From<ErrorCode> for StatusCode {
+    fn from(code: ErrorCode) -> Self {
+        use ErrorCode::*;
+        match code {
+            Unauthorized => Self::UNAUTHORIZED,
+            NotAMember | OwnerRequired => Self::FORBIDDEN,
+            NotFound | InvalidShareCode => Self::NOT_FOUND,
+            LaterEventExists
+            | IdConflict
+            | ChainHasHistory
+            | GearAlreadyImported
+            | OwnBike
+            | AlreadyMember
+            | StravaReconnectRequired
+            | StravaPermissionMissing => Self::CONFLICT,
+            PayloadTooLarge => Self::PAYLOAD_TOO_LARGE,
+            InvalidInput | LimitReached | BikeLinked | ChainKindMismatch | ChainRetired
+            | ReminderPaused => Self::UNPROCESSABLE_ENTITY,
+            RateLimited | TooManyAttempts => Self::TOO_MANY_REQUESTS,
+            Internal => Self::INTERNAL_SERVER_ERROR,
+            Unavailable | StravaRateLimited | StravaUnavailable => Self::SERVICE_UNAVAILABLE,
+        }
+    }
+}
+
+#[derive(Debug, Serialize, ToSchema, thiserror::Error)]
+#[error("{message}")]
+pub struct ApiError {
+    pub code: ErrorCode,
+    /// For developers; never shown to a rider.
+    pub message: String,
+}
+
+impl ApiError {
+    pub fn new(code: ErrorCode, message: impl Into<String>) -> Self {
+        Self {
+            code,
+            message: message.into(),
+        }
+    }
+
+    pub fn invalid_input(message: impl Into<String>) -> Self {
+        Self::new(ErrorCode::InvalidInput, message)
+    }
+
+    pub fn unauthorized() -> Self {
+        Self::new(ErrorCode::Unauthorized, "a valid session token is required")
+    }
+}
+
+/// Logs the cause, which is never returned to the client.
+impl From<anyhow::Error> for ApiError {
+    fn from(error: anyhow::Error) -> Self {
+        tracing::error!(error = format!("{error:#}"), "request failed");
+        Self::new(ErrorCode::Internal, "internal server error")
+    }
+}
+
+impl From<sqlx::Error> for ApiError {
+    fn from(error: sqlx::Error) -> Self {
+        anyhow::Error::from(error).into()
+    }
+}
+
+impl IntoResponse for ApiError {
+    fn into_response(self) -> Response {
+        (StatusCode::from(self.code), Json(self)).into_response()
+    }
+}

@@ -1,0 +1,97 @@
+//! Extractors that reject with `{code, message}` and name the field as the API spells it.
+
+use axum::{
+    extract::{
+        FromRequest, FromRequestParts, Request,
+        rejection::{JsonRejection, PathRejection, QueryRejection},
+    },
+    http::StatusCode,
+};
+use garde::Validate;
+use heck::ToLowerCamelCase;
+use itertools::Itertools;
+use serde::de::DeserializeOwned;
+use serde_json::Value;
+
+use super::error::{ApiError, ApiResult, ErrorCode};
+
+#[derive(FromRequestParts)]
+#[from_request(via(axum::extract::Path), rejection(ApiError))]
+pub struct Path<T>(pub T);
+
+#[derive(FromRequestParts)]
+#[from_request(via(axum::extract::Query), rejection(ApiError))]
+pub struct Query<T>(pub T);
+
+/// A JSON body that has passed its `garde` rules.
+pub struct ValidJson<T>(pub T);
+
+impl<S, T> FromRequest<S> for ValidJson<T>
+where
+    S: Send + Sync,
+    T: DeserializeOwned + Validate<Context = ()>,
+{
+    type Rejection = ApiError;
+
+    async fn from_request(request: Request, state: &S) -> ApiResult<Self> {
+        let axum::Json(fields) = axum::Json::from_request(request, state).await?;
+        let json = Value::Object(fields);
+        reject_nul_characters("body", &json)?;
+        let body: T = serde_path_to_error::deserialize(json)
+            .map_err(|error| ApiError::invalid_input(error.to_string()))?;
+        body.validate()?;
+        Ok(Self(body))
+    }
+}
+
+/// PostgreSQL text cannot hold U+0000.
+fn reject_nul_characters(field: &str, value: &Value) -> ApiResult<()> {
+    match value {
+        Value::String(text) if text.contains('\0') => Err(ApiError::invalid_input(format!(
+            "{field} must not contain U+0000"
+        ))),
+        Value::Array(items) => items
+            .iter()
+            .try_for_each(|item| reject_nul_characters(field, item)),
+        Value::Object(fields) => fields
+            .iter()
+            .try_for_each(|(name, item)| reject_nul_characters(name, item)),
+        _ => Ok(()),
+    }
+}
+
+impl From<garde::Report> for ApiError {
+    fn from(report: garde::Report) -> Self {
+        let mut messages = report.iter().map(|(path, error)| {
+            let field = path
+                .to_string()
+                .split('.')
+                .map(str::to_lower_camel_case)
+                .join(".");
+            format!("{field}: {error}")
+        });
+        Self::invalid_input(messages.join("; "))
+    }
+}
+
+impl From<JsonRejection> for ApiError {
+    fn from(rejection: JsonRejection) -> Self {
+        let code = match rejection.status() {
+            StatusCode::PAYLOAD_TOO_LARGE => ErrorCode::PayloadTooLarge,
+            _ => ErrorCode::InvalidInput,
+        };
+        Self::new(code, rejection.body_text())
+    }
+}
+
+impl From<PathRejection> for ApiError {
+    fn from(rejection: PathRejection) -> Self {
+        Self::invalid_input(rejection.body_text())
+    }
+}
+
+impl From<QueryRejection> for ApiError {
+    fn from(rejection: QueryRejection) -> Self {
+        Self::invalid_input(rejection.body_text())
+    }
+}

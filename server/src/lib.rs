@@ -1,0 +1,11 @@
+//! The Quietlink API server.
+
+pub mod config;
+pub mod db;
+pub mod domain;
+pub mod http;
+pub mod models;
+pub mod push;
+pub mod routes;
+pub mod server;
+pub mod state;

@@ -1,0 +1,7 @@
+//! Response types that several routes return.
+
+mod account;
+mod bike;
+
+pub use account::*;
+pub use bike::*;

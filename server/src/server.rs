@@ -1,0 +1,52 @@
+//! Process lifecycle, shared by the production and development entry points.
+
+use std::{net::SocketAddr, sync::Arc};
+
+use anyhow::Context;
+use sqlx::PgPool;
+use tokio::{
+    net::TcpListener,
+    signal::unix::{SignalKind, signal},
+};
+use tracing_subscriber::EnvFilter;
+
+use crate::{config::Config, http, push::PushSender, state::AppState};
+
+pub fn init_logging() {
+    let filter = EnvFilter::builder()
+        .with_default_directive(tracing::Level::INFO.into())
+        .from_env_lossy();
+    tracing_subscriber::fmt()
+        .json()
+        .with_env_filter(filter)
+        .init();
+}
+
+/// Serves until SIGINT or SIGTERM, then finishes the requests in progress.
+pub async fn run_server(
+    config: Config,
+    pool: PgPool,
+    push_sender: Arc<dyn PushSender>,
+) -> anyhow::Result<()> {
+    let listener = TcpListener::bind(config.bind_address)
+        .await
+        .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
+    let mut interrupt = signal(SignalKind::interrupt())?;
+    let mut terminate = signal(SignalKind::terminate())?;
+    let state = AppState::new(config, pool, push_sender)?;
+    let router = http::build_router(state);
+
+    tracing::info!(address = %listener.local_addr()?, "server listening");
+    axum::serve(
+        listener,
+        router.into_make_service_with_connect_info::<SocketAddr>(),
+    )
+    .with_graceful_shutdown(async move {
+        tokio::select! {
+            _ = interrupt.recv() => {}
+            _ = terminate.recv() => {}
+        }
+    })
+    .await?;
+    Ok(())
+}

@@ -1,0 +1,28 @@
+use std::sync::Arc;
+
+use sqlx::PgPool;
+
+use crate::{config::Config, http::session::SessionKeys, push::PushSender};
+
+#[derive(Clone)]
+pub struct AppState {
+    pub config: Arc<Config>,
+    pub pool: PgPool,
+    pub session_keys: Arc<SessionKeys>,
+    pub push_sender: Arc<dyn PushSender>,
+}
+
+impl AppState {
+    pub fn new(
+        config: Config,
+        pool: PgPool,
+        push_sender: Arc<dyn PushSender>,
+    ) -> anyhow::Result<Self> {
+        Ok(Self {
+            session_keys: Arc::new(SessionKeys::new(&config.session_secret)?),
+            config: Arc::new(config),
+            pool,
+            push_sender,
+        })
+    }
+}

@@ -1,0 +1,5 @@
+#[path = "../../../dev/recording_push_sender.rs"]
+mod recording_push_sender;
+mod test_app;
+
+pub use test_app::*;
