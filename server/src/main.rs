@@ -1,4 +1,4 @@
-use std::sync::Arc;
+use std::{convert::identity, sync::Arc};
 
 use quietlink_server::{config::Config, db, push::PostgresPushSender, server};
 
@@ -11,5 +11,5 @@ async fn main() -> anyhow::Result<()> {
     server::init_logging();
     let pool = db::connect_and_migrate(&config).await?;
     let push_sender = Arc::new(PostgresPushSender::new(pool.clone()));
-    server::run_server(config, pool, push_sender).await
+    server::run_server(config, pool, push_sender, identity).await
 }

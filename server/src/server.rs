@@ -3,6 +3,7 @@
 use std::{net::SocketAddr, sync::Arc};
 
 use anyhow::Context;
+use axum::Router;
 use sqlx::PgPool;
 use tokio::{
     net::TcpListener,
@@ -23,10 +24,12 @@ pub fn init_logging() {
 }
 
 /// Serves until SIGINT or SIGTERM, then finishes the requests in progress.
+/// `extend_router` adds the routes and middleware that only one entry point has.
 pub async fn run_server(
     config: Config,
     pool: PgPool,
     push_sender: Arc<dyn PushSender>,
+    extend_router: impl FnOnce(Router) -> Router,
 ) -> anyhow::Result<()> {
     let listener = TcpListener::bind(config.bind_address)
         .await
@@ -34,7 +37,7 @@ pub async fn run_server(
     let mut interrupt = signal(SignalKind::interrupt())?;
     let mut terminate = signal(SignalKind::terminate())?;
     let state = AppState::new(config, pool, push_sender)?;
-    let router = http::build_router(state);
+    let router = extend_router(http::build_router(state));
 
     tracing::info!(address = %listener.local_addr()?, "server listening");
     axum::serve(
