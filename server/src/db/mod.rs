@@ -8,6 +8,7 @@ pub mod events;
 pub mod recompute;
 pub mod reminders;
 pub mod share_codes;
+pub mod users;
 
 use std::time::Duration;
 

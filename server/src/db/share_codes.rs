@@ -1,4 +1,5 @@
 use sqlx::PgConnection;
+use uuid::Uuid;
 
 use crate::domain::share_code::generate_share_code;
 
@@ -13,4 +14,17 @@ pub async fn allocate_share_code(connection: &mut PgConnection) -> sqlx::Result<
             return Ok(code);
         }
     }
+}
+
+/// Invalidates the bike's code. The caller holds the row lock.
+pub async fn replace_share_code(connection: &mut PgConnection, bike_id: Uuid) -> sqlx::Result<()> {
+    let code = allocate_share_code(connection).await?;
+    sqlx::query!(
+        "update bikes set share_code = $2 where id = $1",
+        bike_id,
+        code
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }

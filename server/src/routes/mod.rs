@@ -1,7 +1,13 @@
 //! One module per resource, with its handlers, request types and SQL.
 
+mod export;
 mod health;
+mod join;
+mod me;
+mod mutes;
+mod nicknames;
 mod openapi;
+mod sharing;
 mod sync;
 
 use utoipa_axum::router::OpenApiRouter;
@@ -13,4 +19,10 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(health::build_router())
         .merge(sync::build_router())
+        .merge(sharing::build_router())
+        .merge(join::build_router())
+        .merge(mutes::build_router())
+        .merge(nicknames::build_router())
+        .merge(me::build_router())
+        .merge(export::build_router())
 }

@@ -1,0 +1,87 @@
+//! A nickname is private: it changes no revision and sends no push message.
+
+use axum::{extract::State, response::NoContent};
+use garde::Validate;
+use serde::Deserialize;
+use utoipa::{IntoParams, ToSchema};
+use utoipa_axum::{router::OpenApiRouter, routes};
+use uuid::Uuid;
+
+use crate::{
+    db::{bike_write::require_member, users::require_shared_bike},
+    domain::kinds::NicknameTarget,
+    http::{
+        error::ApiResult,
+        extract::{Path, ValidJson},
+        session::CurrentUser,
+        validation::NicknameText,
+    },
+    state::AppState,
+};
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new().routes(routes!(set_nickname, clear_nickname))
+}
+
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Path)]
+struct NicknamePath {
+    target_type: NicknameTarget,
+    target_id: Uuid,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+#[garde(allow_unvalidated)]
+struct NicknameRequest {
+    text: NicknameText,
+}
+
+/// Requires a bike that the caller can see, or a user with whom they share one.
+#[utoipa::path(put, path = "/v1/nicknames/{targetType}/{targetId}", params(NicknamePath), request_body = NicknameRequest, responses((status = NO_CONTENT)))]
+async fn set_nickname(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(path): Path<NicknamePath>,
+    ValidJson(request): ValidJson<NicknameRequest>,
+) -> ApiResult<NoContent> {
+    let mut connection = state.pool.acquire().await?;
+    match path.target_type {
+        NicknameTarget::Bike => {
+            require_member(&mut connection, path.target_id, user.id).await?;
+        }
+        NicknameTarget::User => {
+            require_shared_bike(&mut *connection, user.id, path.target_id).await?;
+        }
+    }
+    sqlx::query!(
+        "
+        insert into nicknames (setter_id, target_type, target_id, text) values ($1, $2, $3, $4)
+        on conflict (setter_id, target_type, target_id) do update set text = excluded.text
+        ",
+        user.id,
+        path.target_type as _,
+        path.target_id,
+        request.text.0,
+    )
+    .execute(&mut *connection)
+    .await?;
+    Ok(NoContent)
+}
+
+#[utoipa::path(delete, path = "/v1/nicknames/{targetType}/{targetId}", params(NicknamePath), responses((status = NO_CONTENT)))]
+async fn clear_nickname(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(path): Path<NicknamePath>,
+) -> ApiResult<NoContent> {
+    sqlx::query!(
+        "delete from nicknames where setter_id = $1 and target_type = $2 and target_id = $3",
+        user.id,
+        path.target_type as _,
+        path.target_id,
+    )
+    .execute(&state.pool)
+    .await?;
+    Ok(NoContent)
+}
