@@ -9,3 +9,4 @@ pub mod push;
 pub mod routes;
 pub mod server;
 pub mod state;
+pub mod strava;

@@ -13,10 +13,12 @@ use tracing_subscriber::EnvFilter;
 
 use crate::{config::Config, http, push::PushSender, state::AppState};
 
+/// Applies without `RUST_LOG`. PostgreSQL sends a notice at every start that the table of applied
+/// migrations already exists.
+const DEFAULT_LOG_FILTER: &str = "info,sqlx::postgres::notice=warn";
+
 pub fn init_logging() {
-    let filter = EnvFilter::builder()
-        .with_default_directive(tracing::Level::INFO.into())
-        .from_env_lossy();
+    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| DEFAULT_LOG_FILTER.into());
     tracing_subscriber::fmt()
         .json()
         .with_env_filter(filter)

@@ -2,7 +2,7 @@ use std::sync::Arc;
 
 use sqlx::PgPool;
 
-use crate::{config::Config, http::session::SessionKeys, push::PushSender};
+use crate::{config::Config, http::session::SessionKeys, push::PushSender, strava::StravaClient};
 
 #[derive(Clone)]
 pub struct AppState {
@@ -10,6 +10,7 @@ pub struct AppState {
     pub pool: PgPool,
     pub session_keys: Arc<SessionKeys>,
     pub push_sender: Arc<dyn PushSender>,
+    pub strava: Arc<StravaClient>,
 }
 
 impl AppState {
@@ -20,6 +21,7 @@ impl AppState {
     ) -> anyhow::Result<Self> {
         Ok(Self {
             session_keys: Arc::new(SessionKeys::new(&config.session_secret)?),
+            strava: Arc::new(StravaClient::new(&config)?),
             config: Arc::new(config),
             pool,
             push_sender,

@@ -1,5 +1,6 @@
 //! One module per resource, with its handlers, request types and SQL.
 
+mod auth;
 mod export;
 mod health;
 mod join;
@@ -17,6 +18,7 @@ pub use openapi::build_openapi;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(auth::build_router())
         .merge(health::build_router())
         .merge(sync::build_router())
         .merge(sharing::build_router())

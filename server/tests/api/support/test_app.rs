@@ -17,6 +17,15 @@ const DEFAULT_VARIABLES: &[(&str, &str)] = &[
     ("BIND_ADDRESS", "127.0.0.1:0"),
     ("PUBLIC_URL", "http://127.0.0.1"),
     ("SESSION_SECRET", "test-session-secret-of-32-bytes-or-more"),
+    (
+        "TOKEN_ENCRYPTION_KEY",
+        "dGVzdC1lbmNyeXB0aW9uLWtleS1vZi0zMi1ieXRlcyE=",
+    ),
+    ("STRAVA_CLIENT_ID", "1234"),
+    ("STRAVA_CLIENT_SECRET", "test-client-secret"),
+    // Nothing can listen on port 0. A test that needs Strava overrides these with its mock.
+    ("STRAVA_OAUTH_URL", "http://127.0.0.1:0/oauth"),
+    ("STRAVA_API_URL", "http://127.0.0.1:0/api/v3"),
 ];
 
 pub struct TestApp {

@@ -1,0 +1,169 @@
+//! Stores and removes an athlete's grant. To avoid deadlocks, every transaction locks rows in the
+//! order `users`, `bikes` (by id), `strava_connections`, `strava_jobs`.
+
+use sqlx::{PgConnection, PgPool};
+use uuid::Uuid;
+
+use super::{api::fetch_athlete, oauth::Grant, tokens::encrypt_tokens};
+use crate::{db::bike_write::commit_and_push, domain::kinds::DistanceUnit, state::AppState};
+
+/// Creates or updates the athlete's user, stores the grant and returns the user's id.
+pub async fn connect_athlete(
+    state: &AppState,
+    grant: &Grant,
+    scopes: &[String],
+) -> anyhow::Result<Uuid> {
+    let previous = load_previous_connection(&state.pool, grant.athlete_id).await?;
+    let unit = match &previous {
+        Some(previous) => previous.unit,
+        None => fetch_initial_unit(state, grant).await,
+    };
+
+    let mut transaction = state.pool.begin().await?;
+    let user_id = sqlx::query_scalar!(
+        "
+        insert into users (id, strava_athlete_id, display_name, unit) values ($1, $2, $3, $4)
+        on conflict (strava_athlete_id) do update set display_name = excluded.display_name
+        returning id
+        ",
+        Uuid::new_v4(),
+        grant.athlete_id,
+        grant.display_name,
+        unit as _,
+    )
+    .fetch_one(&mut *transaction)
+    .await?;
+    let changed_bike_ids = match &previous {
+        Some(previous) if previous.display_name != grant.display_name => {
+            lock_bikes_showing_user(&mut transaction, user_id).await?
+        }
+        Some(previous) if previous.is_disconnected => {
+            lock_linked_bikes(&mut transaction, user_id).await?
+        }
+        _ => Vec::new(),
+    };
+    increment_revisions(&mut transaction, &changed_bike_ids).await?;
+    sqlx::query!(
+        "
+        insert into strava_connections (user_id, encrypted_tokens, scopes) values ($1, $2, $3)
+        on conflict (user_id) do update
+        set encrypted_tokens = $2, scopes = $3, disconnected_at = null
+        ",
+        user_id,
+        encrypt_tokens(state, user_id, &grant.tokens)?,
+        scopes,
+    )
+    .execute(&mut *transaction)
+    .await?;
+    commit_and_push(state, transaction, &changed_bike_ids, user_id).await?;
+    Ok(user_id)
+}
+
+/// Deletes the tokens that Strava refused, unless a new sign-in has replaced them since.
+pub(super) async fn disconnect_athlete(
+    state: &AppState,
+    user_id: Uuid,
+    refused_encrypted_tokens: &str,
+) -> sqlx::Result<()> {
+    let mut transaction = state.pool.begin().await?;
+    let bike_ids = lock_linked_bikes(&mut transaction, user_id).await?;
+    let update = sqlx::query!(
+        "
+        update strava_connections set encrypted_tokens = null, disconnected_at = now()
+        where user_id = $1 and encrypted_tokens = $2
+        ",
+        user_id,
+        refused_encrypted_tokens,
+    )
+    .execute(&mut *transaction)
+    .await?;
+    if update.rows_affected() == 0 {
+        return Ok(());
+    }
+    sqlx::query!("delete from strava_jobs where user_id = $1", user_id)
+        .execute(&mut *transaction)
+        .await?;
+    increment_revisions(&mut transaction, &bike_ids).await?;
+    commit_and_push(state, transaction, &bike_ids, user_id).await
+}
+
+pub(super) async fn lock_linked_bikes(
+    connection: &mut PgConnection,
+    owner_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        "
+        select id from bikes where owner_id = $1 and strava_gear_id is not null
+        order by id for no key update
+        ",
+        owner_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+struct PreviousConnection {
+    display_name: String,
+    unit: DistanceUnit,
+    is_disconnected: bool,
+}
+
+async fn load_previous_connection(
+    pool: &PgPool,
+    athlete_id: i64,
+) -> sqlx::Result<Option<PreviousConnection>> {
+    sqlx::query_as!(
+        PreviousConnection,
+        r#"
+        select display_name, unit as "unit: _", disconnected_at is not null as "is_disconnected!"
+        from users
+        join strava_connections on strava_connections.user_id = users.id
+        where strava_athlete_id = $1
+        "#,
+        athlete_id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+/// Sign-in must work while reads fail or are paused, so the unit then defaults to kilometres.
+async fn fetch_initial_unit(state: &AppState, grant: &Grant) -> DistanceUnit {
+    match fetch_athlete(state, &grant.tokens).await {
+        Ok(athlete) => athlete.get_unit(),
+        Err(error) => {
+            tracing::warn!(%error, "cannot read the new athlete's measurement_preference");
+            DistanceUnit::Km
+        }
+    }
+}
+
+/// A former member's name still appears on their events and their notes edit.
+async fn lock_bikes_showing_user(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        "
+        select id from bikes
+        where id in (
+            select bike_id from memberships where user_id = $1 and revoked_at is null
+            union select bike_id from service_events where actor_id = $1
+            union select id from bikes where notes_edited_by = $1
+        )
+        order by id for no key update
+        ",
+        user_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+async fn increment_revisions(connection: &mut PgConnection, bike_ids: &[Uuid]) -> sqlx::Result<()> {
+    sqlx::query!(
+        "update bikes set revision = revision + 1 where id = any($1)",
+        bike_ids,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}

@@ -1,0 +1,51 @@
+//! Everything that talks to Strava: OAuth, the API client and the sync worker.
+
+pub mod api;
+pub mod cipher;
+pub mod connection;
+pub mod error;
+pub mod oauth;
+mod quota;
+pub mod resources;
+pub mod scopes;
+pub mod tokens;
+
+use std::time::Duration;
+
+use tokio_util::task::TaskTracker;
+
+use crate::config::Config;
+use cipher::Cipher;
+use oauth::OAuthClient;
+
+/// Shorter than the app's own timeout, so that the app receives the error.
+const REQUEST_TIMEOUT: Duration = Duration::from_secs(10);
+
+pub struct StravaClient {
+    pub oauth: OAuthClient,
+    pub cipher: Cipher,
+    http: reqwest::Client,
+    refresh_tasks: TaskTracker,
+}
+
+impl StravaClient {
+    pub fn new(config: &Config) -> anyhow::Result<Self> {
+        let http = reqwest::Client::builder()
+            .user_agent(concat!("Quietlink/", env!("CARGO_PKG_VERSION")))
+            .redirect(reqwest::redirect::Policy::none())
+            .timeout(REQUEST_TIMEOUT)
+            .build()?;
+        Ok(Self {
+            oauth: OAuthClient::new(config, http.clone()),
+            cipher: Cipher::new(&config.token_encryption_key),
+            http,
+            refresh_tasks: TaskTracker::new(),
+        })
+    }
+
+    /// Called before the process exits, because an interrupted refresh loses a rotated token.
+    pub async fn wait_for_token_refreshes(&self) {
+        self.refresh_tasks.close();
+        self.refresh_tasks.wait().await;
+    }
+}
