@@ -26,6 +26,8 @@ create table presets (
     kind chain_kind not null,
     interval_m bigint not null check (interval_m > 0),
     catalog_id text,
+    -- A log queued before the change names this preset with its previous kind.
+    has_changed_kind boolean not null default false,
     created_at timestamptz not null default now(),
     -- The row outlives its deletion so that a log queued offline still resolves the product name.
     deleted_at timestamptz
@@ -100,6 +102,14 @@ create table chains (
 );
 create index on chains (preset_id) where preset_id is not null;
 create index on chains (initial_preset_id) where initial_preset_id is not null;
+
+-- Every preset ever assigned on a bike. A helper may name these, and no other of the owner's.
+create table bike_presets (
+    bike_id uuid not null references bikes on delete cascade,
+    preset_id uuid not null references presets on delete cascade,
+    primary key (bike_id, preset_id)
+);
+create index on bike_presets (preset_id);
 
 create table reminders (
     id uuid primary key,

@@ -94,6 +94,16 @@ pub async fn commit_bike_write(
     Ok(bike)
 }
 
+/// Ends a write that left the bike's payload as it was: no new revision and no push.
+pub async fn commit_unchanged_bike(
+    mut transaction: PgTransaction<'_>,
+    access: BikeAccess,
+) -> ApiResult<Bike> {
+    let bike = load_bike(&mut transaction, access.user_id, access.bike_id).await?;
+    transaction.commit().await?;
+    Ok(bike)
+}
+
 /// Commits changes that `actor_id` made to `bike_ids`, then notifies those bikes' members.
 pub async fn commit_and_push(
     state: &AppState,

@@ -15,6 +15,35 @@ pub struct StoredChain {
     pub chain: Chain,
 }
 
+/// The current values that decide whether a write to a chain is valid.
+#[derive(Debug, Clone, Copy)]
+pub struct ChainSummary {
+    pub id: Uuid,
+    pub kind: ChainKind,
+    pub state: ChainState,
+    pub preset_id: Option<Uuid>,
+    pub has_history: bool,
+}
+
+pub async fn find_chain(
+    connection: &mut PgConnection,
+    bike_id: Uuid,
+    chain_id: Uuid,
+) -> sqlx::Result<Option<ChainSummary>> {
+    sqlx::query_as!(
+        ChainSummary,
+        r#"
+        select id, kind as "kind: _", state as "state: _", preset_id, has_history
+        from chains
+        where bike_id = $1 and id = $2
+        "#,
+        bike_id,
+        chain_id,
+    )
+    .fetch_optional(connection)
+    .await
+}
+
 pub async fn load_chains(
     connection: &mut PgConnection,
     bike_ids: &[Uuid],

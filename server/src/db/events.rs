@@ -4,6 +4,7 @@ use uuid::Uuid;
 
 use crate::{
     domain::kinds::{ChainKind, EventKind},
+    http::error::{ApiError, ApiResult},
     models::ServiceEvent,
 };
 
@@ -15,6 +16,18 @@ pub struct NewEvent {
     pub at: DateTime<Utc>,
     pub created_at: DateTime<Utc>,
     pub details: EventDetails,
+}
+
+impl NewEvent {
+    pub fn new(id: Uuid, kind: EventKind, at: DateTime<Utc>, details: EventDetails) -> Self {
+        Self {
+            id,
+            kind,
+            at,
+            created_at: at,
+            details,
+        }
+    }
 }
 
 /// The fields that depend on the event's kind.
@@ -45,7 +58,7 @@ pub async fn insert_event(
     bike_id: Uuid,
     actor_id: Uuid,
     event: &NewEvent,
-) -> sqlx::Result<()> {
+) -> ApiResult<()> {
     let details = &event.details;
     sqlx::query!(
         "
@@ -54,6 +67,8 @@ pub async fn insert_event(
             preset_name, chain_kind, quick_link_split, distance_m, wear_percent, note
         )
         values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
+        on conflict (id) do nothing
+        returning id
         ",
         event.id,
         bike_id,
@@ -71,6 +86,42 @@ pub async fn insert_event(
         details.distance_m,
         details.wear_percent,
         details.note,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| ApiError::id_conflict("event", event.id))?;
+    Ok(())
+}
+
+/// True if the bike has stored, removed or discarded an event with this id.
+pub async fn is_event_id_known(
+    connection: &mut PgConnection,
+    bike_id: Uuid,
+    event_id: Uuid,
+) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"
+        select exists (select from service_events where bike_id = $1 and id = $2)
+            or exists (select from event_tombstones where bike_id = $1 and event_id = $2)
+            as "is_known!"
+        "#,
+        bike_id,
+        event_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
+/// Makes the bike discard any event that arrives with this id.
+pub async fn insert_event_tombstone(
+    connection: &mut PgConnection,
+    bike_id: Uuid,
+    event_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "insert into event_tombstones (bike_id, event_id) values ($1, $2) on conflict do nothing",
+        bike_id,
+        event_id,
     )
     .execute(connection)
     .await?;

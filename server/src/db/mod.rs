@@ -5,6 +5,7 @@ pub mod bike_payload;
 pub mod bike_write;
 pub mod chains;
 pub mod events;
+pub mod presets;
 pub mod recompute;
 pub mod reminders;
 pub mod share_codes;

@@ -42,6 +42,13 @@ pub async fn recompute_bike(connection: &mut PgConnection, bike_id: Uuid) -> sql
     store_bike_counters(connection, bike_id, &counters).await
 }
 
+pub async fn load_bike_records(
+    connection: &mut PgConnection,
+    bike_id: Uuid,
+) -> sqlx::Result<BikeRecords> {
+    Ok(load_stored_bike(connection, bike_id).await?.records)
+}
+
 pub async fn load_stored_bike(
     connection: &mut PgConnection,
     bike_id: Uuid,
@@ -99,7 +106,7 @@ async fn load_ride_records(
     .await
 }
 
-async fn load_event_records(
+pub async fn load_event_records(
     connection: &mut PgConnection,
     bike_id: Uuid,
 ) -> sqlx::Result<Vec<(EventRecord, EventCounters)>> {

@@ -9,6 +9,8 @@ use crate::{
     models::Reminder,
 };
 
+const DEFAULT_DEGREASE_DISTANCE_M: i64 = 500_000;
+
 /// A row of `reminders`: the input of `compute_counters`, and the reminder with its stored result.
 pub struct StoredReminder {
     pub record: ReminderRecord,
@@ -57,6 +59,25 @@ pub async fn load_reminders(
     })
     .fetch_all(connection)
     .await
+}
+
+/// Adds the default degrease reminder, unless the bike has one or its owner has deleted one.
+pub async fn ensure_degrease_reminder(
+    connection: &mut PgConnection,
+    bike_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "
+        insert into reminders (id, bike_id, type, use_distance, distance_m, use_time)
+        select gen_random_uuid(), $1, 'degrease', true, $2, false
+        where not exists (select from reminders where bike_id = $1 and type = 'degrease')
+        ",
+        bike_id,
+        DEFAULT_DEGREASE_DISTANCE_M,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 pub async fn store_reminder_counters(

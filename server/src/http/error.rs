@@ -5,6 +5,7 @@ use axum::{
 };
 use serde::Serialize;
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -83,6 +84,24 @@ impl ApiError {
 
     pub fn invalid_input(message: impl Into<String>) -> Self {
         Self::new(ErrorCode::InvalidInput, message)
+    }
+
+    pub fn not_found(resource: &str, id: Uuid) -> Self {
+        Self::new(ErrorCode::NotFound, format!("{resource} {id} not found"))
+    }
+
+    pub fn id_conflict(resource: &str, id: Uuid) -> Self {
+        Self::new(
+            ErrorCode::IdConflict,
+            format!("{resource} id {id} is already in use"),
+        )
+    }
+
+    pub fn limit_reached(resource: &str, max_count: i64) -> Self {
+        Self::new(
+            ErrorCode::LimitReached,
+            format!("the limit of {max_count} {resource} is reached"),
+        )
     }
 
     pub fn unauthorized() -> Self {

@@ -2,22 +2,29 @@
 //! validation and the OpenAPI schema.
 
 use chrono::{DateTime, Datelike, SubsecRound, Utc};
-use serde::{Deserialize, Deserializer, de::Error};
+use serde::{
+    Deserialize, Deserializer,
+    de::{Error, IntoDeserializer},
+};
 use utoipa::{
     PartialSchema, ToSchema,
-    openapi::{KnownFormat, ObjectBuilder, RefOr, Schema, SchemaFormat, Type},
+    openapi::{ObjectBuilder, RefOr, Schema, Type},
 };
 
-/// Defines a trimmed string whose length in Unicode code points is within the limits.
+/// Defines a string whose length in Unicode code points is within the limits. It is trimmed, unless
+/// another `normalize` function is given.
 macro_rules! define_text {
     ($(#[$doc:meta])* $name:ident, $min:literal..=$max:literal) => {
+        define_text!($(#[$doc])* $name, $min..=$max, str::trim);
+    };
+    ($(#[$doc:meta])* $name:ident, $min:literal..=$max:literal, $normalize:path) => {
         $(#[$doc])*
         #[derive(Debug)]
         pub struct $name(pub String);
 
         impl<'de> Deserialize<'de> for $name {
             fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
-                let text = String::deserialize(deserializer)?.trim().to_owned();
+                let text = $normalize(String::deserialize(deserializer)?.as_str()).to_owned();
                 match text.chars().count() {
                     $min..=$max => Ok(Self(text)),
                     length => Err(D::Error::custom(format!(
@@ -40,19 +47,19 @@ macro_rules! define_text {
     };
 }
 
-/// Defines a distance in whole metres within the limits.
-macro_rules! define_distance {
-    ($(#[$doc:meta])* $name:ident, $min:literal..=$max:literal) => {
+/// Defines a number within the limits.
+macro_rules! define_number {
+    ($(#[$doc:meta])* $name:ident($number:ty), $schema_type:path, $min:literal..=$max:literal) => {
         $(#[$doc])*
         #[derive(Debug, Clone, Copy)]
-        pub struct $name(pub i64);
+        pub struct $name(pub $number);
 
         impl<'de> Deserialize<'de> for $name {
             fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
-                match i64::deserialize(deserializer)? {
-                    distance_m @ $min..=$max => Ok(Self(distance_m)),
-                    distance_m => Err(D::Error::custom(format!(
-                        "must be between {} and {}, got {distance_m}", $min, $max
+                match <$number>::deserialize(deserializer)? {
+                    value @ $min..=$max => Ok(Self(value)),
+                    value => Err(D::Error::custom(format!(
+                        "must be between {} and {}, got {value}", $min, $max
                     ))),
                 }
             }
@@ -62,8 +69,7 @@ macro_rules! define_distance {
         impl PartialSchema for $name {
             fn schema() -> RefOr<Schema> {
                 ObjectBuilder::new()
-                    .schema_type(Type::Integer)
-                    .format(Some(SchemaFormat::KnownFormat(KnownFormat::Int64)))
+                    .schema_type($schema_type)
                     .minimum(Some($min))
                     .maximum(Some($max))
                     .into()
@@ -81,20 +87,51 @@ define_text!(
     ShortText, 1..=280
 );
 define_text!(NicknameText, 1..=40);
-define_text!(NotesText, 0..=4000);
+define_text!(NotesText, 0..=4000, std::convert::identity);
 
-define_distance!(
+define_number!(
     /// One typed distance entry.
-    RideDistance, 1..=1_000_000
+    RideDistance(i64), Type::Integer, 1..=1_000_000
 );
-define_distance!(
+define_number!(
     /// A preset's interval or a reminder's distance limit.
-    IntervalDistance, 1..=100_000_000
+    IntervalDistance(i64), Type::Integer, 1..=100_000_000
 );
-define_distance!(
+define_number!(
     /// The initial value of an odometer or a counter.
-    InitialDistance, 0..=1_000_000_000
+    InitialDistance(i64), Type::Integer, 0..=1_000_000_000
 );
+define_number!(
+    /// A reminder's time limit.
+    DayCount(i32), Type::Integer, 1..=3650
+);
+define_number!(QuickLinkSplitCount(i32), Type::Integer, 0..=1000);
+define_number!(
+    /// A chain's measured elongation.
+    WearPercent(f64), Type::Number, 0.0..=5.0
+);
+define_number!(WearLimitPercent(f64), Type::Number, 0.1..=2.0);
+
+/// For `deserialize_with` on optional text: blank text is the same as none.
+pub fn deserialize_optional_text<'de, D, T>(deserializer: D) -> Result<Option<T>, D::Error>
+where
+    D: Deserializer<'de>,
+    T: Deserialize<'de>,
+{
+    Option::<String>::deserialize(deserializer)?
+        .filter(|text| !text.trim().is_empty())
+        .map(|text| T::deserialize(text.into_deserializer()))
+        .transpose()
+}
+
+/// For `deserialize_with` on a PATCH field: null is `Some(None)`, and an omitted field is `None`.
+pub fn deserialize_nullable<'de, D, T>(deserializer: D) -> Result<Option<Option<T>>, D::Error>
+where
+    D: Deserializer<'de>,
+    T: Deserialize<'de>,
+{
+    Option::deserialize(deserializer).map(Some)
+}
 
 /// An instant between the years 1970 and 9999, at PostgreSQL's microsecond precision.
 #[derive(Debug, Clone, Copy, ToSchema)]

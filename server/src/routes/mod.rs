@@ -1,13 +1,22 @@
 //! One module per resource, with its handlers, request types and SQL.
 
 mod auth;
+mod bikes;
+mod catalog;
+mod chains;
+mod events;
 mod export;
+mod flags;
 mod health;
 mod join;
 mod me;
 mod mutes;
 mod nicknames;
+mod notes;
 mod openapi;
+mod presets;
+mod reminders;
+mod rides;
 mod sharing;
 mod sync;
 
@@ -19,7 +28,16 @@ pub use openapi::build_openapi;
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(auth::build_router())
+        .merge(bikes::build_router())
+        .merge(catalog::build_router())
+        .merge(chains::build_router())
+        .merge(events::build_router())
+        .merge(flags::build_router())
         .merge(health::build_router())
+        .merge(notes::build_router())
+        .merge(presets::build_router())
+        .merge(reminders::build_router())
+        .merge(rides::build_router())
         .merge(sync::build_router())
         .merge(sharing::build_router())
         .merge(join::build_router())

@@ -44,6 +44,17 @@ pub fn compute_counters(records: &BikeRecords, now: DateTime<Utc>) -> Counters {
     replay.into_counters()
 }
 
+/// The chains as they were at `instant`, after any event dated exactly then.
+pub fn compute_chains_at(
+    records: &BikeRecords,
+    instant: DateTime<Utc>,
+) -> HashMap<Uuid, ChainCounters> {
+    let mut past_records = records.clone();
+    past_records.rides.retain(|ride| ride.start_at <= instant);
+    past_records.events.retain(|event| event.at <= instant);
+    compute_counters(&past_records, instant).chains
+}
+
 struct BikeReplay<'a> {
     odometer_m: i64,
     fitted_chain_id: Option<Uuid>,
