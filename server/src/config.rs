@@ -3,6 +3,7 @@
 use std::{collections::HashMap, fmt::Display, net::SocketAddr};
 
 use anyhow::{Context, anyhow, ensure};
+use axum::http::HeaderName;
 use base64::{Engine, prelude::BASE64_STANDARD};
 use secrecy::{SecretBox, SecretString};
 use sentry::types::Dsn;
@@ -35,6 +36,10 @@ pub struct Config {
     pub strava_min_sync_interval_seconds: u32,
     pub strava_webhook_secret: Option<SecretString>,
     pub sentry_dsn: Option<Dsn>,
+    /// The header to which a trusted proxy appends the client's address.
+    pub client_ip_header: Option<HeaderName>,
+    /// The contact link on the web pages.
+    pub support_url: Option<Url>,
 }
 
 impl Config {
@@ -65,6 +70,8 @@ impl Config {
                 .parse_optional("STRAVA_WEBHOOK_SECRET", str::parse::<String>)?
                 .map(SecretString::from),
             sentry_dsn: variables.parse_optional("SENTRY_DSN", str::parse)?,
+            client_ip_header: variables.parse_optional("CLIENT_IP_HEADER", str::parse)?,
+            support_url: variables.parse_optional("SUPPORT_URL", str::parse)?,
         })
     }
 }

@@ -1,6 +1,7 @@
 //! The Quietlink API server.
 
 pub mod config;
+pub mod crash_reports;
 pub mod db;
 pub mod domain;
 pub mod http;

@@ -1,6 +1,6 @@
 use std::{convert::identity, sync::Arc};
 
-use quietlink_server::{config::Config, db, push::PostgresPushSender, server};
+use quietlink_server::{config::Config, crash_reports, db, push::PostgresPushSender, server};
 
 #[global_allocator]
 static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
@@ -8,6 +8,9 @@ static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
 #[tokio::main]
 async fn main() -> anyhow::Result<()> {
     let config = Config::from_env()?;
+    let _sentry_guard = sentry::init(crash_reports::build_client_options(
+        config.sentry_dsn.clone(),
+    ));
     server::init_logging();
     let pool = db::connect_and_migrate(&config).await?;
     let push_sender = Arc::new(PostgresPushSender::new(pool.clone()));

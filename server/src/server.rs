@@ -9,9 +9,14 @@ use tokio::{
     net::TcpListener,
     signal::unix::{SignalKind, signal},
 };
-use tracing_subscriber::EnvFilter;
+use tracing_subscriber::{EnvFilter, prelude::*};
 
-use crate::{config::Config, http, push::PushSender, state::AppState};
+use crate::{
+    config::Config,
+    crash_reports, http,
+    push::{self, PushSender},
+    state::AppState,
+};
 
 /// Applies without `RUST_LOG`. PostgreSQL sends a notice at every start that the table of applied
 /// migrations already exists.
@@ -19,9 +24,9 @@ const DEFAULT_LOG_FILTER: &str = "info,sqlx::postgres::notice=warn";
 
 pub fn init_logging() {
     let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| DEFAULT_LOG_FILTER.into());
-    tracing_subscriber::fmt()
-        .json()
-        .with_env_filter(filter)
+    tracing_subscriber::registry()
+        .with(crash_reports::build_tracing_layer())
+        .with(tracing_subscriber::fmt::layer().json().with_filter(filter))
         .init();
 }
 
@@ -39,6 +44,8 @@ pub async fn run_server(
     let mut interrupt = signal(SignalKind::interrupt())?;
     let mut terminate = signal(SignalKind::terminate())?;
     let state = AppState::new(config, pool, push_sender)?;
+    let push_sockets = state.push_sockets.clone();
+    let _push_listener = push::start_listener(state.pool.clone(), push_sockets.clone()).await?;
     let router = extend_router(http::build_router(state));
 
     tracing::info!(address = %listener.local_addr()?, "server listening");
@@ -53,5 +60,6 @@ pub async fn run_server(
         }
     })
     .await?;
+    push_sockets.drain_sockets().await;
     Ok(())
 }

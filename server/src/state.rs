@@ -2,7 +2,12 @@ use std::sync::Arc;
 
 use sqlx::PgPool;
 
-use crate::{config::Config, http::session::SessionKeys, push::PushSender, strava::StravaClient};
+use crate::{
+    config::Config,
+    http::session::SessionKeys,
+    push::{PushSender, SocketRegistry},
+    strava::StravaClient,
+};
 
 #[derive(Clone)]
 pub struct AppState {
@@ -11,6 +16,7 @@ pub struct AppState {
     pub session_keys: Arc<SessionKeys>,
     pub push_sender: Arc<dyn PushSender>,
     pub strava: Arc<StravaClient>,
+    pub push_sockets: Arc<SocketRegistry>,
 }
 
 impl AppState {
@@ -25,6 +31,7 @@ impl AppState {
             config: Arc::new(config),
             pool,
             push_sender,
+            push_sockets: Arc::default(),
         })
     }
 }

@@ -7,6 +7,9 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+/// Connection exception, transaction rollback, insufficient resources, operator intervention.
+const TRANSIENT_SQLSTATE_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
+
 pub type ApiResult<T> = Result<T, ApiError>;
 
 /// Stable identifiers that the app maps to the user's words.
@@ -104,6 +107,10 @@ impl ApiError {
         )
     }
 
+    pub fn internal() -> Self {
+        Self::new(ErrorCode::Internal, "internal server error")
+    }
+
     pub fn unauthorized() -> Self {
         Self::new(ErrorCode::Unauthorized, "a valid session token is required")
     }
@@ -112,14 +119,39 @@ impl ApiError {
 /// Logs the cause, which is never returned to the client.
 impl From<anyhow::Error> for ApiError {
     fn from(error: anyhow::Error) -> Self {
-        tracing::error!(error = format!("{error:#}"), "request failed");
-        Self::new(ErrorCode::Internal, "internal server error")
+        let cause = format!("{error:#}");
+        let database_error = error.downcast_ref::<sqlx::Error>();
+        if database_error.is_some_and(is_transient_failure) {
+            tracing::warn!(error = cause, "database unavailable");
+            return Self::new(ErrorCode::Unavailable, "the database is unavailable");
+        }
+        let sqlstate = database_error.and_then(|error| error.as_database_error()?.code());
+        tracing::error!(
+            error = cause,
+            tags.sqlstate = sqlstate.as_deref(),
+            "request failed"
+        );
+        Self::internal()
     }
 }
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
         anyhow::Error::from(error).into()
+    }
+}
+
+/// Whether the same request can succeed later.
+fn is_transient_failure(error: &sqlx::Error) -> bool {
+    use sqlx::Error::*;
+    match error {
+        Io(_) | Tls(_) | PoolTimedOut | PoolClosed => true,
+        Database(error) => error.code().is_some_and(|sqlstate| {
+            TRANSIENT_SQLSTATE_CLASSES
+                .iter()
+                .any(|class| sqlstate.starts_with(class))
+        }),
+        _ => false,
     }
 }
 

@@ -2,36 +2,84 @@
 
 pub mod error;
 pub mod extract;
+mod rate_limit;
 pub mod session;
 pub mod validation;
 
+use std::{sync::Arc, time::Duration};
+
 use axum::{
     Router,
-    extract::{DefaultBodyLimit, MatchedPath, Request},
-    response::IntoResponse,
+    extract::{DefaultBodyLimit, MatchedPath, Request, State},
+    middleware::{self, Next},
+    response::{IntoResponse, Response},
 };
-use tower_http::{catch_panic::CatchPanicLayer, compression::CompressionLayer, trace::TraceLayer};
-use tracing::Span;
+use tower::ServiceBuilder;
+use tower_http::{
+    catch_panic::CatchPanicLayer,
+    compression::CompressionLayer,
+    trace::{DefaultOnFailure, TraceLayer},
+};
+use tracing::{Level, Span};
 
-use crate::{routes, state::AppState};
-use error::{ApiError, ErrorCode};
+use crate::{crash_reports, routes, state::AppState};
+use error::{ApiError, ApiResult, ErrorCode};
+use rate_limit::{AddressLimiter, limit_by_address};
 
 const MAX_BODY_BYTES: usize = 256 * 1024;
+const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 
 pub fn build_router(state: AppState) -> Router {
-    Router::from(routes::build_router())
+    let limiter = Arc::new(AddressLimiter::new(state.config.client_ip_header.clone()));
+    let router = Router::from(routes::build_router())
         .fallback(async || ApiError::new(ErrorCode::NotFound, "no route matches this path"))
-        .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
-        .layer(CatchPanicLayer::custom(|_| {
-            ApiError::from(anyhow::anyhow!("handler panicked")).into_response()
-        }))
-        .layer(CompressionLayer::new())
-        .layer(TraceLayer::new_for_http().make_span_with(create_request_span))
-        .with_state(state)
+        .layer(middleware::map_request_with_state(
+            limiter,
+            limit_by_address,
+        ))
+        .with_state(state);
+    add_middleware(router, REQUEST_TIMEOUT)
+}
+
+/// Adds the layers that need no application state, outermost first.
+pub fn add_middleware(router: Router, request_timeout: Duration) -> Router {
+    // The cause of a 5xx response is logged as an error where it is known.
+    let trace_layer = TraceLayer::new_for_http()
+        .make_span_with(create_request_span)
+        .on_failure(DefaultOnFailure::new().level(Level::WARN));
+    router.layer(
+        ServiceBuilder::new()
+            .layer(middleware::from_fn(crash_reports::attach_route))
+            .layer(trace_layer)
+            .layer(CompressionLayer::new())
+            .layer(CatchPanicLayer::custom(|_| {
+                ApiError::internal().into_response()
+            }))
+            .layer(middleware::from_fn_with_state(
+                request_timeout,
+                enforce_timeout,
+            ))
+            .layer(DefaultBodyLimit::max(MAX_BODY_BYTES)),
+    )
 }
 
 /// Records the route template only: a full URL can hold an OAuth code or the webhook secret.
 fn create_request_span(request: &Request) -> Span {
     let route = request.extensions().get().map(MatchedPath::as_str);
     tracing::info_span!("request", method = %request.method(), route)
+}
+
+async fn enforce_timeout(
+    State(timeout): State<Duration>,
+    request: Request,
+    next: Next,
+) -> ApiResult<Response> {
+    tokio::time::timeout(timeout, next.run(request))
+        .await
+        .map_err(|_| {
+            ApiError::new(
+                ErrorCode::Unavailable,
+                format!("the request timed out after {timeout:?}"),
+            )
+        })
 }

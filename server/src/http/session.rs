@@ -8,6 +8,7 @@ use chrono::{DateTime, TimeDelta, Utc, serde::ts_seconds};
 use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
 use secrecy::{ExposeSecret, SecretString};
 use serde::{Deserialize, Serialize};
+use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::error::{ApiError, ApiResult};
@@ -88,14 +89,20 @@ pub struct CurrentUser {
     pub id: Uuid,
 }
 
+impl CurrentUser {
+    pub async fn from_claims(pool: &PgPool, claims: &SessionClaims) -> ApiResult<Self> {
+        sqlx::query_as!(Self, "select id from users where id = $1", claims.user_id)
+            .fetch_optional(pool)
+            .await?
+            .ok_or_else(ApiError::unauthorized)
+    }
+}
+
 impl FromRequestParts<AppState> for CurrentUser {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         let claims = SessionClaims::from_request_parts(parts, state).await?;
-        sqlx::query_as!(Self, "select id from users where id = $1", claims.user_id)
-            .fetch_optional(&state.pool)
-            .await?
-            .ok_or_else(ApiError::unauthorized)
+        Self::from_claims(&state.pool, &claims).await
     }
 }

@@ -1,9 +1,15 @@
 //! Tells a user's open apps that a bike changed. A message only triggers a sync.
 
+mod listener;
+mod registry;
+
 use async_trait::async_trait;
 use serde::{Deserialize, Serialize};
 use sqlx::{PgPool, types::Json};
 use uuid::Uuid;
+
+pub use listener::start_listener;
+pub use registry::{SocketRegistry, Subscription};
 
 const NOTIFY_CHANNEL: &str = "bike_changes";
 

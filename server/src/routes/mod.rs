@@ -15,6 +15,7 @@ mod nicknames;
 mod notes;
 mod openapi;
 mod presets;
+mod push;
 mod reminders;
 mod rides;
 mod sharing;
@@ -45,4 +46,5 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(nicknames::build_router())
         .merge(me::build_router())
         .merge(export::build_router())
+        .merge(push::build_router())
 }
