@@ -51,7 +51,6 @@ create table strava_jobs (
     run_at timestamptz not null default now(),
     unique (user_id, kind, activity_id)
 );
-create index on strava_jobs (run_at);
 
 -- One row, because Strava's quota belongs to the application.
 create table strava_quota (

@@ -1,10 +1,12 @@
 //! The Quietlink API server.
 
+pub mod background;
 pub mod config;
 pub mod crash_reports;
 pub mod db;
 pub mod domain;
 pub mod http;
+pub mod maintenance;
 pub mod models;
 pub mod push;
 pub mod routes;

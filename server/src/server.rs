@@ -12,6 +12,7 @@ use tokio::{
 use tracing_subscriber::{EnvFilter, prelude::*};
 
 use crate::{
+    background::BackgroundTasks,
     config::Config,
     crash_reports, http,
     push::{self, PushSender},
@@ -46,6 +47,7 @@ pub async fn run_server(
     let state = AppState::new(config, pool, push_sender)?;
     let push_sockets = state.push_sockets.clone();
     let _push_listener = push::start_listener(state.pool.clone(), push_sockets.clone()).await?;
+    let background_tasks = BackgroundTasks::spawn(&state);
     let router = extend_router(http::build_router(state));
 
     tracing::info!(address = %listener.local_addr()?, "server listening");
@@ -61,5 +63,6 @@ pub async fn run_server(
     })
     .await?;
     push_sockets.drain_sockets().await;
+    background_tasks.shutdown().await;
     Ok(())
 }

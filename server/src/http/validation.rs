@@ -155,3 +155,22 @@ impl<'de> Deserialize<'de> for Timestamp {
         }
     }
 }
+
+/// The id of a bike on Strava, such as `b9100001`.
+#[derive(Debug, ToSchema)]
+#[schema(pattern = "^[A-Za-z0-9_-]{1,40}$")]
+pub struct GearId(pub String);
+
+/// The id becomes a path segment of a request to Strava, so its characters are restricted.
+impl<'de> Deserialize<'de> for GearId {
+    fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
+        let id = String::deserialize(deserializer)?;
+        let is_allowed = |byte: u8| byte.is_ascii_alphanumeric() || b"_-".contains(&byte);
+        if !(1..=40).contains(&id.len()) || !id.bytes().all(is_allowed) {
+            return Err(D::Error::custom(
+                "must be 1 to 40 ASCII letters, digits, underscores or hyphens",
+            ));
+        }
+        Ok(Self(id))
+    }
+}

@@ -1,7 +1,7 @@
 use axum::{Json, extract::State, http::StatusCode};
 use garde::Validate;
 use serde::Deserialize;
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgExecutor};
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -21,10 +21,14 @@ use crate::{
         error::{ApiError, ApiResult},
         extract::{Path, ValidJson},
         session::CurrentUser,
-        validation::{InitialDistance, Name},
+        validation::{GearId, InitialDistance, Name},
     },
     models::Bike,
     state::AppState,
+    strava::{
+        link::{LinkMode, link_bike, require_gear},
+        resources::Gear,
+    },
 };
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -39,6 +43,9 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 struct CreateBikeRequest {
     id: Uuid,
     name: Name,
+    /// Imports this Strava bike, whose rides then count.
+    strava_gear_id: Option<GearId>,
+    /// Defaults to the Strava bike's distance, or to 0.
     odometer_m: Option<InitialDistance>,
     /// Fitted from the beginning.
     chain: CreateChainRequest,
@@ -57,20 +64,21 @@ async fn create_bike(
     user: CurrentUser,
     ValidJson(request): ValidJson<CreateBikeRequest>,
 ) -> ApiResult<Json<Bike>> {
+    let gear = fetch_gear_to_import(&state, user.id, &request).await?;
     let mut transaction = state.pool.begin().await?;
     lock_user(&mut transaction, user.id).await?;
-    let owner_id = sqlx::query_scalar!("select owner_id from bikes where id = $1", request.id)
-        .fetch_optional(&mut *transaction)
-        .await?;
-    if owner_id == Some(user.id) {
+    if find_owner_id(&mut *transaction, request.id).await? == Some(user.id) {
         let access = lock_bike(&mut transaction, request.id, user.id).await?;
         return commit_unchanged_bike(transaction, access).await.map(Json);
     }
 
     require_bike_capacity(&mut transaction, user.id).await?;
-    insert_bike(&mut transaction, user.id, &request).await?;
+    insert_bike(&mut transaction, user.id, &request, gear.as_ref()).await?;
     let access = lock_bike(&mut transaction, request.id, user.id).await?;
     insert_chain(&mut transaction, access, &request.chain, ChainState::Fitted).await?;
+    if let Some(gear) = gear {
+        link_bike(&mut transaction, access, &gear.id, LinkMode::Import).await?;
+    }
     commit_bike_write(&state, transaction, access)
         .await
         .map(Json)
@@ -130,11 +138,34 @@ async fn delete_bike(
     Ok(StatusCode::NO_CONTENT)
 }
 
+/// A repeated request reads nothing, so it succeeds while Strava is unavailable.
+async fn fetch_gear_to_import(
+    state: &AppState,
+    user_id: Uuid,
+    request: &CreateBikeRequest,
+) -> ApiResult<Option<Gear>> {
+    let Some(gear_id) = &request.strava_gear_id else {
+        return Ok(None);
+    };
+    if find_owner_id(&state.pool, request.id).await?.is_some() {
+        return Ok(None);
+    }
+    require_gear(state, user_id, gear_id).await.map(Some)
+}
+
+async fn find_owner_id(executor: impl PgExecutor<'_>, bike_id: Uuid) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!("select owner_id from bikes where id = $1", bike_id)
+        .fetch_optional(executor)
+        .await
+}
+
 async fn insert_bike(
     connection: &mut PgConnection,
     owner_id: Uuid,
     request: &CreateBikeRequest,
+    gear: Option<&Gear>,
 ) -> ApiResult<()> {
+    let default_odometer_m = gear.map_or(0, |gear| gear.distance_m);
     let share_code = allocate_share_code(connection).await?;
     sqlx::query!(
         "
@@ -147,7 +178,9 @@ async fn insert_bike(
         owner_id,
         request.name.0,
         share_code,
-        request.odometer_m.map_or(0, |distance| distance.0),
+        request
+            .odometer_m
+            .map_or(default_odometer_m, |distance| distance.0),
     )
     .fetch_optional(&mut *connection)
     .await?

@@ -19,6 +19,8 @@ mod push;
 mod reminders;
 mod rides;
 mod sharing;
+mod strava;
+mod strava_webhook;
 mod sync;
 
 use utoipa_axum::router::OpenApiRouter;
@@ -39,6 +41,8 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(presets::build_router())
         .merge(reminders::build_router())
         .merge(rides::build_router())
+        .merge(strava::build_router())
+        .merge(strava_webhook::build_router())
         .merge(sync::build_router())
         .merge(sharing::build_router())
         .merge(join::build_router())

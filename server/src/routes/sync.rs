@@ -1,5 +1,5 @@
 use axum::{Json, extract::State};
-use chrono::Utc;
+use chrono::{TimeDelta, Utc};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use sqlx::{Connection, PgConnection};
@@ -8,6 +8,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use crate::{
+    config::Config,
     db::{
         account::{AccountSnapshot, load_account},
         bike_payload::load_bikes,
@@ -20,7 +21,12 @@ use crate::{
     },
     models::{Account, Bike},
     state::AppState,
+    strava::jobs::{ListingTrigger, queue_listings},
 };
+
+/// Webhooks announce new rides, so a listing only has to find crops and changes of bike.
+const MAX_LISTING_AGE_WITH_WEBHOOKS: TimeDelta = TimeDelta::hours(12);
+const MAX_LISTING_AGE_WITHOUT_WEBHOOKS: TimeDelta = TimeDelta::hours(3);
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(sync_account))
@@ -63,6 +69,7 @@ async fn sync_account(
         .unwrap_or_default();
     let mut connection = state.pool.acquire().await?;
     let (snapshot, bikes) = load_changes(&mut connection, claims.user_id, &known_revisions).await?;
+    queue_stale_listings(&mut connection, &state.config, &snapshot).await?;
 
     let now = Utc::now();
     let renewed_token = claims
@@ -110,4 +117,25 @@ fn list_changed_bike_ids(snapshot: &AccountSnapshot, known_revisions: &BikeRevis
         .filter(|(bike_id, revision)| known_revisions.get(bike_id) != Some(revision))
         .map(|(bike_id, _)| *bike_id)
         .collect()
+}
+
+async fn queue_stale_listings(
+    connection: &mut PgConnection,
+    config: &Config,
+    snapshot: &AccountSnapshot,
+) -> sqlx::Result<()> {
+    let max_age = match config.strava_webhook_secret {
+        Some(_) => MAX_LISTING_AGE_WITH_WEBHOOKS,
+        None => MAX_LISTING_AGE_WITHOUT_WEBHOOKS,
+    };
+    let stale_owner_ids: Vec<Uuid> = snapshot
+        .owner_listing_times
+        .iter()
+        .filter(|(_, listed_at)| Utc::now() - *listed_at > max_age)
+        .map(|(owner_id, _)| *owner_id)
+        .collect();
+    if stale_owner_ids.is_empty() {
+        return Ok(());
+    }
+    queue_listings(connection, &stale_owner_ids, ListingTrigger::Poll).await
 }

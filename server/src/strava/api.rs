@@ -15,7 +15,7 @@ use super::{
     resources::{Activity, Athlete, Gear},
     tokens::{load_tokens, refresh_tokens},
 };
-use crate::{config::append_path, state::AppState};
+use crate::{config::append_path, http::validation::GearId, state::AppState};
 
 const PAGE_SIZE: i64 = 200;
 /// Bounds the quota that one listing can use.
@@ -38,9 +38,9 @@ pub async fn fetch_bikes(state: &AppState, user_id: Uuid) -> StravaResult<Vec<Ge
 pub async fn fetch_gear(
     state: &AppState,
     user_id: Uuid,
-    gear_id: &str,
+    gear_id: &GearId,
 ) -> StravaResult<Option<Gear>> {
-    fetch_optional_json(state, user_id, &format!("/gear/{gear_id}")).await
+    fetch_optional_json(state, user_id, &format!("/gear/{}", gear_id.0)).await
 }
 
 /// Returns `None` for an activity that was deleted or is not visible with the granted scopes.

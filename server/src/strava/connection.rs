@@ -4,8 +4,19 @@
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
-use super::{api::fetch_athlete, oauth::Grant, tokens::encrypt_tokens};
-use crate::{db::bike_write::commit_and_push, domain::kinds::DistanceUnit, state::AppState};
+use super::{
+    api::fetch_athlete,
+    jobs::{ListingTrigger, queue_listings},
+    oauth::Grant,
+    scopes::has_permission,
+    tokens::encrypt_tokens,
+};
+use crate::{
+    db::{bike_write::commit_and_push, users::increment_related_bike_revisions},
+    domain::kinds::DistanceUnit,
+    models::StravaPermission::PrivateRides,
+    state::AppState,
+};
 
 /// Creates or updates the athlete's user, stores the grant and returns the user's id.
 pub async fn connect_athlete(
@@ -34,15 +45,9 @@ pub async fn connect_athlete(
     .fetch_one(&mut *transaction)
     .await?;
     let changed_bike_ids = match &previous {
-        Some(previous) if previous.display_name != grant.display_name => {
-            lock_bikes_showing_user(&mut transaction, user_id).await?
-        }
-        Some(previous) if previous.is_disconnected => {
-            lock_linked_bikes(&mut transaction, user_id).await?
-        }
-        _ => Vec::new(),
+        Some(previous) => update_bikes(&mut transaction, previous, grant, scopes).await?,
+        None => Vec::new(),
     };
-    increment_revisions(&mut transaction, &changed_bike_ids).await?;
     sqlx::query!(
         "
         insert into strava_connections (user_id, encrypted_tokens, scopes) values ($1, $2, $3)
@@ -55,6 +60,9 @@ pub async fn connect_athlete(
     )
     .execute(&mut *transaction)
     .await?;
+    if previous.is_some_and(|previous| previous.is_disconnected || previous.scopes != scopes) {
+        queue_listings(&mut transaction, &[user_id], ListingTrigger::Refresh).await?;
+    }
     commit_and_push(state, transaction, &changed_bike_ids, user_id).await?;
     Ok(user_id)
 }
@@ -66,7 +74,7 @@ pub(super) async fn disconnect_athlete(
     refused_encrypted_tokens: &str,
 ) -> sqlx::Result<()> {
     let mut transaction = state.pool.begin().await?;
-    let bike_ids = lock_linked_bikes(&mut transaction, user_id).await?;
+    let bike_ids = increment_linked_bike_revisions(&mut transaction, user_id).await?;
     let update = sqlx::query!(
         "
         update strava_connections set encrypted_tokens = null, disconnected_at = now()
@@ -78,13 +86,27 @@ pub(super) async fn disconnect_athlete(
     .execute(&mut *transaction)
     .await?;
     if update.rows_affected() == 0 {
-        return Ok(());
+        return transaction.rollback().await;
     }
     sqlx::query!("delete from strava_jobs where user_id = $1", user_id)
         .execute(&mut *transaction)
         .await?;
-    increment_revisions(&mut transaction, &bike_ids).await?;
     commit_and_push(state, transaction, &bike_ids, user_id).await
+}
+
+/// Records that Strava refuses to return the athlete's activities, whatever the grant said.
+pub(super) async fn remove_activity_scopes(pool: &PgPool, user_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "
+        update strava_connections
+        set scopes = array(select scope from unnest(scopes) scope where scope not like 'activity:%')
+        where user_id = $1
+        ",
+        user_id,
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
 }
 
 pub(super) async fn lock_linked_bikes(
@@ -103,6 +125,8 @@ pub(super) async fn lock_linked_bikes(
 }
 
 struct PreviousConnection {
+    user_id: Uuid,
+    scopes: Vec<String>,
     display_name: String,
     unit: DistanceUnit,
     is_disconnected: bool,
@@ -115,7 +139,8 @@ async fn load_previous_connection(
     sqlx::query_as!(
         PreviousConnection,
         r#"
-        select display_name, unit as "unit: _", disconnected_at is not null as "is_disconnected!"
+        select user_id, scopes, display_name, unit as "unit: _",
+            disconnected_at is not null as "is_disconnected!"
         from users
         join strava_connections on strava_connections.user_id = users.id
         where strava_athlete_id = $1
@@ -137,33 +162,43 @@ async fn fetch_initial_unit(state: &AppState, grant: &Grant) -> DistanceUnit {
     }
 }
 
-/// A former member's name still appears on their events and their notes edit.
-async fn lock_bikes_showing_user(
+/// Applies a returning athlete's new grant to their bikes. Returns those whose payload changed.
+async fn update_bikes(
     connection: &mut PgConnection,
-    user_id: Uuid,
+    previous: &PreviousConnection,
+    grant: &Grant,
+    scopes: &[String],
 ) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!(
-        "
-        select id from bikes
-        where id in (
-            select bike_id from memberships where user_id = $1 and revoked_at is null
-            union select bike_id from service_events where actor_id = $1
-            union select id from bikes where notes_edited_by = $1
+    let changed_bike_ids = if previous.display_name != grant.display_name {
+        increment_related_bike_revisions(connection, previous.user_id).await?
+    } else if previous.is_disconnected {
+        increment_linked_bike_revisions(connection, previous.user_id).await?
+    } else {
+        Vec::new()
+    };
+    // The gear's distance at import held the private rides that could not be listed until now.
+    if has_permission(scopes, PrivateRides) && !has_permission(&previous.scopes, PrivateRides) {
+        sqlx::query!(
+            "update bikes set strava_needs_initial_listing = true where id = any($1)",
+            &lock_linked_bikes(connection, previous.user_id).await?,
         )
-        order by id for no key update
-        ",
-        user_id,
-    )
-    .fetch_all(connection)
-    .await
+        .execute(connection)
+        .await?;
+    }
+    Ok(changed_bike_ids)
 }
 
-async fn increment_revisions(connection: &mut PgConnection, bike_ids: &[Uuid]) -> sqlx::Result<()> {
+/// Marks a change of `stravaLinkStatus`, and returns the bikes' ids.
+async fn increment_linked_bike_revisions(
+    connection: &mut PgConnection,
+    owner_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
+    let bike_ids = lock_linked_bikes(connection, owner_id).await?;
     sqlx::query!(
         "update bikes set revision = revision + 1 where id = any($1)",
-        bike_ids,
+        &bike_ids,
     )
     .execute(connection)
     .await?;
-    Ok(())
+    Ok(bike_ids)
 }

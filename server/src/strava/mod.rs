@@ -4,11 +4,16 @@ pub mod api;
 pub mod cipher;
 pub mod connection;
 pub mod error;
+pub mod jobs;
+pub mod link;
 pub mod oauth;
 mod quota;
 pub mod resources;
 pub mod scopes;
+pub mod status;
+mod sync;
 pub mod tokens;
+pub mod worker;
 
 use std::time::Duration;
 

@@ -53,6 +53,14 @@ pub async fn revoke_stored_grant(state: &AppState, user_id: Uuid) {
     }
 }
 
+/// Disconnects the athlete if Strava refuses the refresh token. A refresh uses no read quota.
+pub(super) async fn check_access(state: &AppState, user_id: Uuid) -> StravaResult<()> {
+    if let Some(tokens) = load_tokens(state, user_id).await? {
+        refresh_tokens(state, user_id, tokens).await?;
+    }
+    Ok(())
+}
+
 /// Replaces `stale_tokens`. Runs in its own task: the caller's future is dropped when its client
 /// disconnects, which would lose a refresh token that Strava has already rotated.
 pub(super) async fn refresh_tokens(

@@ -1,0 +1,209 @@
+//! The job queue. An athlete has at most one job of each kind, or one for each activity, and a
+//! lease on the athlete's connection makes them run one at a time across all server processes.
+
+use chrono::TimeDelta;
+use sqlx::{PgConnection, PgPool};
+use uuid::Uuid;
+
+/// A job whose process was killed is claimed again after this long.
+const LEASE_DURATION: TimeDelta = TimeDelta::seconds(30);
+const FIRST_RETRY_DELAY: TimeDelta = TimeDelta::seconds(30);
+const MAX_RETRY_DELAY: TimeDelta = TimeDelta::hours(1);
+/// About a day of retries. A listing is retried without limit.
+const MAX_WEBHOOK_JOB_FAILURES: i32 = 30;
+
+#[derive(Debug, Clone, Copy, PartialEq, sqlx::Type)]
+#[sqlx(type_name = "strava_job_kind", rename_all = "snake_case")]
+pub enum JobKind {
+    /// Reconciles all recent rides.
+    Listing,
+    /// Reconciles the one ride that a webhook event named.
+    Activity,
+    /// Asks Strava whether the athlete has withdrawn access.
+    AccessCheck,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq)]
+pub enum ListingTrigger {
+    /// The latest listing is old.
+    Poll,
+    /// A user asked for recent rides.
+    Refresh,
+    /// A user asked for everything since the import.
+    Resync,
+}
+
+#[derive(Debug)]
+pub(super) struct Job {
+    pub user_id: Uuid,
+    pub kind: JobKind,
+    pub activity_id: i64,
+    pub is_full_history: bool,
+    id: i64,
+    request_count: i64,
+    failure_count: i32,
+    lease_id: Uuid,
+}
+
+/// Skips users who have no linked bike or whose rides cannot be read.
+pub async fn queue_listings(
+    connection: &mut PgConnection,
+    user_ids: &[Uuid],
+    trigger: ListingTrigger,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "
+        insert into strava_jobs (user_id, kind, is_poll, is_full_history)
+        select user_id, 'listing', $2, $3 from syncable_athletes
+        where user_id = any($1)
+        order by user_id
+        on conflict (user_id, kind, activity_id) do update
+        set request_count = strava_jobs.request_count + 1, is_poll = false,
+            is_full_history = strava_jobs.is_full_history or excluded.is_full_history,
+            run_at = least(strava_jobs.run_at, now())
+        where not excluded.is_poll
+        ",
+        user_ids,
+        trigger == ListingTrigger::Poll,
+        trigger == ListingTrigger::Resync,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn queue_activity(pool: &PgPool, athlete_id: i64, activity_id: i64) -> sqlx::Result<()> {
+    sqlx::query!(
+        "
+        insert into strava_jobs (user_id, kind, activity_id)
+        select user_id, 'activity', $2
+        from syncable_athletes join users on users.id = user_id
+        where strava_athlete_id = $1
+        on conflict (user_id, kind, activity_id) do update
+        set request_count = strava_jobs.request_count + 1, run_at = least(strava_jobs.run_at, now())
+        ",
+        athlete_id,
+        activity_id,
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
+pub async fn queue_access_check(pool: &PgPool, athlete_id: i64) -> sqlx::Result<()> {
+    sqlx::query!(
+        "
+        insert into strava_jobs (user_id, kind)
+        select user_id, 'access_check'
+        from strava_connections join users on users.id = user_id
+        where strava_athlete_id = $1 and disconnected_at is null
+        on conflict (user_id, kind, activity_id) do update
+        set request_count = strava_jobs.request_count + 1
+        ",
+        athlete_id,
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
+/// Takes the lease for the oldest runnable job; polls come last.
+pub(super) async fn claim_job(
+    pool: &PgPool,
+    min_listing_interval: TimeDelta,
+) -> sqlx::Result<Option<Job>> {
+    sqlx::query_as!(
+        Job,
+        r#"
+        with job as (
+            select strava_jobs.*
+            from strava_jobs
+            join strava_connections using (user_id)
+            cross join strava_quota
+            where greatest(
+                run_at, lease_expires_at, paused_until,
+                case when is_poll then polls_paused_until end,
+                case when kind = 'listing' then last_listing_started_at + $1 end
+            ) <= now()
+            order by is_poll, run_at
+            limit 1
+            for no key update of strava_connections, strava_jobs skip locked
+        )
+        update strava_connections
+        set lease_id = gen_random_uuid(), lease_expires_at = now() + $2,
+            last_listing_started_at =
+                case when job.kind = 'listing' then now() else last_listing_started_at end
+        from job
+        where strava_connections.user_id = job.user_id
+        returning job.id, job.user_id, job.kind as "kind: _", job.activity_id, job.is_full_history,
+            job.request_count, job.failure_count, lease_id as "lease_id!"
+        "#,
+        min_listing_interval as _,
+        LEASE_DURATION as _,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+/// Returns false if the lease has passed to another worker or the account was deleted.
+pub(super) async fn renew_lease(pool: &PgPool, job: &Job) -> sqlx::Result<bool> {
+    let update = sqlx::query!(
+        "
+        update strava_connections set lease_expires_at = now() + $3
+        where user_id = $1 and lease_id = $2
+        ",
+        job.user_id,
+        job.lease_id,
+        LEASE_DURATION as _,
+    )
+    .execute(pool)
+    .await?;
+    Ok(update.rows_affected() == 1)
+}
+
+pub(super) async fn release_lease(pool: &PgPool, job: &Job) -> sqlx::Result<()> {
+    sqlx::query!(
+        "
+        update strava_connections set lease_id = null, lease_expires_at = null
+        where user_id = $1 and lease_id = $2
+        ",
+        job.user_id,
+        job.lease_id,
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
+/// A job that was requested again while it ran stays queued: the run may have read too early.
+pub(super) async fn complete_job(pool: &PgPool, job: &Job) -> sqlx::Result<()> {
+    sqlx::query!(
+        "delete from strava_jobs where id = $1 and request_count = $2",
+        job.id,
+        job.request_count,
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
+pub(super) async fn schedule_retry(pool: &PgPool, job: &Job) -> sqlx::Result<()> {
+    if job.kind != JobKind::Listing && job.failure_count >= MAX_WEBHOOK_JOB_FAILURES {
+        return complete_job(pool, job).await;
+    }
+    let backoff_factor = 2_i32.saturating_pow(job.failure_count.unsigned_abs());
+    sqlx::query!(
+        "
+        update strava_jobs
+        set failure_count = failure_count + 1,
+            run_at = case when request_count = $2 then now() + $3 else now() end
+        where id = $1
+        ",
+        job.id,
+        job.request_count,
+        MAX_RETRY_DELAY.min(FIRST_RETRY_DELAY * backoff_factor) as _,
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
