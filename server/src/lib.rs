@@ -13,3 +13,4 @@ pub mod routes;
 pub mod server;
 pub mod state;
 pub mod strava;
+pub mod web;

@@ -5,20 +5,27 @@ use super::bike_write::{list_push_messages, send_push_messages};
 use crate::{
     http::error::{ApiError, ApiResult, ErrorCode},
     state::AppState,
+    strava::{oauth::Tokens, tokens::load_tokens},
 };
 
 const MAX_BIKES_PER_ACCOUNT: i64 = 500;
 
 /// Serializes the checks of a user's limits. Take this lock before any bike's.
 pub async fn lock_user(transaction: &mut PgTransaction<'_>, user_id: Uuid) -> ApiResult<()> {
-    sqlx::query!(
+    if !lock_user_if_exists(transaction, user_id).await? {
+        return Err(ApiError::unauthorized());
+    }
+    Ok(())
+}
+
+async fn lock_user_if_exists(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<bool> {
+    let user = sqlx::query!(
         "select id from users where id = $1 for no key update",
         user_id
     )
-    .fetch_optional(&mut **transaction)
-    .await?
-    .ok_or_else(ApiError::unauthorized)?;
-    Ok(())
+    .fetch_optional(connection)
+    .await?;
+    Ok(user.is_some())
 }
 
 /// Owned and joined bikes both count. The caller holds the user's lock.
@@ -30,10 +37,7 @@ pub async fn require_bike_capacity(connection: &mut PgConnection, user_id: Uuid)
     .fetch_one(connection)
     .await?;
     if bike_count >= MAX_BIKES_PER_ACCOUNT {
-        return Err(ApiError::new(
-            ErrorCode::LimitReached,
-            format!("an account can have at most {MAX_BIKES_PER_ACCOUNT} bikes"),
-        ));
+        return Err(ApiError::limit_reached("bikes", MAX_BIKES_PER_ACCOUNT));
     }
     Ok(())
 }
@@ -69,10 +73,16 @@ pub async fn require_shared_bike(
 }
 
 /// Deletes the account and all that it owns. Its entries on other users' bikes stay without an
-/// author, so no counter there changes.
-pub async fn delete_user(state: &AppState, user_id: Uuid) -> ApiResult<()> {
+/// author, so no counter there changes. Repeating it succeeds.
+pub async fn delete_user(state: &AppState, user_id: Uuid) -> sqlx::Result<()> {
+    let tokens = load_tokens(state, user_id).await.unwrap_or_else(|error| {
+        tracing::warn!(error = format!("{error:#}"), "cannot load Strava tokens");
+        None
+    });
     let mut transaction = state.pool.begin().await?;
-    lock_user(&mut transaction, user_id).await?;
+    if !lock_user_if_exists(&mut transaction, user_id).await? {
+        return Ok(());
+    }
     let bike_ids = increment_related_bike_revisions(&mut transaction, user_id).await?;
     let messages = list_push_messages(&mut transaction, &bike_ids, user_id).await?;
     sqlx::query!("delete from bikes where owner_id = $1", user_id)
@@ -82,8 +92,18 @@ pub async fn delete_user(state: &AppState, user_id: Uuid) -> ApiResult<()> {
         .execute(&mut *transaction)
         .await?;
     transaction.commit().await?;
+
+    if let Some(tokens) = tokens {
+        spawn_grant_revocation(state, tokens);
+    }
     send_push_messages(state, &messages).await;
     Ok(())
+}
+
+/// Runs in its own task, so that no response waits for Strava.
+pub fn spawn_grant_revocation(state: &AppState, tokens: Tokens) {
+    let strava = state.strava.clone();
+    tokio::spawn(async move { strava.oauth.revoke_grant(&tokens).await });
 }
 
 /// Marks every bike whose payload can name the user as changed, and returns their ids. Rows are

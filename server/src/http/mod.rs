@@ -22,7 +22,7 @@ use tower_http::{
 };
 use tracing::{Level, Span};
 
-use crate::{crash_reports, routes, state::AppState};
+use crate::{crash_reports, routes, state::AppState, web};
 use error::{ApiError, ApiResult, ErrorCode};
 use rate_limit::{AddressLimiter, limit_by_address};
 
@@ -32,6 +32,7 @@ const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 pub fn build_router(state: AppState) -> Router {
     let limiter = Arc::new(AddressLimiter::new(state.config.client_ip_header.clone()));
     let router = Router::from(routes::build_router())
+        .merge(web::build_router())
         .fallback(async || ApiError::new(ErrorCode::NotFound, "no route matches this path"))
         .layer(middleware::map_request_with_state(
             limiter,

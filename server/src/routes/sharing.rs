@@ -17,7 +17,7 @@ use crate::{
         share_codes::replace_share_code,
     },
     http::{
-        error::{ApiError, ApiResult, ErrorCode},
+        error::{ApiError, ApiResult},
         extract::Path,
         session::CurrentUser,
     },
@@ -104,13 +104,7 @@ async fn end_membership(
     .execute(connection)
     .await?;
     if result.rows_affected() == 0 {
-        return Err(ApiError::new(
-            ErrorCode::NotFound,
-            format!(
-                "user {member_id} is not a member of bike {}",
-                access.bike_id
-            ),
-        ));
+        return Err(ApiError::not_found("member", member_id));
     }
     Ok(())
 }
