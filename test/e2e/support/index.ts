@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+
+export { getPastTimestamp } from '../../../dev/sample-data/dates';
+export { endRateLimitPause, environment, test } from './fixtures';
+export type { Rider } from './rider';
+export { approveConsent, openConsentPage, signIn } from './sign-in';
