@@ -5,7 +5,6 @@ import { concurrently } from 'concurrently';
 import pWaitFor from 'p-wait-for';
 
 const POLL_INTERVAL_MS = 100;
-const KILL_TIMEOUT_MS = 5000;
 
 export interface Command {
   name: string;
@@ -37,7 +36,6 @@ export async function superviseCommands(
 ): Promise<void> {
   const group = concurrently(commands, {
     killOthersOn: ['success', 'failure'],
-    killTimeout: KILL_TIMEOUT_MS,
     prefixColors: 'auto',
     padPrefix: true,
   });
