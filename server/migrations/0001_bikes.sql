@@ -77,6 +77,8 @@ create table chains (
     initial_preset_id uuid references presets on delete set null,
     initial_distance_since_apply_m bigint not null,
     initial_distance_since_degrease_m bigint not null,
+    -- The "last done" date that the owner entered in a degrease reminder.
+    initial_degreased_at timestamptz,
     initial_total_distance_m bigint not null,
     initial_quick_link_splits integer not null,
     created_at timestamptz not null default now(),

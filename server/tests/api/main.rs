@@ -1,14 +1,34 @@
 //! HTTP tests. `#[sqlx::test]` gives each its own database on the server at `DATABASE_URL`.
 
+mod arrival_order;
+mod bike_roles;
+mod bikes;
+mod catalog;
+mod chains;
+mod degrease_reminder;
+mod event_removal;
+mod events;
 mod export;
+mod flags;
 mod health;
+mod health;
+mod input_validation;
 mod join;
+mod middleware;
 mod middleware;
 mod mutes;
 mod nicknames;
+mod notes;
 mod openapi;
+mod openapi;
+mod preset_usage;
+mod presets;
 mod push;
 mod rate_limit;
+mod reminders;
+mod rides;
 mod sessions;
 mod sharing;
 mod support;
+mod sync;
+mod timeline;

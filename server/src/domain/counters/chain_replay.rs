@@ -9,11 +9,11 @@ use crate::domain::kinds::{ChainKind, ChainState, EventKind};
 
 /// One chain's state while its bike's records are replayed in date order.
 pub struct ChainReplay {
-    pub created_at: DateTime<Utc>,
     pub kind: ChainKind,
-    pub since_degrease: DistanceCounter,
     pub rides_since_apply: Vec<RideRecord>,
+    initial_degreased_at: DateTime<Utc>,
     since_apply: DistanceCounter,
+    since_degrease: DistanceCounter,
     total: DistanceCounter,
     preset_id: Option<Uuid>,
     quick_link_splits: i32,
@@ -27,8 +27,8 @@ pub struct ChainReplay {
 impl ChainReplay {
     pub fn new(chain: &ChainRecord) -> Self {
         Self {
-            created_at: chain.created_at,
             kind: chain.initial_kind,
+            initial_degreased_at: chain.initial_degreased_at.unwrap_or(chain.created_at),
             since_degrease: DistanceCounter::new(chain.initial_distance_since_degrease_m),
             rides_since_apply: Vec::new(),
             since_apply: DistanceCounter::new(chain.initial_distance_since_apply_m),
@@ -116,9 +116,16 @@ impl ChainReplay {
         }
     }
 
-    fn get_degrease_distance(&self) -> i64 {
+    pub fn get_degrease_date(&self) -> DateTime<Utc> {
+        self.since_degrease
+            .last_reset_at
+            .unwrap_or(self.initial_degreased_at)
+    }
+
+    /// A corrected initial value can be negative, and exceed the rides once some are removed.
+    pub fn get_degrease_distance(&self) -> i64 {
         match self.kind {
-            ChainKind::Oil => self.since_degrease.distance_m,
+            ChainKind::Oil => self.since_degrease.distance_m.max(0),
             ChainKind::Wax => 0,
         }
     }

@@ -7,6 +7,8 @@ mod recent_riding;
 mod records;
 mod reminder_replay;
 mod results;
+#[cfg(test)]
+mod tests;
 
 use std::collections::HashMap;
 

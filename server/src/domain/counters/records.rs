@@ -25,6 +25,7 @@ pub struct ChainRecord {
     pub initial_preset_id: Option<Uuid>,
     pub initial_distance_since_apply_m: i64,
     pub initial_distance_since_degrease_m: i64,
+    pub initial_degreased_at: Option<DateTime<Utc>>,
     pub initial_total_distance_m: i64,
     pub initial_quick_link_splits: i32,
 }

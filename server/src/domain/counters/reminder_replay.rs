@@ -36,13 +36,13 @@ impl<'a> ReminderReplay<'a> {
         }
     }
 
-    /// Returns the reminder's values from before the check. A check dated before the "last done"
-    /// date that the owner entered is history only.
+    /// Returns the reminder's values from before the check. A check dated at or before the
+    /// "last done" date that the owner entered is history only.
     pub fn apply_check(&mut self, at: DateTime<Utc>) -> PrevCounters {
         if self
             .reminder
             .initial_done_at
-            .is_some_and(|done_at| at < done_at)
+            .is_some_and(|done_at| at <= done_at)
         {
             return PrevCounters::default();
         }
@@ -65,10 +65,7 @@ impl<'a> ReminderReplay<'a> {
         let oiled_chain = fitted_chain.filter(|chain| chain.kind == ChainKind::Oil);
         let (last_done_at, distance_since_done_m) = match (is_degrease, oiled_chain) {
             (false, _) => (self.last_done_at, self.get_distance_since_done()),
-            (true, Some(chain)) => (
-                self.get_degrease_date(chain),
-                chain.since_degrease.distance_m,
-            ),
+            (true, Some(chain)) => (chain.get_degrease_date(), chain.get_degrease_distance()),
             (true, None) => (self.last_done_at, 0),
         };
         ReminderCounters {
@@ -82,13 +79,5 @@ impl<'a> ReminderReplay<'a> {
     /// A negative offset can exceed the rides once some of them are removed.
     fn get_distance_since_done(&self) -> i64 {
         self.since_done.distance_m.max(0)
-    }
-
-    fn get_degrease_date(&self, chain: &ChainReplay) -> DateTime<Utc> {
-        chain
-            .since_degrease
-            .last_reset_at
-            .or(self.reminder.initial_done_at)
-            .unwrap_or(chain.created_at)
     }
 }

@@ -52,6 +52,13 @@ pub struct ChainCounters {
     pub has_history: bool,
 }
 
+impl ChainCounters {
+    /// True for the chain that a degrease reminder reads.
+    pub fn is_fitted_and_oiled(&self) -> bool {
+        self.state == ChainState::Fitted && self.kind == ChainKind::Oil
+    }
+}
+
 #[derive(Debug, Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct WearMeasurement {

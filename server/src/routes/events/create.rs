@@ -166,7 +166,7 @@ async fn resolve_check(
     let (chain_id, _) = [event.created_at, event.at, Utc::now()]
         .into_iter()
         .flat_map(|instant| compute_chains_at(&records, instant))
-        .find(|(_, chain)| chain.state == ChainState::Fitted && chain.kind == ChainKind::Oil)
+        .find(|(_, chain)| chain.is_fitted_and_oiled())
         .ok_or_else(|| {
             ApiError::new(
                 ErrorCode::ReminderPaused,

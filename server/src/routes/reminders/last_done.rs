@@ -6,20 +6,22 @@ use uuid::Uuid;
 
 use crate::{
     db::recompute::load_bike_records,
-    domain::{
-        counters::{BikeRecords, ReminderCounters, ReminderRecord, compute_counters},
-        kinds::ReminderType,
-    },
+    domain::counters::{BikeRecords, ReminderCounters, ReminderRecord, compute_counters},
     http::error::{ApiError, ApiResult, ErrorCode},
 };
 
 /// Values that are omitted, or equal to the current ones, change nothing.
+#[derive(Clone, Copy)]
+pub struct LastDone {
+    pub at: Option<DateTime<Utc>>,
+    pub distance_since_m: Option<i64>,
+}
+
 pub async fn store_last_done(
     connection: &mut PgConnection,
     bike_id: Uuid,
     reminder_id: Uuid,
-    done_at: Option<DateTime<Utc>>,
-    since_done_m: Option<i64>,
+    last_done: LastDone,
 ) -> ApiResult<()> {
     let records = load_bike_records(connection, bike_id).await?;
     let mut reminder = records
@@ -28,10 +30,10 @@ pub async fn store_last_done(
         .find(|reminder| reminder.id == reminder_id)
         .cloned()
         .ok_or_else(|| ApiError::not_found("reminder", reminder_id))?;
-    if let Some(done_at) = done_at {
+    if let Some(done_at) = last_done.at {
         set_done_date(&records, &mut reminder, done_at)?;
     }
-    if let Some(since_done_m) = since_done_m {
+    if let Some(since_done_m) = last_done.distance_since_m {
         set_distance_since_done(&records, &mut reminder, since_done_m)?;
     }
     sqlx::query!(
@@ -45,24 +47,33 @@ pub async fn store_last_done(
     Ok(())
 }
 
+/// A JavaScript client returns a stored date truncated to milliseconds.
+pub fn is_same_date(entered_at: DateTime<Utc>, stored_at: DateTime<Utc>) -> bool {
+    entered_at.timestamp_millis() == stored_at.timestamp_millis()
+}
+
+pub fn require_no_later_check(
+    done_at: DateTime<Utc>,
+    checked_at: Option<DateTime<Utc>>,
+) -> ApiResult<()> {
+    match checked_at {
+        Some(checked_at) if done_at < checked_at => Err(ApiError::new(
+            ErrorCode::LaterEventExists,
+            format!("lastDoneAt: {done_at} is before the latest check, at {checked_at}"),
+        )),
+        _ => Ok(()),
+    }
+}
+
 fn set_done_date(
     records: &BikeRecords,
     reminder: &mut ReminderRecord,
     done_at: DateTime<Utc>,
 ) -> ApiResult<()> {
-    // A JavaScript client returns the current date truncated to milliseconds.
-    let current_done_at = compute_reminder(records, reminder).last_done_at;
-    if done_at.timestamp_millis() == current_done_at.timestamp_millis() {
+    if is_same_date(done_at, compute_reminder(records, reminder).last_done_at) {
         return Ok(());
     }
-    if let Some(checked_at) = find_latest_check_date(records, reminder.id)
-        && done_at < checked_at
-    {
-        return Err(ApiError::new(
-            ErrorCode::LaterEventExists,
-            format!("lastDoneAt: {done_at} is before the latest check, at {checked_at}"),
-        ));
-    }
+    require_no_later_check(done_at, find_latest_check_date(records, reminder.id))?;
     reminder.initial_done_at = Some(done_at);
     reminder.initial_offset_m = None;
     Ok(())
@@ -76,11 +87,6 @@ fn set_distance_since_done(
     let current = compute_reminder(records, reminder);
     if since_done_m == current.distance_since_done_m {
         return Ok(());
-    }
-    if reminder.reminder_type == ReminderType::Degrease {
-        return Err(ApiError::invalid_input(
-            "distanceSinceDoneM: a degrease reminder reads the fitted chain's distance",
-        ));
     }
     // The latest check would reset the offset, unless the initial values start at its date.
     if find_latest_check_date(records, reminder.id).is_some() {

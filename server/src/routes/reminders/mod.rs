@@ -1,3 +1,4 @@
+mod last_degrease;
 mod last_done;
 
 use axum::{Json, extract::State};
@@ -22,7 +23,8 @@ use crate::{
     models::Bike,
     state::AppState,
 };
-use last_done::store_last_done;
+use last_degrease::store_last_degrease;
+use last_done::{LastDone, store_last_done};
 
 const MAX_REMINDERS_PER_BIKE: i64 = 1000;
 
@@ -46,8 +48,8 @@ struct SaveReminderRequest {
     days: Option<DayCount>,
     /// If omitted, a new reminder starts now and an existing one keeps its date.
     last_done_at: Option<Timestamp>,
-    /// Replaces the distance that the rides give. A degrease reminder reads its chain's distance,
-    /// and refuses any other value.
+    /// Replaces the distance that the rides give. For a degrease reminder, this and `lastDoneAt`
+    /// describe the fitted chain and apply only until its first logged degrease.
     distance_since_done_m: Option<InitialDistance>,
 }
 
@@ -93,17 +95,14 @@ async fn save_reminder(
     require_reminder_capacity(&mut transaction, bike_id, reminder_id).await?;
     upsert_reminder(&mut transaction, bike_id, reminder_id, &request).await?;
 
-    let done_at = request.last_done_at.map(Timestamp::clamp_to_now);
-    let since_done_m = request.distance_since_done_m.map(|distance| distance.0);
-    if done_at.is_some() || since_done_m.is_some() {
-        store_last_done(
-            &mut transaction,
-            bike_id,
-            reminder_id,
-            done_at,
-            since_done_m,
-        )
-        .await?;
+    let last_done = LastDone {
+        at: request.last_done_at.map(Timestamp::clamp_to_now),
+        distance_since_m: request.distance_since_done_m.map(|distance| distance.0),
+    };
+    if request.reminder_type == ReminderType::Degrease {
+        store_last_degrease(&mut transaction, bike_id, reminder_id, last_done).await?;
+    } else {
+        store_last_done(&mut transaction, bike_id, reminder_id, last_done).await?;
     }
     commit_bike_write(&state, transaction, access)
         .await

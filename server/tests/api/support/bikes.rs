@@ -1,12 +1,12 @@
 //! Builds bikes and their records. A `fields` argument is merged over the request's defaults.
 
-use axum_test::TestRequest;
+use axum_test::{TestRequest, TestResponse};
 use chrono::{DateTime, SubsecRound, TimeDelta, Utc};
 use quietlink_server::db::recompute::recompute_bike;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestApp, TestUser, read_success};
+use super::{TestApp, TestUser, assert_error, read_success};
 
 #[derive(Debug, Clone, Copy)]
 pub struct TestBike {
@@ -46,6 +46,14 @@ impl TestUser {
 
     pub async fn sync_chain(&self, bike: TestBike, chain_id: Uuid) -> Value {
         find_by_id(&self.sync_bike(bike).await["chains"], chain_id).clone()
+    }
+
+    pub async fn sync_reminder(&self, bike: TestBike, reminder_id: Uuid) -> Value {
+        find_by_id(&self.sync_bike(bike).await["reminders"], reminder_id).clone()
+    }
+
+    pub fn patch_chain(&self, bike: TestBike, chain_id: Uuid, body: Value) -> TestRequest {
+        self.patch(&bike.build_path(&format!("/chains/{chain_id}")), body)
     }
 
     /// Adds a waxed chain to the shelf.
@@ -184,6 +192,27 @@ pub fn find_by_id(items: &Value, id: Uuid) -> &Value {
         .iter()
         .find(|item| item["id"] == json!(id));
     item.unwrap_or_else(|| panic!("no item has id {id} in {items}"))
+}
+
+/// Returns the array of each item's `field`.
+#[track_caller]
+pub fn list_field(items: &Value, field: &str) -> Value {
+    items
+        .as_array()
+        .unwrap()
+        .iter()
+        .map(|item| item[field].clone())
+        .collect()
+}
+
+#[track_caller]
+pub fn assert_invalid_field(response: &TestResponse, expected_field: &str) {
+    assert_error(response, 422, "invalid_input");
+    let message = response.json::<Value>()["message"].to_string();
+    assert!(
+        message.contains(expected_field),
+        "expected {expected_field} in {message}"
+    );
 }
 
 /// In whole seconds, so that the instant is returned unchanged.

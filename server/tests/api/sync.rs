@@ -1,0 +1,60 @@
+use serde_json::{Value, json};
+use sqlx::PgPool;
+
+use crate::support::{TestApp, TestUser, list_field, read_success};
+
+async fn sync_changes(user: &TestUser, sync_token: &Value) -> Value {
+    read_success(
+        user.post("/v1/sync", json!({ "syncToken": sync_token }))
+            .await,
+    )
+}
+
+#[sqlx::test]
+async fn unchanged_sync_returns_ids_without_bikes(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let (owner, bike) = app.create_owner_and_bike().await;
+    let first = owner.sync_account().await;
+
+    let second = sync_changes(&owner, &first["syncToken"]).await;
+
+    assert_eq!(second["bikeIds"], json!([bike.id]));
+    assert_eq!(second["bikes"], json!([]));
+}
+
+#[sqlx::test]
+async fn sync_returns_only_changed_bike(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let (owner, bike) = app.create_owner_and_bike().await;
+    owner.create_bike().await;
+    let first = owner.sync_account().await;
+    let changed_bike = read_success(owner.post_event(bike, json!({ "kind": "wax" })).await);
+
+    let second = sync_changes(&owner, &first["syncToken"]).await;
+
+    assert_eq!(second["bikes"], json!([changed_bike]));
+}
+
+#[sqlx::test]
+async fn unreadable_token_returns_every_bike(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let (owner, bike) = app.create_owner_and_bike().await;
+
+    let body = sync_changes(&owner, &json!("not a token")).await;
+
+    assert_eq!(list_field(&body["bikes"], "id"), json!([bike.id]));
+}
+
+#[sqlx::test]
+async fn token_of_another_user_reveals_no_bike(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let (owner, bike) = app.create_owner_and_bike().await;
+    let other_user = app.create_user("Kim").await;
+    let first = owner.sync_account().await;
+    owner.log_event(bike, json!({ "kind": "wax" })).await;
+
+    let body = sync_changes(&other_user, &first["syncToken"]).await;
+
+    assert_eq!(body["bikeIds"], json!([]));
+    assert_eq!(body["bikes"], json!([]));
+}
