@@ -1,0 +1,64 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, getToneBorder, radii, sizes, spacing, toneColors, type Tone } from '@/theme';
+
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+export interface BannerProps {
+  icon: IconName;
+  message: string;
+  detail?: string;
+  tone?: Tone;
+  action?: Omit<ButtonProps, 'variant'>;
+}
+
+export function Banner({ icon, message, detail, tone = 'neutral', action }: BannerProps) {
+  return (
+    <Row
+      wrap
+      justify="flex-end"
+      role={tone === 'critical' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[
+        styles.banner,
+        { borderColor: getToneBorder(tone) },
+        tone === 'brand' && styles.brand,
+      ]}
+    >
+      <Row style={styles.content}>
+        <Icon name={icon} size={19} color={toneColors[tone]} />
+        <Column fill>
+          <Text variant="secondary" color="textPrimary">
+            {message}
+          </Text>
+          {detail && <Text variant="secondary">{detail}</Text>}
+        </Column>
+      </Row>
+      {action && <Button variant="text" {...action} />}
+    </Row>
+  );
+}
+
+export function ErrorBanner(props: Omit<BannerProps, 'icon' | 'tone'>) {
+  return <Banner icon="alert-circle-outline" tone="critical" {...props} />;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    rowGap: 0,
+    paddingHorizontal: spacing.medium,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    backgroundColor: colors.insetBackground,
+  },
+  brand: { backgroundColor: colors.brandBackground },
+  content: {
+    flexGrow: 1,
+    flexBasis: 170,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.small,
+  },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title: ReactNode;
+  subtitle?: string;
+  onBack?: () => void;
+  /** They take a second row when they would crowd the title. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Row
+      wrap
+      justify="flex-end"
+      style={[styles.header, { paddingTop: insets.top + spacing.small }]}
+    >
+      <Row style={[styles.main, !onBack && styles.withoutBack]}>
+        {onBack && (
+          <IconButton
+            icon="chevron-left"
+            color="textPrimary"
+            accessibilityLabel={t('common.back')}
+            onPress={onBack}
+          />
+        )}
+        <Column style={styles.titles}>
+          {typeof title === 'string' ? (
+            <Text variant={onBack ? 'cardTitle' : 'title'} role="heading">
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+          {subtitle && <Text variant="caption">{subtitle}</Text>}
+        </Column>
+      </Row>
+      {actions && <Row style={styles.actions}>{actions}</Row>}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: 0,
+    paddingHorizontal: spacing.tiny,
+    paddingBottom: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.screenBackground,
+  },
+  main: { flexGrow: 1, gap: 0, maxWidth: '100%', minHeight: sizes.touchTarget },
+  withoutBack: { paddingLeft: spacing.medium },
+  titles: { flexShrink: 1, paddingRight: spacing.tiny },
+  actions: { gap: 0 },
+});

@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: Option<Value>[];
+  /** An array makes the options checkboxes instead of radio buttons. */
+  selection: Value | Value[] | null;
+  onSelect: (value: Value) => void;
+  /** `chips` are separate and wrap onto more lines. */
+  variant?: 'segments' | 'chips';
+}
+
+export function SegmentedControl<Value extends string | number>({
+  accessibilityLabel,
+  options,
+  selection,
+  onSelect,
+  variant = 'segments',
+}: SegmentedControlProps<Value>) {
+  const isMultiple = Array.isArray(selection);
+  return (
+    <View
+      role={isMultiple ? 'group' : 'radiogroup'}
+      aria-label={accessibilityLabel}
+      style={styles[variant]}
+    >
+      {options.map(({ value, label, icon }) => {
+        const isSelected = isMultiple ? selection.includes(value) : selection === value;
+        const color = isSelected ? 'brandText' : 'textPrimary';
+        return (
+          <Touchable
+            key={value}
+            role={isMultiple ? 'checkbox' : 'radio'}
+            aria-label={label}
+            aria-checked={isSelected}
+            onPress={() => onSelect(value)}
+            style={[
+              styles.option,
+              variant === 'chips' ? styles.chip : styles.segment,
+              isSelected && styles.selected,
+            ]}
+          >
+            {icon && <Icon name={icon} size={17} color={color} />}
+            <Text color={color} style={styles.label}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: {
+    flexDirection: 'row',
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+  },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  option: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingVertical: spacing.tiny,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  // The negative margin puts a selected segment's border on top of the group's.
+  segment: { flex: 1, margin: -1, paddingHorizontal: spacing.tiny, borderColor: 'transparent' },
+  chip: { maxWidth: '100%', paddingHorizontal: 10, borderColor: colors.controlBorder },
+  selected: { borderColor: colors.brand, backgroundColor: colors.brandBackground },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,58 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import type { Bike, Chain, Preset } from '@/api/types';
+
+const DUE_PERCENT = 90;
+/** A rate this low gives a date too distant to mean anything. */
+const MAX_FORECAST_DAYS = 3650;
+
+export type FittedChainStatus = 'no_preset' | 'on_track' | 'due' | 'overdue';
+export type ChainStatus = FittedChainStatus | 'ready' | 'used' | 'retired';
+
+export function findFittedChain(bike: Bike): Chain | undefined {
+  return bike.chains.find((chain) => chain.state === 'fitted');
+}
+
+export function findChainPreset(bike: Bike, chain: Chain): Preset | undefined {
+  return bike.presets.find((preset) => preset.id === chain.presetId);
+}
+
+/** The Ready chain with the least total distance, which keeps wear even across a rotation. */
+export function findReadyChain(bike: Bike): Chain | undefined {
+  return bike.chains.filter(isChainReady).sort((a, b) => a.totalDistanceM - b.totalDistanceM)[0];
+}
+
+export function getDueDistance(preset: Preset): number {
+  return (preset.intervalM * DUE_PERCENT) / 100;
+}
+
+export function getChainStatus(chain: Chain, preset: Preset | undefined): ChainStatus {
+  if (chain.state === 'retired') return 'retired';
+  if (chain.state === 'shelf') return isChainReady(chain) ? 'ready' : 'used';
+  if (!preset) return 'no_preset';
+  if (chain.distanceSinceApplyM >= preset.intervalM) return 'overdue';
+  return chain.distanceSinceApplyM >= getDueDistance(preset) ? 'due' : 'on_track';
+}
+
+/** Returns when `remainingM` will have been ridden; null once it has been, or with no riding. */
+export function forecastDate(remainingM: number, rateMPerDay: number, now: Date): Date | null {
+  const dayCount = remainingM / rateMPerDay;
+  if (remainingM <= 0 || dayCount > MAX_FORECAST_DAYS) return null;
+  return new Date(now.getTime() + dayCount * millisecondsInDay);
+}
+
+export function getExpectedDueDate(chain: Chain, preset: Preset, now: Date): Date | null {
+  return forecastDate(getDueDistance(preset) - chain.distanceSinceApplyM, chain.rateMPerDay, now);
+}
+
+/**
+ * The counter from which one more long ride would pass the interval: at least half of it is used,
+ * and the longest recent riding day would reach the rest.
+ */
+export function getNextRideDistance(bike: Bike, preset: Preset): number {
+  return Math.max(preset.intervalM / 2, preset.intervalM - bike.maxRecentDailyDistanceM);
+}
+
+function isChainReady(chain: Chain): boolean {
+  return chain.state === 'shelf' && chain.distanceSinceApplyM === 0;
+}

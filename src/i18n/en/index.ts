@@ -1,0 +1,15 @@
+export { alerts } from './alerts';
+export { auth } from './auth';
+export { bikes } from './bikes';
+export { chains } from './chains';
+export { common } from './common';
+export { errors } from './errors';
+export { flags } from './flags';
+export { garage } from './garage';
+export { notes } from './notes';
+export { presets } from './presets';
+export { reminders } from './reminders';
+export { settings } from './settings';
+export { sharing } from './sharing';
+export { strava } from './strava';
+export { timeline } from './timeline';

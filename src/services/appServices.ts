@@ -1,0 +1,25 @@
+import type { ComponentType } from 'react';
+
+import type { AppStateService } from './appState';
+import type { BrowserService } from './browser';
+import type { CryptoService } from './crypto';
+import type { Database } from './database';
+import type { DateTimePickerProps } from './DateTimePicker';
+import type { HapticsService } from './haptics';
+import type { KeyValueStore } from './keyValueStores';
+import type { NetworkService } from './network';
+
+/** Every device capability that the app uses. The entry point chooses the implementations. */
+export interface AppServices {
+  apiUrl: string;
+  appState: AppStateService;
+  browser: BrowserService;
+  crypto: CryptoService;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  fetch: (request: Request) => Promise<Response>;
+  haptics: HapticsService;
+  network: NetworkService;
+  openDatabase: () => Promise<Database>;
+  preferences: KeyValueStore;
+  secureStore: KeyValueStore;
+}
