@@ -1,0 +1,220 @@
+import { createApiClient, readBody, type ApiClient } from '@/api/client';
+import { getErrorCode, RequestError } from '@/api/errors';
+import type { Bike } from '@/api/types';
+import type { PendingWrite, Write } from '@/domain/pendingWrites/types';
+import type { AppServices } from '@/services/appServices';
+import { Emitter } from '@/services/subscription';
+
+import {
+  addWrite,
+  markWriteRefused,
+  removeBikes,
+  removeWrite,
+  storeBikes,
+  storeSyncResponse,
+  type CacheState,
+} from './cacheState';
+import { sendWrite } from './sendWrite';
+import { SerialQueue } from './SerialQueue';
+import { createSnapshot, type Connection, type Snapshot } from './snapshot';
+import type { UserCache } from './UserCache';
+
+export interface SessionToken {
+  getToken(): string;
+  renewToken(token: string): Promise<void>;
+  expireToken(): void;
+}
+
+/** A bike that its owner deleted, or to which the user's access was revoked. */
+export interface RemovedBike {
+  bike: Bike;
+  droppedWriteCount: number;
+}
+
+/**
+ * Keeps one user's cache and the server in step. Every request that changes the cache runs in one
+ * serial queue, so a slow response cannot overwrite a newer one.
+ */
+export class SyncEngine {
+  readonly api: ApiClient;
+  /** Emits after `snapshot` or `connection` was replaced. */
+  readonly changes = new Emitter();
+  /** Emits after each sync, with whether everything was sent and received. */
+  readonly syncResults = new Emitter<boolean>();
+  readonly bikeRemovals = new Emitter<RemovedBike>();
+  connection: Connection = 'online';
+  snapshot: Snapshot | null;
+
+  private readonly requests = new SerialQueue();
+  private readonly abortController = new AbortController();
+  private queuedSync: Promise<boolean> | null = null;
+  private lastWriteTimeMs = 0;
+
+  constructor(
+    private readonly services: AppServices,
+    readonly cache: UserCache,
+    private readonly session: SessionToken,
+  ) {
+    this.api = createApiClient(services, {
+      getToken: session.getToken,
+      signal: this.abortController.signal,
+    });
+    this.snapshot = createSnapshot(cache.state, this.connection);
+  }
+
+  /** Stores the writes in one transaction and starts sending them. Resolves once they are stored. */
+  async enqueueWrites(writes: Write[]): Promise<PendingWrite[]> {
+    const pendingWrites = writes.map((write) => ({
+      ...write,
+      id: this.services.crypto.createUuid(),
+      createdAt: this.createWriteTime(),
+      errorCode: null,
+    }));
+    await this.updateCache((state) => pendingWrites.reduce(addWrite, state));
+    void this.requestSync();
+    return pendingWrites;
+  }
+
+  discardWrite(writeId: string): Promise<void> {
+    return this.updateCache((state) => removeWrite(state, writeId));
+  }
+
+  /** Sends the queue, then reads changes. Calls made before a sync starts share it. Never rejects. */
+  requestSync(): Promise<boolean> {
+    this.queuedSync ??= this.requests.runTask(async () => {
+      this.queuedSync = null;
+      const hasSucceeded = await this.runSync();
+      this.syncResults.emit(hasSucceeded);
+      return hasSucceeded;
+    });
+    return this.queuedSync;
+  }
+
+  /** Runs a request that changes the account, and resolves after the sync that shows its effect. */
+  async runAccountRequest<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+    const result = await this.runRequest(sendRequest);
+    await this.requestSync();
+    return result;
+  }
+
+  /** Runs a request that returns a bike, and stores that bike. */
+  runBikeRequest(sendRequest: () => Promise<Bike>): Promise<Bike> {
+    return this.runRequest(async () => {
+      const bike = await sendRequest();
+      await this.updateCache((state) => storeBikes(state, [bike]));
+      void this.requestSync();
+      return bike;
+    });
+  }
+
+  /** Runs a request by which the user deletes or leaves a bike, and removes it without a notice. */
+  runBikeRemovalRequest(bikeId: string, sendRequest: () => Promise<unknown>): Promise<void> {
+    return this.runRequest(async () => {
+      await sendRequest();
+      await this.updateCache((state) => removeBikes(state, [bikeId]));
+    });
+  }
+
+  setConnection(connection: Connection): void {
+    if (connection === this.connection) return;
+    this.connection = connection;
+    this.publishSnapshot();
+  }
+
+  /** Aborts the requests in progress and waits for the queue to drain. */
+  stopRequests(): Promise<void> {
+    this.abortController.abort();
+    return this.requests.runTask(() => Promise.resolve());
+  }
+
+  private async runRequest<Result>(task: () => Promise<Result>): Promise<Result> {
+    try {
+      return await this.requests.runTask(task);
+    } catch (error) {
+      // The cause can be a lost connection, session or membership; a sync handles each of them.
+      void this.requestSync();
+      throw error;
+    }
+  }
+
+  private async runSync(): Promise<boolean> {
+    try {
+      if (!(await this.services.network.isConnected())) {
+        this.setConnection('offline');
+        return false;
+      }
+      const isQueueFlushed = await this.flushWriteQueue();
+      await this.pullChanges();
+      this.setConnection('online');
+      return isQueueFlushed;
+    } catch (error) {
+      if (getErrorCode(error) === 'unauthorized') this.session.expireToken();
+      else this.setConnection('unreachable');
+      return false;
+    }
+  }
+
+  /** Returns false when the server deferred a write, which then holds back those behind it. */
+  private async flushWriteQueue(): Promise<boolean> {
+    for (let write = this.findNextWrite(); write; write = this.findNextWrite()) {
+      try {
+        await this.updateCache(await sendWrite(this.api, write));
+      } catch (error) {
+        const hasServerAnswered = error instanceof RequestError && error.status !== null;
+        if (!hasServerAnswered || error.code === 'unauthorized') throw error;
+        if (error.isRetryable) return false;
+        await this.recordRefusal(write, error);
+      }
+    }
+    return true;
+  }
+
+  private findNextWrite(): PendingWrite | undefined {
+    return this.cache.state.pendingWrites.find((write) => write.errorCode === null);
+  }
+
+  private recordRefusal(write: PendingWrite, error: RequestError): Promise<void> {
+    if (error.code === 'not_a_member' && write.bikeId)
+      return this.removeInaccessibleBikes([write.bikeId]);
+    return this.updateCache((state) => markWriteRefused(state, write.id, error.code));
+  }
+
+  private async pullChanges(): Promise<void> {
+    const syncToken = this.cache.state.lastSync?.syncToken;
+    const response = await readBody(this.api.POST('/v1/sync', { body: { syncToken } }));
+    const visibleIds = new Set(response.bikeIds);
+    await this.removeInaccessibleBikes(
+      [...this.cache.state.bikes.keys()].filter((id) => !visibleIds.has(id)),
+    );
+    await this.updateCache((state) => storeSyncResponse(state, response, new Date()));
+    if (response.renewedToken) await this.session.renewToken(response.renewedToken);
+  }
+
+  private async removeInaccessibleBikes(bikeIds: string[]): Promise<void> {
+    if (bikeIds.length === 0) return;
+    const { bikes, pendingWrites } = this.cache.state;
+    await this.updateCache((state) => removeBikes(state, bikeIds));
+    for (const bike of bikeIds.flatMap((id) => bikes.get(id) ?? [])) {
+      const droppedWriteCount = pendingWrites.filter((write) => write.bikeId === bike.id).length;
+      this.bikeRemovals.emit({ bike, droppedWriteCount });
+    }
+  }
+
+  private async updateCache(getNextState: (state: CacheState) => CacheState): Promise<void> {
+    await this.cache.updateState(getNextState);
+    this.publishSnapshot();
+  }
+
+  private publishSnapshot(): void {
+    this.snapshot = createSnapshot(this.cache.state, this.connection);
+    this.changes.emit();
+  }
+
+  /** Strictly increasing, so that the writes of one save keep their order on the timeline. */
+  private createWriteTime(): string {
+    const nowMs = Date.now();
+    const isSameSave = nowMs <= this.lastWriteTimeMs && this.lastWriteTimeMs - nowMs < 1000;
+    this.lastWriteTimeMs = isSameSave ? this.lastWriteTimeMs + 1 : nowMs;
+    return new Date(this.lastWriteTimeMs).toISOString();
+  }
+}

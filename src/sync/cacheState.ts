@@ -1,0 +1,85 @@
+import type { Account, Bike, SyncResponse } from '@/api/types';
+import { containsWrite } from '@/domain/pendingWrites/applyPendingWrites';
+import type { PendingWrite } from '@/domain/pendingWrites/types';
+
+export interface LastSync {
+  syncToken: string;
+  syncedAt: string;
+  account: Account;
+}
+
+/** What the phone stores for one user. The functions below are its transitions. */
+export interface CacheState {
+  /** Null until the first sync. */
+  lastSync: LastSync | null;
+  /** As the server last sent them. */
+  bikes: ReadonlyMap<string, Bike>;
+  /** Oldest first. */
+  pendingWrites: PendingWrite[];
+}
+
+export function addWrite(state: CacheState, write: PendingWrite): CacheState {
+  const remainingWrites = state.pendingWrites.filter((queued) => !supersedesWrite(write, queued));
+  return { ...state, pendingWrites: [...remainingWrites, write] };
+}
+
+export function removeWrite(state: CacheState, writeId: string): CacheState {
+  return { ...state, pendingWrites: state.pendingWrites.filter(({ id }) => id !== writeId) };
+}
+
+export function markWriteRefused(
+  state: CacheState,
+  writeId: string,
+  errorCode: PendingWrite['errorCode'],
+): CacheState {
+  const pendingWrites = state.pendingWrites.map((write) =>
+    write.id === writeId ? { ...write, errorCode } : write,
+  );
+  return { ...state, pendingWrites };
+}
+
+/** Stores the bikes and drops the writes that they already contain. */
+export function storeBikes(state: CacheState, changedBikes: Bike[]): CacheState {
+  const bikes = new Map(state.bikes);
+  for (const bike of changedBikes) bikes.set(bike.id, bike);
+  const pendingWrites = state.pendingWrites.filter((write) => {
+    const bike = write.bikeId === undefined ? undefined : bikes.get(write.bikeId);
+    return !bike || !containsWrite(bike, write);
+  });
+  return { ...state, bikes, pendingWrites };
+}
+
+/** Removes the bikes and their queued writes. */
+export function removeBikes(state: CacheState, bikeIds: string[]): CacheState {
+  const bikes = new Map(state.bikes);
+  for (const bikeId of bikeIds) bikes.delete(bikeId);
+  const pendingWrites = state.pendingWrites.filter(
+    ({ bikeId }) => bikeId === undefined || !bikeIds.includes(bikeId),
+  );
+  return { ...state, bikes, pendingWrites };
+}
+
+export function storeSyncResponse(
+  state: CacheState,
+  response: SyncResponse,
+  now: Date,
+): CacheState {
+  const { syncToken, user, presets, mutes, nicknames, strava } = response;
+  const account = { user, presets, mutes, nicknames, strava };
+  return {
+    ...storeBikes(state, response.bikes),
+    lastSync: { syncToken, syncedAt: now.toISOString(), account },
+  };
+}
+
+/**
+ * A removal replaces the queued event that it names. The removal is still sent, because an earlier
+ * attempt may have arrived; the server remembers the id, so a late arrival is discarded too.
+ */
+function supersedesWrite(write: PendingWrite, queued: PendingWrite): boolean {
+  if (write.type !== 'remove_event') return false;
+  return (
+    queued.id === write.eventId ||
+    (queued.type === 'resolve_flag' && queued.flagId === write.eventId)
+  );
+}

@@ -1,0 +1,39 @@
+import type { Account, Bike, DistanceUnit } from '@/api/types';
+import { applyPendingWrites } from '@/domain/pendingWrites/applyPendingWrites';
+import type { PendingWrite } from '@/domain/pendingWrites/types';
+
+import type { CacheState } from './cacheState';
+
+/** `unreachable`: the phone has a network, but the latest sync failed. */
+export type Connection = 'online' | 'offline' | 'unreachable';
+
+/** What screens and alerts read: the cache with its pending writes applied. */
+export interface Snapshot {
+  account: Account;
+  bikesById: Record<string, Bike>;
+  pendingWrites: PendingWrite[];
+  syncedAt: string;
+  connection: Connection;
+}
+
+/** Returns null until the first sync. */
+export function createSnapshot(state: CacheState, connection: Connection): Snapshot | null {
+  const { lastSync, bikes, pendingWrites } = state;
+  if (!lastSync) return null;
+  const { account, syncedAt } = lastSync;
+  const unit = pendingWrites.reduce(applyUnitWrite, account.user.unit);
+  const bikeEntries = [...bikes].map(
+    ([id, bike]) => [id, applyPendingWrites(bike, pendingWrites, account)] as const,
+  );
+  return {
+    account: { ...account, user: { ...account.user, unit } },
+    bikesById: Object.fromEntries(bikeEntries),
+    pendingWrites,
+    syncedAt,
+    connection,
+  };
+}
+
+function applyUnitWrite(unit: DistanceUnit, write: PendingWrite): DistanceUnit {
+  return write.type === 'set_unit' && write.errorCode === null ? write.unit : unit;
+}
