@@ -28,11 +28,22 @@ function restrictImports(files, forbiddenLayers) {
       message: `Imports run one way: ${LAYERS.join(', ')}.`,
     })),
   ];
-  return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
 }
 
 module.exports = defineConfig([
-  globalIgnores(['server', '**/dist', '**/.expo', 'src/api/schema.d.ts', 'playwright-report', 'test-results']),
+  globalIgnores([
+    'server',
+    '**/dist',
+    '**/.expo',
+    'src/api/schema.d.ts',
+    'playwright-report',
+    'test-results',
+  ]),
   expoConfig,
   prettierConfig,
   {

@@ -1,0 +1,32 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { BackHandler, TextInput } from 'react-native';
+
+import type { AppServices } from '@/services/appServices';
+
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+
+/** Replaces the services that a browser cannot provide. */
+export function createBrowserServices(deviceServices: AppServices): AppServices {
+  return {
+    ...deviceServices,
+    DateTimePicker: BrowserDateTimePicker,
+    secureStore: deviceServices.preferences,
+  };
+}
+
+export function prepareBrowser(): void {
+  maybeCompleteAuthSession();
+  // react-native-web lacks this function, and the bottom sheet's input calls it on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  // Escape stands in for Android's back button; the newest listener has priority.
+  const backListeners: (() => unknown)[] = [];
+  window.addEventListener('keyup', (event) => {
+    if (event.key === 'Escape') backListeners.findLast((listener) => listener());
+  });
+  Object.assign(BackHandler, {
+    addEventListener(_eventName: string, listener: () => unknown) {
+      backListeners.push(listener);
+      return { remove: () => void backListeners.splice(backListeners.indexOf(listener), 1) };
+    },
+  });
+}

@@ -1,0 +1,35 @@
+// A zone with daylight saving, so that date rules are tested across clock changes.
+process.env.TZ = 'Europe/Berlin';
+
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+
+function createAppProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch,
+    moduleNameMapper,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|@sentry/react-native|gifted-charts-core|standard-navigation))',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createAppProject('ios', ['**/*.test.ts', '**/*.test.tsx']),
+    createAppProject('android', ['**/*.test.tsx']),
+    {
+      displayName: 'dev',
+      roots: ['<rootDir>/dev'],
+      testMatch: ['**/*.test.ts'],
+      testEnvironment: 'node',
+      moduleNameMapper,
+    },
+  ],
+};

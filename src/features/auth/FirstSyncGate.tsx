@@ -1,0 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, ScreenScrollView } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ErrorCard, SkeletonCards } from '@/components/StateCards';
+import { useEmittedValue, useSyncEngine } from '@/sync/SessionContext';
+
+/** Holds back its children until this phone has synced once. Later launches pass at once. */
+export function FirstSyncGate({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const engine = useSyncEngine();
+  const hasSynced = useEmittedValue(engine.changes, () => engine.snapshot !== null);
+  const hasFailed = useEmittedValue(
+    engine.changes,
+    () => engine.snapshot === null && engine.connection !== 'online',
+  );
+  const retry = useMutation({ mutationFn: () => engine.requestSync() });
+
+  if (hasSynced) return children;
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.appName')} />
+      <ScreenScrollView>
+        {hasFailed ? (
+          <ErrorCard
+            title={t('auth.firstSyncFailed')}
+            message={t('errors.network')}
+            isRetrying={retry.isPending}
+            onRetry={retry.mutate}
+          />
+        ) : (
+          <SkeletonCards />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

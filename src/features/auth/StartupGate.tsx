@@ -1,0 +1,53 @@
+import { loadAsync as loadFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, ScreenScrollView } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ErrorCard } from '@/components/StateCards';
+import { useServices } from '@/services/ServicesContext';
+import { SessionManagerContext } from '@/sync/SessionContext';
+import { getSessionManager, type SessionManager } from '@/sync/SessionManager';
+import { fontAssets } from '@/theme/fontAssets';
+
+type Startup =
+  { status: 'loading' } | { status: 'failed' } | { status: 'ready'; manager: SessionManager };
+
+/** Keeps the splash screen up while the fonts, the database and the stored session load. */
+export function StartupGate({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const [startup, setStartup] = useState<Startup>({ status: 'loading' });
+
+  useEffect(() => {
+    if (startup.status !== 'loading') {
+      hideSplashScreen();
+      return;
+    }
+    Promise.all([getSessionManager(services), loadFonts(fontAssets)]).then(
+      ([manager]) => setStartup({ status: 'ready', manager }),
+      () => setStartup({ status: 'failed' }),
+    );
+  }, [services, startup.status]);
+
+  switch (startup.status) {
+    case 'loading':
+      return <Screen />;
+    case 'ready':
+      return <SessionManagerContext value={startup.manager}>{children}</SessionManagerContext>;
+    case 'failed':
+      return (
+        <Screen>
+          <ScreenHeader title={t('common.appName')} />
+          <ScreenScrollView>
+            <ErrorCard
+              title={t('common.startup.title')}
+              message={t('common.startup.message')}
+              onRetry={() => setStartup({ status: 'loading' })}
+            />
+          </ScreenScrollView>
+        </Screen>
+      );
+  }
+}

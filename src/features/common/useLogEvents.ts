@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { describeError } from '@/api/errors';
+import { showToast } from '@/components/Toast';
+import type { EventInput } from '@/domain/pendingWrites/types';
+import { useServices } from '@/services/ServicesContext';
+import { useSyncEngine } from '@/sync/SessionContext';
+
+/** For an action that has no form in which to show its failure. */
+export function showErrorToast(error: unknown): void {
+  showToast({ tone: 'critical', message: describeError(error) });
+}
+
+/** Returns a function that queues events on a bike, then confirms with a toast that offers Undo. */
+export function useLogEvents(bikeId: string) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const engine = useSyncEngine();
+
+  function removeEvents(eventIds: string[]) {
+    return engine.enqueueWrites(
+      eventIds.map((eventId) => ({ type: 'remove_event', bikeId, eventId })),
+    );
+  }
+
+  return async function logEvents(events: EventInput[], confirmation: string): Promise<void> {
+    const writes = await engine.enqueueWrites(
+      events.map((event) => ({ type: 'create_event', bikeId, event })),
+    );
+    const newestFirstIds = writes.map((write) => write.id).reverse();
+    void haptics.playLightImpact();
+    showToast({
+      message: confirmation,
+      action: {
+        label: t('common.undo'),
+        onPress: () => removeEvents(newestFirstIds).catch(showErrorToast),
+      },
+    });
+  };
+}

@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { BikeHeader } from '@/features/bikes/BikeHeader';
+import { CurrentBikeProvider } from '@/features/bikes/CurrentBikeProvider';
+import { ChainsTab } from '@/features/chains/ChainsTab';
+
+import type { BikeTabParams, RootScreenProps } from './routes';
+import { createTabOptions, TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<BikeTabParams>();
+
+export function BikeScreen({ route }: RootScreenProps<'Bike'>) {
+  return (
+    <CurrentBikeProvider key={route.params.bikeId} bikeId={route.params.bikeId}>
+      <BikeHeader />
+      <BikeTabs />
+    </CurrentBikeProvider>
+  );
+}
+
+function BikeTabs() {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator backBehavior="none" tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen
+        name="Chains"
+        component={ChainsTab}
+        options={createTabOptions(t('common.tabs.chains'), 'link-variant')}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,34 @@
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Portal } from 'react-native-paper';
+
+import { useActiveSession } from '@/sync/SessionContext';
+import { navigationTheme } from '@/theme/libraryThemes';
+
+import { BikeScreen } from './BikeTabs';
+import { MainTabs } from './MainTabs';
+import type { RootStackParams } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+const FIRST_RUN_STATE: InitialState = {
+  routes: [{ name: 'Main' }, { name: 'ImportBikes', params: { isFirstRun: true } }],
+};
+
+export function RootNavigator() {
+  const { isNewUser } = useActiveSession();
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={isNewUser ? FIRST_RUN_STATE : undefined}
+    >
+      {/* Sheets and dialogs render here, where they can navigate and read synced data. */}
+      <Portal.Host>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Main" component={MainTabs} />
+          <Stack.Screen name="Bike" component={BikeScreen} />
+        </Stack.Navigator>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,20 @@
+import { FirstSyncGate } from '@/features/auth/FirstSyncGate';
+import { SignInScreen } from '@/features/auth/SignInScreen';
+import { useSession } from '@/sync/SessionContext';
+import { SyncProvider } from '@/sync/SyncProvider';
+
+import { RootNavigator } from './RootNavigator';
+
+/** Shows Sign-in, or the app of the signed-in user. */
+export function SessionRouter() {
+  const session = useSession();
+  if (session.status !== 'active')
+    return <SignInScreen hasSessionExpired={session.status === 'expired'} />;
+  return (
+    <SyncProvider key={session.credentials.userId} session={session}>
+      <FirstSyncGate>
+        <RootNavigator />
+      </FirstSyncGate>
+    </SyncProvider>
+  );
+}

@@ -1,0 +1,74 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { View } from 'react-native';
+
+import type { AppServices } from '@/services/appServices';
+import type { DateTimePickerProps } from '@/services/DateTimePicker';
+import type { KeyValueStore } from '@/services/keyValueStores';
+import { Emitter } from '@/services/subscription';
+
+import type { InMemoryServer } from '../InMemoryServer';
+import { createTestDatabase } from './database';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** One phone. A copy, `{ ...services }`, is that phone after the app was restarted. */
+export function createFakeServices(server: InMemoryServer) {
+  const database = createTestDatabase();
+  const activity = createObservableFlag();
+  const connectivity = createObservableFlag();
+  return {
+    apiUrl: 'https://api.quietlink.test',
+    appState: {
+      isActive: activity.getValue,
+      setActive: activity.setValue,
+      onChange: activity.onChange,
+    },
+    browser: {
+      getAuthRedirectUri: () => 'quietlink://auth',
+      openAuthSession: jest.fn().mockResolvedValue('quietlink://auth?code=single-use-code'),
+      openPage: jest.fn(),
+    },
+    crypto: {
+      createUuid: randomUUID,
+      hashSha256: async (text) => createHash('sha256').update(text).digest('base64'),
+    },
+    DateTimePicker: FakeDateTimePicker,
+    fetch: server.fetch,
+    haptics: { playLightImpact: jest.fn() },
+    network: {
+      isConnected: async () => connectivity.getValue(),
+      setConnected: connectivity.setValue,
+      onChange: connectivity.onChange,
+    },
+    openDatabase: () => database,
+    preferences: createMemoryStore(),
+    secureStore: createMemoryStore(),
+  } satisfies AppServices;
+}
+
+/** Pick a value with `fireEvent(screen.getByTestId('date-picker'), 'change', date)`. */
+function FakeDateTimePicker({ mode }: DateTimePickerProps) {
+  return <View testID={`${mode}-picker`} />;
+}
+
+function createObservableFlag() {
+  const changes = new Emitter<boolean>();
+  let value = true;
+  return {
+    getValue: () => value,
+    setValue(nextValue: boolean) {
+      value = nextValue;
+      changes.emit(value);
+    },
+    onChange: (listener: (value: boolean) => void) => changes.subscribe(listener),
+  };
+}
+
+function createMemoryStore(): KeyValueStore {
+  const items = new Map<string, string>();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
