@@ -44,15 +44,6 @@ pub async fn load_tokens(state: &AppState, user_id: Uuid) -> anyhow::Result<Opti
     .transpose()
 }
 
-/// Revokes the user's stored grant, if any. A failure is only logged.
-pub async fn revoke_stored_grant(state: &AppState, user_id: Uuid) {
-    match load_tokens(state, user_id).await {
-        Ok(Some(tokens)) => state.strava.oauth.revoke_grant(&tokens).await,
-        Ok(None) => {}
-        Err(error) => tracing::warn!(error = format!("{error:#}"), "cannot load Strava tokens"),
-    }
-}
-
 /// Disconnects the athlete if Strava refuses the refresh token. A refresh uses no read quota.
 pub(super) async fn check_access(state: &AppState, user_id: Uuid) -> StravaResult<()> {
     if let Some(tokens) = load_tokens(state, user_id).await? {

@@ -1,25 +1,25 @@
 //! HTTP tests. `#[sqlx::test]` gives each its own database on the server at `DATABASE_URL`.
 
+mod access;
 mod arrival_order;
 mod bike_roles;
 mod bikes;
 mod catalog;
 mod chains;
 mod degrease_reminder;
+mod deletion;
 mod event_removal;
 mod events;
 mod export;
 mod flags;
 mod health;
-mod health;
 mod input_validation;
 mod join;
-mod middleware;
+mod me;
 mod middleware;
 mod mutes;
 mod nicknames;
 mod notes;
-mod openapi;
 mod openapi;
 mod preset_usage;
 mod presets;

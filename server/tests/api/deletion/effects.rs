@@ -1,0 +1,178 @@
+use std::time::Duration;
+
+use chrono::Utc;
+use serde_json::{Value, json};
+use sqlx::PgPool;
+use uuid::Uuid;
+use wiremock::ResponseTemplate;
+
+use super::browser::Browser;
+use crate::support::{
+    MOCK_ATHLETE_ID, MOCK_ATHLETE_NAME, MOCK_GEAR_ID, OAuthMock, TestApp, TestBike, TestUser,
+    assert_error, get_time_days_ago, read_success,
+};
+
+async fn delete_account(user: &TestUser) {
+    user.delete("/v1/me").await.assert_status_no_content();
+}
+
+async fn log_entries(user: &TestUser, bike: TestBike) {
+    let preset_id = user.create_preset(json!({})).await;
+    user.log_ride(bike, 200_000, get_time_days_ago(2)).await;
+    let wax = json!({ "kind": "wax", "presetId": preset_id, "quickLinkSplit": true });
+    user.log_event(bike, wax).await;
+    user.log_ride(bike, 30_000, Utc::now()).await;
+    user.create_flag(bike, "Creak").await;
+    let notes = json!({ "id": Uuid::new_v4(), "text": "Torque to 5 Nm" });
+    read_success(user.put(&bike.build_path("/notes"), notes).await);
+}
+
+/// Creates the mock's athlete as an owner, a helper and the target of other users' records.
+/// Returns them with the values that identify them or their bike.
+async fn create_active_user(strava: &OAuthMock) -> (TestUser, [String; 4]) {
+    let app = &strava.app;
+    let user = strava.connect_user().await;
+    let own_bike = user.create_bike().await;
+    let (other_user, other_bike) = app.create_owner_and_bike().await;
+    app.add_helper(own_bike, &other_user).await;
+    app.add_helper(other_bike, &user).await;
+    for (actor, other, bike) in [
+        (&user, &other_user, other_bike),
+        (&other_user, &user, own_bike),
+    ] {
+        log_entries(actor, bike).await;
+        actor.mute_user(other).await;
+        actor.set_nickname("user", other.id, "Friend").await;
+        actor.set_nickname("bike", bike.id, "Red one").await;
+    }
+    user.create_reminder(own_bike, json!({})).await;
+    let link = json!({ "stravaGearId": MOCK_GEAR_ID });
+    read_success(user.put(&own_bike.build_path("/strava-link"), link).await);
+    app.insert_strava_ride(own_bike, 42_195, Utc::now()).await;
+    user.post_join("wrong").await;
+
+    let identifiers = [
+        user.id.to_string(),
+        own_bike.id.to_string(),
+        MOCK_ATHLETE_ID.to_string(),
+        MOCK_ATHLETE_NAME.to_owned(),
+    ];
+    (user, identifiers)
+}
+
+async fn find_rows(app: &TestApp, identifiers: &[String]) -> Vec<String> {
+    let rows = app.dump_database().await.into_iter();
+    rows.filter(|row| identifiers.iter().any(|value| row.contains(value)))
+        .collect()
+}
+
+#[sqlx::test]
+async fn deletion_from_app_leaves_no_row_naming_user(pool: PgPool) {
+    let strava = OAuthMock::start(pool).await;
+    let (user, identifiers) = create_active_user(&strava).await;
+    assert!(find_rows(&strava.app, &identifiers).await.len() > 20);
+
+    delete_account(&user).await;
+
+    assert_eq!(
+        find_rows(&strava.app, &identifiers).await,
+        Vec::<String>::new()
+    );
+}
+
+#[sqlx::test]
+async fn deletion_from_web_leaves_no_row_naming_user(pool: PgPool) {
+    let strava = OAuthMock::start(pool).await;
+    let (_, identifiers) = create_active_user(&strava).await;
+
+    Browser::sign_in(&strava.app)
+        .await
+        .submit_form("DELETE")
+        .await;
+
+    assert_eq!(
+        find_rows(&strava.app, &identifiers).await,
+        Vec::<String>::new()
+    );
+}
+
+#[sqlx::test]
+async fn deleted_user_token_is_unauthorized(pool: PgPool) {
+    let user = TestApp::new(pool).create_user("Alex").await;
+
+    delete_account(&user).await;
+
+    assert_error(&user.post("/v1/sync", json!({})).await, 401, "unauthorized");
+    assert_error(&user.get("/v1/me/export").await, 401, "unauthorized");
+}
+
+#[sqlx::test]
+async fn helpers_lose_bikes_of_deleted_owner(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let (owner, helper, _) = app.create_shared_bike().await;
+
+    let recipients = app.record_push_recipients(delete_account(&owner)).await;
+
+    assert!(recipients.contains(&helper.id));
+    assert_eq!(helper.sync_account().await["bikeIds"], json!([]));
+}
+
+#[sqlx::test]
+async fn helper_deletion_changes_no_counter(pool: PgPool) {
+    let (owner, helper, bike) = TestApp::new(pool).create_shared_bike().await;
+    log_entries(&helper, bike).await;
+    let expected_bike = owner.sync_bike(bike).await;
+
+    delete_account(&helper).await;
+    // Any write recomputes the counters from the remaining records.
+    owner.create_flag(bike, "Rattle").await;
+
+    let recomputed_bike = owner.sync_bike(bike).await;
+    for field in ["odometerM", "chains", "presets"] {
+        assert_eq!(recomputed_bike[field], expected_bike[field]);
+    }
+}
+
+#[sqlx::test]
+async fn next_sync_removes_name_of_deleted_former_helper(pool: PgPool) {
+    let (owner, helper, bike) = TestApp::new(pool).create_shared_bike().await;
+    helper.create_flag(bike, "Creak").await;
+    owner.revoke_helper(bike, &helper).await;
+    let request = json!({ "syncToken": owner.sync_account().await["syncToken"] });
+
+    delete_account(&helper).await;
+
+    let event = &read_success(owner.post("/v1/sync", request).await)["bikes"][0]["events"][0];
+    assert_eq!(
+        (&event["note"], &event["actorName"]),
+        (&json!("Creak"), &Value::Null)
+    );
+}
+
+#[sqlx::test]
+async fn deletion_revokes_grant_whatever_strava_answers(pool: PgPool) {
+    for response in [
+        ResponseTemplate::new(200),
+        ResponseTemplate::new(503),
+        ResponseTemplate::new(200).set_delay(Duration::from_hours(1)),
+    ] {
+        let strava = OAuthMock::start(pool.clone()).await;
+        let mut revocations = strava.record_revocations(response).await;
+
+        delete_account(&strava.connect_user().await).await;
+
+        assert_eq!(revocations.recv().await.unwrap(), "token=refresh-app");
+    }
+}
+
+#[sqlx::test]
+async fn unreadable_tokens_do_not_block_deletion(pool: PgPool) {
+    let strava = OAuthMock::start(pool).await;
+    let user = strava.connect_user().await;
+    strava
+        .app
+        .execute_sql("update strava_connections set encrypted_tokens = 'corrupt'")
+        .await;
+
+    user.delete("/v1/me").await.assert_status_no_content();
+}
