@@ -34,6 +34,7 @@
   <ul>
     <li>Your account and bikes stay until you delete them.</li>
     <li>A ride you delete on Strava is removed here when Strava tells us or a sync finds it gone. Resync in Settings checks every ride.</li>
+    <li>If you revoke Quietlink on Strava and don’t reconnect within 28 days, we erase your individual rides. Only distance totals stay, so your counters remain right.</li>
   </ul>
 </section>
 
