@@ -1,6 +1,7 @@
 // The three test athletes. Their garages are built through the public API alone.
 
 import { StravaControlClient } from '../fake-strava/control-client';
+import type { Athlete } from '../fake-strava/state';
 import type { Environment } from '../scripts/environment';
 import type { ApiSession, Bike, NewReminder } from './api-session';
 import { CARGO_BIKE, COMMUTER, GRAVEL_BIKE, ROAD_BIKE } from './bike-plans';
@@ -9,19 +10,24 @@ import { createOiledBike } from './oiled-bike';
 import { createRotatingBike, getChainId } from './rotating-bike';
 import { signInToApi } from './sign-in';
 
-export async function createSampleData({ apiUrl, stravaUrl }: Environment): Promise<void> {
+type SampleAthletes = Record<'jo' | 'alex' | 'sam', Athlete>;
+
+export async function createSampleData({
+  apiUrl,
+  stravaUrl,
+}: Environment): Promise<SampleAthletes> {
   const strava = new StravaControlClient(stravaUrl);
-  await createNewRider(strava);
+  const joAthlete = await createNewRider(strava);
   const alexAthlete = await strava.createAthlete({
     firstName: 'Alex',
     lastName: 'Rivera',
-    description: 'Rotates three waxed chains; one is due',
+    description: 'Three waxed chains, one due',
     bikes: [{ name: 'Time Trial Bike', initialDistanceM: 1_265_000 }],
   });
   const samAthlete = await strava.createAthlete({
     firstName: 'Sam',
     lastName: 'Okafor',
-    description: 'Rides gravel and shares bikes with Alex',
+    description: 'Shares bikes with Alex',
   });
   const alex = await signInToApi(apiUrl, alexAthlete.id);
   const sam = await signInToApi(apiUrl, samAthlete.id);
@@ -32,14 +38,15 @@ export async function createSampleData({ apiUrl, stravaUrl }: Environment): Prom
   ]);
   await shareRoadBike(roadBike, alex, sam);
   await shareGravelBike(gravelBike, sam, alex);
+  return { jo: joAthlete, alex: alexAthlete, sam: samAthlete };
 }
 
 /** Has bikes and rides on Strava, and no Quietlink account. */
-async function createNewRider(strava: StravaControlClient): Promise<void> {
+async function createNewRider(strava: StravaControlClient): Promise<Athlete> {
   const athlete = await strava.createAthlete({
     firstName: 'Jo',
     lastName: 'Lindqvist',
-    description: 'New to Quietlink, with bikes to import',
+    description: 'New, with bikes to import',
   });
   const bikes = [
     { name: 'Road Bike', initialDistanceM: 3_900_000, rideDistancesKm: [62, 48, 85, 41, 74] },
@@ -57,6 +64,7 @@ async function createNewRider(strava: StravaControlClient): Promise<void> {
       });
     }
   }
+  return athlete;
 }
 
 async function createAlexGarage(alex: ApiSession, strava: StravaControlClient): Promise<Bike> {

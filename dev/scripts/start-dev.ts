@@ -31,9 +31,9 @@ runScript(async () => {
 
     const commands = [getServerCommand(environment), getExpoCommand(environment)];
     await superviseCommands(commands, async (signal) => {
+      await buildBrowserBundle(environment.appUrl, signal);
       await subscribeWebhook(environment, signal);
       if (isNewDatabase) await createSampleData(environment);
-      await waitForUrl(`${environment.appUrl}/status`, signal);
       await printAddresses(environment);
     }).finally(fakeStrava.close);
   });
@@ -53,6 +53,15 @@ function getExpoCommand({ host, appPort, apiUrl }: Environment): Command {
       NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
     },
   };
+}
+
+/** Metro builds on the first request, which would leave the first visitor with a blank page. */
+async function buildBrowserBundle(appUrl: string, signal: AbortSignal): Promise<void> {
+  await waitForUrl(`${appUrl}/status`, signal);
+  console.log('Building the app and the server. The first time takes a few minutes.');
+  const html = await (await fetch(appUrl, { signal })).text();
+  const bundlePath = html.match(/<script src="([^"]+)"/)?.[1];
+  if (bundlePath) await (await fetch(new URL(bundlePath, appUrl), { signal })).arrayBuffer();
 }
 
 async function printAddresses({ host, appPort, appUrl, apiUrl, stravaUrl }: Environment) {

@@ -47,7 +47,7 @@ function renderNewRideForm(athlete: Athlete): Html {
     fields: [
       renderBikeSelect(athlete, athlete.bikes[0]?.id ?? null),
       renderDistanceField('Distance (km)', 'distanceM', DEFAULT_RIDE_DISTANCE_M),
-      renderDateTimeField('Start (leave empty for now)', 'startAt'),
+      renderDateTimeField('Start (empty means right now)', 'startAt'),
       renderExpandableRow('More options', 'Sport, privacy and activity id', [
         ...renderRideOptions({ sportType: 'Ride', isPrivate: false, isStartTimeHidden: false }),
         renderTextField('Activity id (leave empty for the next one)', 'id'),
