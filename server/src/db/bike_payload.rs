@@ -126,19 +126,20 @@ impl<T> RowsByBike<T> {
     }
 }
 
+/// The `any` condition repeats the join's, so that the planner uses the index on `presets`.
 async fn load_chain_presets(
     connection: &mut PgConnection,
     bike_ids: &[Uuid],
 ) -> sqlx::Result<Vec<(Uuid, Preset)>> {
     sqlx::query!(
         r#"
-        select distinct on (chains.bike_id, presets.id)
-            chains.bike_id, presets.id, presets.user_id, presets.name,
+        with used as (select distinct bike_id, preset_id from chains where bike_id = any($1))
+        select used.bike_id, presets.id, presets.user_id, presets.name,
             presets.kind as "kind: ChainKind", presets.interval_m, presets.catalog_id
-        from chains
-        join presets on presets.id = chains.preset_id
-        where chains.bike_id = any($1)
-        order by chains.bike_id, presets.id
+        from used
+        join presets on presets.id = used.preset_id
+        where presets.id = any(array(select preset_id from used))
+        order by used.bike_id, presets.id
         "#,
         bike_ids,
     )

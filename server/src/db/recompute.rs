@@ -3,6 +3,7 @@
 use std::collections::HashMap;
 
 use chrono::Utc;
+use itertools::izip;
 use sqlx::{PgConnection, types::Json};
 use uuid::Uuid;
 
@@ -88,22 +89,37 @@ fn find_changes<'a, T: PartialEq>(
         .collect()
 }
 
+/// One array per column, which decodes faster than one row per ride.
 async fn load_ride_records(
     connection: &mut PgConnection,
     bike_id: Uuid,
 ) -> sqlx::Result<Vec<RideRecord>> {
-    sqlx::query_as!(
-        RideRecord,
+    let columns = sqlx::query!(
         r#"
-        select start_at, distance_m, included_in_initial_values,
-            strava_activity_id is null as "is_total!"
+        select coalesce(array_agg(start_at), '{}') as "start_at!",
+            coalesce(array_agg(distance_m), '{}') as "distance_m!",
+            coalesce(array_agg(included_in_initial_values), '{}') as "is_included!",
+            coalesce(array_agg(strava_activity_id is null), '{}') as "is_total!"
         from strava_rides
         where bike_id = $1
         "#,
         bike_id,
     )
-    .fetch_all(connection)
-    .await
+    .fetch_one(connection)
+    .await?;
+    let rows = izip!(
+        columns.start_at,
+        columns.distance_m,
+        columns.is_included,
+        columns.is_total
+    );
+    let rides = rows.map(|(start_at, distance_m, is_included, is_total)| RideRecord {
+        start_at,
+        distance_m,
+        included_in_initial_values: is_included,
+        is_total,
+    });
+    Ok(rides.collect())
 }
 
 pub async fn load_event_records(

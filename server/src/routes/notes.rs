@@ -6,7 +6,10 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use crate::{
-    db::bike_write::{commit_bike_write, commit_unchanged_bike, lock_bike},
+    db::{
+        bike_payload::load_bike,
+        bike_write::{commit_and_push, commit_unchanged_bike, lock_bike},
+    },
     http::{
         error::ApiResult,
         extract::{Path, ValidJson},
@@ -61,7 +64,7 @@ async fn save_notes(
         "
         update bikes
         set previous_notes = notes, notes = $2, notes_edit_id = $3, notes_edited_by = $4,
-            notes_edited_at = now()
+            notes_edited_at = now(), revision = revision + 1
         where id = $1 and notes <> $2
         ",
         bike_id,
@@ -71,7 +74,8 @@ async fn save_notes(
     )
     .execute(&mut *transaction)
     .await?;
-    commit_bike_write(&state, transaction, access)
-        .await
-        .map(Json)
+    // No counter depends on the notes, so the bike is not recomputed.
+    let bike = load_bike(&mut transaction, user.id, bike_id).await?;
+    commit_and_push(&state, transaction, &[bike_id], user.id).await?;
+    Ok(Json(bike))
 }

@@ -1,5 +1,6 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
+use uuid::Uuid;
 
 use crate::support::{TestApp, TestUser, list_field, read_success};
 
@@ -57,4 +58,16 @@ async fn token_of_another_user_reveals_no_bike(pool: PgPool) {
 
     assert_eq!(body["bikeIds"], json!([]));
     assert_eq!(body["bikes"], json!([]));
+}
+
+#[sqlx::test]
+async fn notes_edit_marks_bike_as_changed(pool: PgPool) {
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
+    let first = owner.sync_account().await;
+    let edit = json!({ "id": Uuid::new_v4(), "text": "5 bar" });
+    read_success(owner.put(&bike.build_path("/notes"), edit).await);
+
+    let second = sync_changes(&owner, &first["syncToken"]).await;
+
+    assert_eq!(list_field(&second["bikes"], "notes"), json!(["5 bar"]));
 }
