@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use super::{
     bike_write::BikeAccess,
-    events::{EventDetails, NewEvent, insert_event},
+    events::{EventDetails, NewEvent},
 };
 use crate::{
     domain::kinds::{ChainKind, EventKind},
@@ -21,6 +21,25 @@ const MAX_PRESETS_PER_ACCOUNT: i64 = 1000;
 pub struct PresetReference {
     pub id: Option<Uuid>,
     pub name: Option<String>,
+}
+
+impl PresetReference {
+    /// Builds the `set_preset` event for a chain that is currently of `chain_kind`.
+    pub fn into_assignment(
+        self,
+        chain_id: Uuid,
+        chain_kind: ChainKind,
+        at: DateTime<Utc>,
+    ) -> NewEvent {
+        let details = EventDetails {
+            chain_id: Some(chain_id),
+            chain_kind: Some(chain_kind),
+            preset_id: self.id,
+            preset_name: self.name,
+            ..EventDetails::default()
+        };
+        NewEvent::new(Uuid::new_v4(), EventKind::SetPreset, at, details)
+    }
 }
 
 struct PresetRow {
@@ -67,25 +86,6 @@ pub async fn resolve_logged_preset(
         });
     }
     attach_preset(connection, access, preset, kind).await
-}
-
-/// Inserts a `set_preset` event.
-pub async fn insert_preset_assignment(
-    connection: &mut PgConnection,
-    bike_id: Uuid,
-    actor_id: Uuid,
-    chain_id: Uuid,
-    preset: PresetReference,
-    at: DateTime<Utc>,
-) -> ApiResult<()> {
-    let details = EventDetails {
-        chain_id: Some(chain_id),
-        preset_id: preset.id,
-        preset_name: preset.name,
-        ..EventDetails::default()
-    };
-    let event = NewEvent::new(Uuid::new_v4(), EventKind::SetPreset, at, details);
-    insert_event(connection, bike_id, actor_id, &event).await
 }
 
 pub async fn require_preset_capacity(

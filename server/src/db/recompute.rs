@@ -21,11 +21,11 @@ use crate::domain::{
 
 /// A bike's records, and the counters last stored for them.
 #[derive(Default)]
-pub struct StoredBike {
-    pub records: BikeRecords,
-    pub chains: HashMap<Uuid, ChainCounters>,
-    pub reminders: HashMap<Uuid, ReminderCounters>,
-    pub events: HashMap<Uuid, EventCounters>,
+struct StoredBike {
+    records: BikeRecords,
+    chains: HashMap<Uuid, ChainCounters>,
+    reminders: HashMap<Uuid, ReminderCounters>,
+    events: HashMap<Uuid, EventCounters>,
 }
 
 /// Stores the bike's current counters and increments its revision. The caller holds the row lock.
@@ -50,7 +50,7 @@ pub async fn load_bike_records(
     Ok(load_stored_bike(connection, bike_id).await?.records)
 }
 
-pub async fn load_stored_bike(
+async fn load_stored_bike(
     connection: &mut PgConnection,
     bike_id: Uuid,
 ) -> sqlx::Result<StoredBike> {

@@ -167,7 +167,7 @@ pub struct ServiceEvent {
     /// The product name when the event was logged.
     #[schema(required)]
     pub preset_name: Option<String>,
-    /// The new kind of a `change_kind`.
+    /// The new kind of a `change_kind`, or the chain's kind at a `set_preset`.
     #[schema(required)]
     pub chain_kind: Option<ChainKind>,
     pub quick_link_split: bool,

@@ -10,7 +10,8 @@ use uuid::Uuid;
 use crate::{
     db::{
         bike_write::commit_and_push,
-        presets::{PresetReference, insert_preset_assignment, require_preset_capacity},
+        events::insert_event,
+        presets::{PresetReference, require_preset_capacity},
         recompute::recompute_bike,
         users::lock_user,
     },
@@ -194,23 +195,15 @@ async fn detach_preset(
     preset_id: Uuid,
 ) -> ApiResult<Vec<Uuid>> {
     let chains = sqlx::query!(
-        "select id, bike_id from chains where preset_id = $1",
+        r#"select id, bike_id, kind as "kind: ChainKind" from chains where preset_id = $1"#,
         preset_id
     )
     .fetch_all(&mut *connection)
     .await?;
     let now = Utc::now();
     for chain in chains {
-        let no_preset = PresetReference::default();
-        insert_preset_assignment(
-            connection,
-            chain.bike_id,
-            owner_id,
-            chain.id,
-            no_preset,
-            now,
-        )
-        .await?;
+        let event = PresetReference::default().into_assignment(chain.id, chain.kind, now);
+        insert_event(connection, chain.bike_id, owner_id, &event).await?;
     }
     sqlx::query!(
         "update service_events set preset_id = null where preset_id = $1",

@@ -172,3 +172,21 @@ async fn simultaneous_log_and_deletion_leave_no_preset(pool: PgPool) {
         assert_eq!(owner.sync_bike(bike).await["presets"], json!([]));
     }
 }
+
+#[sqlx::test]
+async fn removing_change_of_kind_restores_preset_of_previous_kind(pool: PgPool) {
+    let owner = TestApp::new(pool).create_user("Alex").await;
+    let wax_preset_id = owner.create_preset(json!({})).await;
+    let oil_preset_id = owner.create_preset(json!({ "kind": "oil" })).await;
+    let bike = owner
+        .create_bike_with_chain(json!({ "presetId": wax_preset_id }))
+        .await;
+    let edit = json!({ "kind": "oil", "presetId": oil_preset_id });
+    let edited = read_success(owner.patch_chain(bike, bike.chain_id, edit).await);
+    let change_id = edited["events"][1]["id"].as_str().unwrap().parse().unwrap();
+
+    let payload = read_success(owner.remove_event(bike, change_id).await);
+
+    assert_eq!(payload["chains"][0]["kind"], "wax");
+    assert_eq!(payload["chains"][0]["presetId"], json!(wax_preset_id));
+}

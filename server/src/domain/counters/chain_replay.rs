@@ -61,7 +61,7 @@ impl ChainReplay {
             EventKind::Degrease => self.since_degrease.reset(event.at),
             EventKind::ReplaceQuickLink => self.quick_link_splits = 0,
             EventKind::MeasureWear => self.record_wear(event),
-            EventKind::SetPreset => self.preset_id = event.preset_id,
+            EventKind::SetPreset => self.assign_preset(event),
             EventKind::ChangeKind => self.change_kind(event),
             EventKind::Retire => self.is_retired = true,
             EventKind::Fit => self.is_retired = false,
@@ -140,6 +140,13 @@ impl ChainReplay {
         self.rides_since_apply.clear();
         self.quick_link_splits += i32::from(event.quick_link_split);
         if event.names_preset && event.kind.to_chain_kind() == Some(self.kind) {
+            self.preset_id = event.preset_id;
+        }
+    }
+
+    /// The kinds differ once the `change_kind` before the assignment has been removed.
+    fn assign_preset(&mut self, event: &EventRecord) {
+        if event.chain_kind == Some(self.kind) {
             self.preset_id = event.preset_id;
         }
     }

@@ -11,7 +11,7 @@ use crate::{
         bike_write::{BikeAccess, commit_bike_write, lock_bike},
         chains::find_chain,
         events::{EventDetails, NewEvent, insert_event},
-        presets::{insert_preset_assignment, resolve_chain_preset},
+        presets::resolve_chain_preset,
         reminders::ensure_degrease_reminder,
     },
     domain::kinds::{ChainKind, EventKind},
@@ -86,8 +86,8 @@ pub async fn update_chain(
         if preset.id != chain.preset_id {
             // Dated after the change of kind, which would clear it.
             let at = now + TimeDelta::microseconds(1);
-            insert_preset_assignment(&mut transaction, bike_id, user.id, chain_id, preset, at)
-                .await?;
+            let event = preset.into_assignment(chain_id, chain.kind, at);
+            insert_event(&mut transaction, bike_id, user.id, &event).await?;
         }
     }
     commit_bike_write(&state, transaction, access)

@@ -109,6 +109,7 @@ impl BikeRecords {
 impl EventRecord {
     fn set_preset(&mut self, preset_id: Uuid) {
         self.names_preset = true;
+        self.chain_kind = (self.kind == SetPreset).then_some(ChainKind::Wax);
         self.preset_id = Some(preset_id);
     }
 }
