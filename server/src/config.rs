@@ -67,8 +67,7 @@ impl Config {
             strava_min_sync_interval_seconds: variables
                 .parse_required("STRAVA_MIN_SYNC_INTERVAL_SECONDS", str::parse)?,
             strava_webhook_secret: variables
-                .parse_optional("STRAVA_WEBHOOK_SECRET", str::parse::<String>)?
-                .map(SecretString::from),
+                .parse_optional("STRAVA_WEBHOOK_SECRET", parse_webhook_secret)?,
             sentry_dsn: variables.parse_optional("SENTRY_DSN", str::parse)?,
             client_ip_header: variables.parse_optional("CLIENT_IP_HEADER", str::parse)?,
             support_url: variables.parse_optional("SUPPORT_URL", str::parse)?,
@@ -140,6 +139,15 @@ fn parse_session_secret(value: &str) -> anyhow::Result<SecretString> {
         value.len() >= MIN_SESSION_SECRET_BYTES,
         "must be at least {MIN_SESSION_SECRET_BYTES} bytes, got {}",
         value.len()
+    );
+    Ok(value.into())
+}
+
+/// The secret is a path segment of the webhook's address.
+fn parse_webhook_secret(value: &str) -> anyhow::Result<SecretString> {
+    ensure!(
+        !value.contains(['/', '\\', '?', '#', '%', ' ']),
+        "must not contain a slash, backslash, space, ?, # or %"
     );
     Ok(value.into())
 }

@@ -1,4 +1,4 @@
-use std::{convert::identity, sync::Arc};
+use std::{convert::identity, process::ExitCode, sync::Arc};
 
 use quietlink_server::{config::Config, crash_reports, db, push::PostgresPushSender, server};
 
@@ -6,7 +6,15 @@ use quietlink_server::{config::Config, crash_reports, db, push::PostgresPushSend
 static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
 
 #[tokio::main]
-async fn main() -> anyhow::Result<()> {
+async fn main() -> ExitCode {
+    if let Err(error) = start_server().await {
+        eprintln!("Error: {error:#}");
+        return ExitCode::FAILURE;
+    }
+    ExitCode::SUCCESS
+}
+
+async fn start_server() -> anyhow::Result<()> {
     let config = Config::from_env()?;
     let _sentry_guard = sentry::init(crash_reports::build_client_options(
         config.sentry_dsn.clone(),

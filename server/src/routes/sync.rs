@@ -68,8 +68,13 @@ async fn sync_account(
         .and_then(decode_sync_token)
         .unwrap_or_default();
     let mut connection = state.pool.acquire().await?;
-    let (snapshot, bikes) = load_changes(&mut connection, claims.user_id, &known_revisions).await?;
-    queue_stale_listings(&mut connection, &state.config, &snapshot).await?;
+    let (snapshot, bikes) = load_changes(
+        &mut connection,
+        &state.config,
+        claims.user_id,
+        &known_revisions,
+    )
+    .await?;
 
     let now = Utc::now();
     let renewed_token = claims
@@ -87,6 +92,7 @@ async fn sync_account(
 
 async fn load_changes(
     connection: &mut PgConnection,
+    config: &Config,
     user_id: Uuid,
     known_revisions: &BikeRevisions,
 ) -> ApiResult<(AccountSnapshot, Vec<Bike>)> {
@@ -94,7 +100,10 @@ async fn load_changes(
     let snapshot = load_account(connection, user_id)
         .await?
         .ok_or_else(ApiError::unauthorized)?;
-    if list_changed_bike_ids(&snapshot, known_revisions).is_empty() {
+    let stale_owner_ids = list_stale_owner_ids(&snapshot, config);
+    if !stale_owner_ids.is_empty() {
+        queue_listings(connection, &stale_owner_ids, ListingTrigger::Poll).await?;
+    } else if list_changed_bike_ids(&snapshot, known_revisions).is_empty() {
         return Ok((snapshot, Vec::new()));
     }
 
@@ -119,23 +128,16 @@ fn list_changed_bike_ids(snapshot: &AccountSnapshot, known_revisions: &BikeRevis
         .collect()
 }
 
-async fn queue_stale_listings(
-    connection: &mut PgConnection,
-    config: &Config,
-    snapshot: &AccountSnapshot,
-) -> sqlx::Result<()> {
+/// The owners of visible linked bikes whose latest Strava listing is too old.
+fn list_stale_owner_ids(snapshot: &AccountSnapshot, config: &Config) -> Vec<Uuid> {
     let max_age = match config.strava_webhook_secret {
         Some(_) => MAX_LISTING_AGE_WITH_WEBHOOKS,
         None => MAX_LISTING_AGE_WITHOUT_WEBHOOKS,
     };
-    let stale_owner_ids: Vec<Uuid> = snapshot
+    snapshot
         .owner_listing_times
         .iter()
         .filter(|(_, listed_at)| Utc::now() - *listed_at > max_age)
         .map(|(owner_id, _)| *owner_id)
-        .collect();
-    if stale_owner_ids.is_empty() {
-        return Ok(());
-    }
-    queue_listings(connection, &stale_owner_ids, ListingTrigger::Poll).await
+        .collect()
 }

@@ -107,3 +107,46 @@ fn build_name(parts: &[&Option<String>]) -> Option<String> {
     let name: String = words.chars().take(MAX_NAME_LENGTH).collect();
     (!name.is_empty()).then(|| name.trim_end().to_owned())
 }
+
+#[cfg(test)]
+mod tests {
+    use serde_json::json;
+
+    use super::*;
+
+    fn parse_activity(start_date: &str, local_time: &str, utc_offset: Option<i32>) -> Activity {
+        serde_json::from_value(json!({
+            "id": 1, "distance": 0, "start_date": start_date, "utc_offset": utc_offset,
+            "start_date_local": format!("2027-01-06T{local_time}Z"),
+        }))
+        .unwrap()
+    }
+
+    #[test]
+    fn visible_start_is_start_date() {
+        let activity = parse_activity("2027-01-06T00:00:01Z", "01:00:01", Some(3600));
+
+        assert_eq!(activity.get_start().to_string(), "2027-01-06 00:00:01 UTC");
+    }
+
+    #[test]
+    fn hidden_start_without_utc_offset_derives_it_from_both_dates() {
+        let activity = parse_activity("2027-01-05T23:00:01Z", "00:00:01", None);
+
+        assert_eq!(activity.get_start().to_string(), "2027-01-06 11:00:00 UTC");
+    }
+
+    #[test]
+    fn hidden_start_can_be_as_early_as_local_midnight() {
+        let activity = parse_activity("2027-01-06T00:00:01Z", "00:00:01", Some(3600));
+
+        let earliest_start = activity.get_earliest_start();
+
+        assert_eq!(earliest_start.to_string(), "2027-01-05 23:00:00 UTC");
+    }
+
+    #[test]
+    fn long_name_is_truncated_to_60_code_points() {
+        assert_eq!(build_name(&[&Some("é".repeat(70))]), Some("é".repeat(60)));
+    }
+}

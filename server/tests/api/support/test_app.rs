@@ -12,7 +12,7 @@ use uuid::Uuid;
 
 use super::recording_push_sender::RecordingPushSender;
 
-const DEFAULT_VARIABLES: &[(&str, &str)] = &[
+pub const DEFAULT_VARIABLES: &[(&str, &str)] = &[
     ("DATABASE_URL", "postgres://unused"),
     ("BIND_ADDRESS", "127.0.0.1:0"),
     ("PUBLIC_URL", "http://127.0.0.1"),

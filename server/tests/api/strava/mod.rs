@@ -1,0 +1,14 @@
+mod backoff;
+mod connection;
+mod import;
+mod initial_values;
+mod link;
+mod maintenance;
+mod process;
+mod read_budget;
+mod reconciliation;
+mod sign_in;
+mod support;
+mod tokens;
+mod webhook;
+mod worker;
