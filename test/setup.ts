@@ -11,3 +11,9 @@ jest.mock(
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW, doNotFake: ['nextTick', 'queueMicrotask'] });
 });
+
+// The test renderer has no native node handles, which the bottom sheet reports on every mount.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).includes('scrollable node handle')) printWarning(message, ...details);
+};
