@@ -48,7 +48,7 @@ export interface SheetProps extends PropsWithChildren {
 }
 
 /** Null outside a sheet. */
-export const SheetContext = createContext<{ footer: ReactNode } | null>(null);
+export const SheetContext = createContext<{ footer: ReactNode; hasOpened: boolean } | null>(null);
 
 /** A modal bottom sheet that is open for as long as it is mounted. */
 export function Sheet({
@@ -63,6 +63,7 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomSheetRef = useRef<BottomSheet>(null);
+  const [hasOpened, setHasOpened] = useState(false);
   const [isClosing, setIsClosing] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const animatedIndex = useSharedValue(-1);
@@ -108,7 +109,7 @@ export function Sheet({
 
   return (
     <Portal>
-      <SheetContext value={{ footer: footerView }}>
+      <SheetContext value={{ footer: footerView, hasOpened }}>
         <View
           role="dialog"
           aria-modal
@@ -137,6 +138,7 @@ export function Sheet({
             backgroundComponent={SheetBackground}
             handleComponent={SheetGrip}
             footerComponent={SheetFooter}
+            onChange={() => setHasOpened(true)}
             onClose={closeSheet}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">

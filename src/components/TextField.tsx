@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, useState, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, fonts, spacing, typography } from '@/theme';
@@ -8,11 +8,13 @@ import { Field, fieldStyles, type FieldProps } from './Field';
 import { SheetContext } from './Sheet';
 import { Text } from './Text';
 
+type InputHandle = Pick<TextInput, 'focus'> | null | undefined;
+
 export interface TextFieldProps extends FieldProps, TextInputProps {
   leading?: ReactNode;
   /** A unit, or a control such as a clear button. */
   trailing?: ReactNode;
-  inputRef?: (input: Pick<TextInput, 'focus'> | null | undefined) => void;
+  inputRef?: (input: InputHandle) => void;
 }
 
 export function TextField({
@@ -23,14 +25,24 @@ export function TextField({
   leading,
   trailing,
   inputRef,
+  autoFocus,
   style,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const handleRef = useRef<InputHandle>(null);
+  const sheet = use(SheetContext);
   // A sheet follows the keyboard only for its own input component.
-  const Input = use(SheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = sheet ? BottomSheetTextInput : TextInput;
+
+  // Focusing a field that is still off screen would displace its sheet.
+  const shouldFocus = autoFocus && (sheet?.hasOpened ?? true);
+  useEffect(() => {
+    if (shouldFocus) handleRef.current?.focus();
+  }, [shouldFocus]);
+
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <View
@@ -42,7 +54,10 @@ export function TextField({
       >
         {leading}
         <Input
-          ref={inputRef}
+          ref={(input: InputHandle) => {
+            handleRef.current = input;
+            inputRef?.(input);
+          }}
           aria-label={label}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={2}

@@ -6,6 +6,8 @@ import { colors, radii, spacing } from '@/theme';
 
 import { Banner, type BannerProps } from './Banner';
 
+/** Below the screen header, so that Back stays reachable and Undo covers none of its buttons. */
+const TOP_OFFSET = 64;
 const DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 
@@ -31,7 +33,7 @@ export function showToast({ tone = 'ok', icon, ...options }: ToastOptions): void
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <ToastMessage config={TOAST_CONFIG} topOffset={insets.top + spacing.small} />;
+  return <ToastMessage config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} />;
 }
 
 function renderToast({ props, isVisible, hide }: ToastConfigParams<BannerProps>) {
