@@ -20,7 +20,6 @@ export default defineConfig({
     baseURL: appUrl,
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
-    isMobile: true,
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: process.env.TZ,

@@ -1,6 +1,7 @@
 export { expect } from '@playwright/test';
 
 export { getPastTimestamp } from '../../../dev/sample-data/dates';
+export { checkScreen } from './check-screen';
 export { endRateLimitPause, environment, test } from './fixtures';
 export type { Rider } from './rider';
 export { approveConsent, openConsentPage, signIn } from './sign-in';
