@@ -1,4 +1,4 @@
-use sqlx::{PgConnection, PgExecutor, PgTransaction};
+use sqlx::{PgConnection, PgTransaction};
 use uuid::Uuid;
 
 use super::bike_write::{list_push_messages, send_push_messages};
@@ -42,26 +42,29 @@ pub async fn require_bike_capacity(connection: &mut PgConnection, user_id: Uuid)
     Ok(())
 }
 
-/// Requires two different users who are current members of one bike. An unknown `other_user_id`
-/// gives the same error as an unrelated one.
-pub async fn require_shared_bike(
-    executor: impl PgExecutor<'_>,
+/// Requires a bike of which two different users are current members. Its lock keeps both accounts
+/// from being deleted. An unknown `other_user_id` gives the same error as an unrelated one.
+pub async fn lock_shared_bike(
+    transaction: &mut PgTransaction<'_>,
     user_id: Uuid,
     other_user_id: Uuid,
 ) -> ApiResult<()> {
     sqlx::query!(
         "
-        select own.bike_id
-        from memberships own
-        join memberships other on other.bike_id = own.bike_id and other.user_id <> own.user_id
+        select bikes.id
+        from bikes
+        join memberships own on own.bike_id = bikes.id
+        join memberships other on other.bike_id = bikes.id and other.user_id <> own.user_id
         where own.user_id = $1 and own.revoked_at is null
             and other.user_id = $2 and other.revoked_at is null
+        order by bikes.id
         limit 1
+        for share
         ",
         user_id,
         other_user_id,
     )
-    .fetch_optional(executor)
+    .fetch_optional(&mut **transaction)
     .await?
     .ok_or_else(|| {
         ApiError::new(

@@ -6,7 +6,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use crate::{
-    db::users::require_shared_bike,
+    db::users::lock_shared_bike,
     http::{error::ApiResult, extract::Path, session::CurrentUser},
     state::AppState,
 };
@@ -23,7 +23,7 @@ async fn mute_user(
     Path(muted_user_id): Path<Uuid>,
 ) -> ApiResult<NoContent> {
     let mut transaction = state.pool.begin().await?;
-    require_shared_bike(&mut *transaction, user.id, muted_user_id).await?;
+    lock_shared_bike(&mut transaction, user.id, muted_user_id).await?;
     delete_superseded_mutes(&mut transaction, user.id, muted_user_id).await?;
     sqlx::query!(
         "insert into mutes (user_id, muted_user_id) values ($1, $2) on conflict do nothing",

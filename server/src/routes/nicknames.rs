@@ -8,7 +8,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use crate::{
-    db::{bike_write::require_member, users::require_shared_bike},
+    db::{bike_write::lock_bike, users::lock_shared_bike},
     domain::kinds::NicknameTarget,
     http::{
         error::ApiResult,
@@ -45,13 +45,13 @@ async fn set_nickname(
     Path(path): Path<NicknamePath>,
     ValidJson(request): ValidJson<NicknameRequest>,
 ) -> ApiResult<NoContent> {
-    let mut connection = state.pool.acquire().await?;
+    let mut transaction = state.pool.begin().await?;
     match path.target_type {
         NicknameTarget::Bike => {
-            require_member(&mut connection, path.target_id, user.id).await?;
+            lock_bike(&mut transaction, path.target_id, user.id).await?;
         }
         NicknameTarget::User => {
-            require_shared_bike(&mut *connection, user.id, path.target_id).await?;
+            lock_shared_bike(&mut transaction, user.id, path.target_id).await?;
         }
     }
     sqlx::query!(
@@ -64,8 +64,9 @@ async fn set_nickname(
         path.target_id,
         request.text.0,
     )
-    .execute(&mut *connection)
+    .execute(&mut *transaction)
     .await?;
+    transaction.commit().await?;
     Ok(NoContent)
 }
 

@@ -157,18 +157,13 @@ async fn concurrent_attempts_cannot_exceed_limit(pool: PgPool) {
 
 #[sqlx::test]
 async fn join_waiting_behind_code_replacement_fails(pool: PgPool) {
-    let app = TestApp::new(pool.clone());
+    let app = TestApp::new(pool);
     let (_, guest) = create_owner_and_guest(&app).await;
-    let mut replacement = pool.begin().await.unwrap();
-    sqlx::query("update bikes set share_code = 'NEWONE'")
-        .execute(&mut *replacement)
-        .await
-        .unwrap();
+    let replacement = "update bikes set share_code = 'NEWONE'";
 
-    let (response, ()) = tokio::join!(guest.post_join(SHARE_CODE), async {
-        app.wait_until_blocked().await;
-        replacement.commit().await.unwrap();
-    });
+    let response = app
+        .send_during_transaction(replacement, guest.post_join(SHARE_CODE))
+        .await;
 
     assert_error(&response, 404, "invalid_share_code");
 }

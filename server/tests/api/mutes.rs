@@ -154,3 +154,17 @@ async fn unmute_resumes_push(pool: PgPool) {
 
     assert!(recipients.contains(&helper.id));
 }
+
+#[sqlx::test]
+async fn mute_waiting_behind_account_deletion_is_refused(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let (owner, helper, _) = app.create_shared_bike().await;
+    let deletion = "update bikes set revision = revision + 1;
+        delete from users where display_name = 'Sam'";
+
+    let response = app
+        .send_during_transaction(deletion, owner.put_mute(&helper))
+        .await;
+
+    assert_error(&response, 404, "not_found");
+}

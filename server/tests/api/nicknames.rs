@@ -78,3 +78,16 @@ async fn clearing_nickname_keeps_that_of_other_user(pool: PgPool) {
         "Red one"
     );
 }
+
+#[sqlx::test]
+async fn nickname_waiting_behind_bike_deletion_is_refused(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let (_, helper, bike) = app.create_shared_bike().await;
+    let request = helper.put_nickname("bike", bike.id, "Red one");
+
+    let response = app
+        .send_during_transaction("delete from bikes", request)
+        .await;
+
+    assert_error(&response, 403, "not_a_member");
+}

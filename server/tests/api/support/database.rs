@@ -1,3 +1,4 @@
+use axum_test::{TestRequest, TestResponse};
 use sqlx::AssertSqlSafe;
 
 use super::TestApp;
@@ -25,6 +26,24 @@ impl TestApp {
             .execute(&self.state.pool)
             .await
             .unwrap();
+    }
+
+    /// Runs `statements` in a transaction that commits once `request` waits for one of its locks.
+    pub async fn send_during_transaction(
+        &self,
+        statements: &'static str,
+        request: TestRequest,
+    ) -> TestResponse {
+        let mut transaction = self.state.pool.begin().await.unwrap();
+        sqlx::raw_sql(statements)
+            .execute(&mut *transaction)
+            .await
+            .unwrap();
+        let (response, ()) = tokio::join!(request, async {
+            self.wait_until_blocked().await;
+            transaction.commit().await.unwrap();
+        });
+        response
     }
 
     /// Returns once a statement in this test's database waits for a lock.
