@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { Banner, ErrorBanner } from '@/components/Banner';
+import { useNow } from '@/components/useNow';
+import { formatTime } from '@/domain/dates';
+import { useStravaState } from '@/sync/queries';
+
+import { useAccessRequest, type AccessProblem } from './useAccessRequest';
+
+interface StravaNoticesProps {
+  /** A permission whose absence costs nothing on this screen, or that the screen explains itself. */
+  ignoredPermission?: Schemas['StravaPermission'];
+}
+
+/** What keeps the user's own rides from being counted. It renders nothing when all is well. */
+export function StravaNotices({ ignoredPermission }: StravaNoticesProps) {
+  const { status, retryAt, missingPermissions } = useStravaState();
+  if (status === 'reconnect_required') return <AccessBanner problem="withdrawn" />;
+  return (
+    <>
+      {(status === 'rate_limited' || status === 'unavailable') && (
+        <RetryBanner status={status} retryAt={retryAt} />
+      )}
+      {missingPermissions
+        .filter((permission) => permission !== ignoredPermission)
+        .map((permission) => (
+          <AccessBanner key={permission} problem={permission} />
+        ))}
+    </>
+  );
+}
+
+interface RetryBannerProps {
+  status: 'rate_limited' | 'unavailable';
+  retryAt: string | null;
+}
+
+function RetryBanner({ status, retryAt }: RetryBannerProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const detail =
+    retryAt !== null && new Date(retryAt) > now
+      ? t('strava.catchUpAt', { time: formatTime(retryAt) })
+      : t('strava.catchUp');
+  return (
+    <Banner icon="timer-sand" tone="due" message={t(`strava.status.${status}`)} detail={detail} />
+  );
+}
+
+function AccessBanner({ problem }: { problem: AccessProblem }) {
+  const { icon, title, cost, action, failureMessage } = useAccessRequest(problem);
+  return (
+    <>
+      <Banner icon={icon} tone="due" message={title} detail={cost} action={action} />
+      {failureMessage && <ErrorBanner message={failureMessage} />}
+    </>
+  );
+}
