@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/api/errors';
 import { showToast } from '@/components/Toast';
-import type { EventInput } from '@/domain/pendingWrites/types';
+import type { EventInput, Write } from '@/domain/pendingWrites/types';
 import { useServices } from '@/services/ServicesContext';
 import { useSyncEngine } from '@/sync/SessionContext';
 
@@ -13,6 +13,15 @@ export function showErrorToast(error: unknown): void {
 
 /** Returns a function that queues events on a bike, then confirms with a toast that offers Undo. */
 export function useLogEvents(bikeId: string) {
+  const logWrites = useLogWrites(bikeId);
+  return function logEvents(events: EventInput[], confirmation: string): Promise<void> {
+    const writes = events.map((event): Write => ({ type: 'create_event', bikeId, event }));
+    return logWrites(writes, confirmation);
+  };
+}
+
+/** As `useLogEvents`, for any write that adds a timeline entry. */
+export function useLogWrites(bikeId: string) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const engine = useSyncEngine();
@@ -23,11 +32,9 @@ export function useLogEvents(bikeId: string) {
     );
   }
 
-  return async function logEvents(events: EventInput[], confirmation: string): Promise<void> {
-    const writes = await engine.enqueueWrites(
-      events.map((event) => ({ type: 'create_event', bikeId, event })),
-    );
-    const newestFirstIds = writes.map((write) => write.id).reverse();
+  return async function logWrites(writes: Write[], confirmation: string): Promise<void> {
+    const queuedWrites = await engine.enqueueWrites(writes);
+    const newestFirstIds = queuedWrites.map((write) => write.id).reverse();
     void haptics.playLightImpact();
     showToast({
       message: confirmation,

@@ -9,6 +9,7 @@ export const common = {
   retry: 'Try again',
   save: 'Save',
   undo: 'Undo',
+  characterCount: '{{length, number}} / {{maxLength, number}}',
   deletedUser: 'Deleted user',
   nicknamed: '{{nickname}} ({{realName}})',
   distance: { km: '{{value}} km', mi: '{{value}} mi' },

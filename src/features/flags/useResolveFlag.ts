@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast, useLogWrites } from '@/features/common/useLogEvents';
+
+/** Returns a function that resolves a flag in one step, with Undo. */
+export function useResolveFlag(bikeId: string): (flagId: string) => void {
+  const { t } = useTranslation();
+  const logWrites = useLogWrites(bikeId);
+  return function resolveFlag(flagId) {
+    logWrites([{ type: 'resolve_flag', bikeId, flagId }], t('flags.resolved')).catch(
+      showErrorToast,
+    );
+  };
+}

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Layout';
+import { ListRow } from '@/components/List';
+import { NameText } from '@/components/NameText';
+import { Switch } from '@/components/Switch';
+import { Text } from '@/components/Text';
+import { useNow } from '@/components/useNow';
+import { formatName, getPersonName } from '@/domain/displayNames';
+import type { Person } from '@/domain/people';
+import { showErrorToast } from '@/features/common/useLogEvents';
+import { useIsOnline, useMutes, useNicknames } from '@/sync/queries';
+import { spacing } from '@/theme';
+
+import { describeJoinDate, describeSharedBikes } from './describePerson';
+import { useSetMuted } from './sharingRequests';
+
+interface PersonRowProps {
+  person: Person;
+  isNameAmbiguous: boolean;
+  onEditNickname: () => void;
+}
+
+export function PersonRow({ person, isNameAmbiguous, onEditNickname }: PersonRowProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const nicknames = useNicknames();
+  const isOnline = useIsOnline();
+  const muteRequest = useSetMuted(person.userId);
+  const hasActiveMute = useMutes().some(
+    (mute) => mute.mutedUserId === person.userId && mute.endedAt === null,
+  );
+  const isMuted = muteRequest.isPending ? muteRequest.variables : hasActiveMute;
+  const displayName = getPersonName(person.userId, person.displayName, nicknames);
+  const name = formatName(displayName);
+  const details = [
+    ...describeSharedBikes(person, nicknames),
+    ...(isNameAmbiguous ? [describeJoinDate(person.joinedAt, now, isNameAmbiguous)] : []),
+  ];
+
+  return (
+    <View role="group" aria-label={[name, ...details].join(', ')}>
+      <ListRow
+        leading={<Avatar name={person.displayName} />}
+        title={<NameText variant="bodyMedium" name={displayName} />}
+        subtitle={details.join('\n')}
+        trailing={
+          <Row gap="tiny">
+            <IconButton
+              icon="tag-outline"
+              accessibilityLabel={t('sharing.people.nicknameNamed', { name })}
+              isDisabled={!isOnline}
+              onPress={onEditNickname}
+            />
+            <Column align="center" style={styles.muteControl}>
+              <Switch
+                accessibilityLabel={t('sharing.people.muteNamed', { name })}
+                isOn={isMuted}
+                isDisabled={!isOnline}
+                onChange={(isOn) => muteRequest.mutate(isOn, { onError: showErrorToast })}
+              />
+              <Text
+                variant="caption"
+                color={isMuted ? 'brandText' : 'textSecondary'}
+                style={styles.muteLabel}
+              >
+                {t(isMuted ? 'sharing.people.muted' : 'sharing.people.mute')}
+              </Text>
+            </Column>
+          </Row>
+        }
+      />
+    </View>
+  );
+}
+
+// The switch's touch target is taller than its track.
+const styles = StyleSheet.create({
+  muteControl: { marginTop: -spacing.small },
+  muteLabel: { marginTop: -spacing.tiny, pointerEvents: 'none' },
+});
