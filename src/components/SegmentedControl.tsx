@@ -20,6 +20,8 @@ interface SegmentedControlProps<Value> {
   onSelect: (value: Value) => void;
   /** `chips` are separate and wrap onto more lines. */
   variant?: 'segments' | 'chips';
+  /** Sizes each segment by its label instead of equally. */
+  isProportional?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -28,6 +30,7 @@ export function SegmentedControl<Value extends string | number>({
   selection,
   onSelect,
   variant = 'segments',
+  isProportional,
 }: SegmentedControlProps<Value>) {
   const isMultiple = Array.isArray(selection);
   return (
@@ -49,6 +52,7 @@ export function SegmentedControl<Value extends string | number>({
             style={[
               styles.option,
               variant === 'chips' ? styles.chip : styles.segment,
+              isProportional && styles.proportional,
               isSelected && styles.selected,
             ]}
           >
@@ -82,7 +86,15 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   // The negative margin puts a selected segment's border on top of the group's.
-  segment: { flex: 1, margin: -1, paddingHorizontal: spacing.tiny, borderColor: 'transparent' },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    margin: -1,
+    paddingHorizontal: spacing.tiny,
+    borderColor: 'transparent',
+  },
+  proportional: { flexBasis: 'auto' },
   chip: { maxWidth: '100%', paddingHorizontal: 10, borderColor: colors.controlBorder },
   selected: { borderColor: colors.brand, backgroundColor: colors.brandBackground },
   label: { textAlign: 'center' },

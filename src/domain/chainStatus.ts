@@ -2,7 +2,10 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Bike, Chain, Preset } from '@/api/types';
 
+import { getWearStatus } from './chainWear';
+
 const DUE_PERCENT = 90;
+const QUICK_LINK_WARNING_SPLITS = 5;
 /** A rate this low gives a date too distant to mean anything. */
 const MAX_FORECAST_DAYS = 3650;
 
@@ -19,7 +22,22 @@ export function findChainPreset(bike: Bike, chain: Chain): Preset | undefined {
 
 /** The Ready chain with the least total distance, which keeps wear even across a rotation. */
 export function findReadyChain(bike: Bike): Chain | undefined {
-  return bike.chains.filter(isChainReady).sort((a, b) => a.totalDistanceM - b.totalDistanceM)[0];
+  return bike.chains
+    .filter((chain) => isChainReady(chain) && getWearStatus(chain) !== 'worn_out')
+    .sort((a, b) => a.totalDistanceM - b.totalDistanceM)[0];
+}
+
+/** Ready chains first, each group oldest first. */
+export function listShelfChains(bike: Bike): Chain[] {
+  const shelfChains = bike.chains.filter((chain) => chain.state === 'shelf');
+  return [
+    ...shelfChains.filter(isChainReady),
+    ...shelfChains.filter((chain) => !isChainReady(chain)),
+  ];
+}
+
+export function isQuickLinkNearLimit(chain: Chain): boolean {
+  return chain.quickLinkSplits >= QUICK_LINK_WARNING_SPLITS;
 }
 
 export function getDueDistance(preset: Preset): number {

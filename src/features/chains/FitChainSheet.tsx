@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Bike } from '@/api/types';
+import { Banner } from '@/components/Banner';
+import { DateTimeField } from '@/components/DateTimeField';
+import { findFittedChain, findReadyChain, listShelfChains } from '@/domain/chainStatus';
+import { FormSheet } from '@/features/common/FormSheet';
+import { useLogEvents } from '@/features/common/useLogEvents';
+
+import { ChainPicker } from './ChainPicker';
+import type { ChainSheetProps } from './props';
+import { useBikeLabel } from './useBikeLabel';
+
+interface FitChainSheetProps {
+  bike: Bike;
+  /** The chain that starts selected; by default the suggested Ready one. */
+  chainId?: string;
+  onClose: () => void;
+}
+
+export function FitChainSheet({ bike: currentBike, chainId, onClose }: FitChainSheetProps) {
+  // Saving changes the shelf while the sheet is still sliding out.
+  const [bike] = useState(currentBike);
+  const shelfChains = listShelfChains(bike);
+  const chain =
+    shelfChains.find(({ id }) => id === chainId) ?? findReadyChain(bike) ?? shelfChains[0];
+  return chain && <FitShelfChainSheet bike={bike} chain={chain} onClose={onClose} />;
+}
+
+function FitShelfChainSheet({ bike, chain: initialChain, onClose }: ChainSheetProps) {
+  const { t } = useTranslation();
+  const bikeLabel = useBikeLabel(bike);
+  const logEvents = useLogEvents(bike.id);
+  const [chain, setChain] = useState(initialChain);
+  const form = useForm<{ at: Date | null }>({ defaultValues: { at: null } });
+  const { field: atField } = useController({ control: form.control, name: 'at' });
+  const fittedChain = findFittedChain(bike);
+  const isBackdated = atField.value !== null;
+
+  function saveFit({ at }: { at: Date | null }) {
+    const confirmation = t('chains.fit.saved', { chain: chain.label });
+    return logEvents([{ kind: 'fit', chainId: chain.id, at: at?.toISOString() }], confirmation);
+  }
+
+  return (
+    <FormSheet
+      title={t('chains.fit.title')}
+      subtitle={bikeLabel}
+      form={form}
+      submitLabel={t('chains.fit.save')}
+      onSubmit={saveFit}
+      onClose={onClose}
+    >
+      <ChainPicker
+        bike={bike}
+        chains={listShelfChains(bike)}
+        selectedChains={[chain]}
+        onSelect={setChain}
+      />
+      <DateTimeField
+        label={t('common.date.when')}
+        value={atField.value}
+        onChange={atField.onChange}
+      />
+      <Banner
+        tone="brand"
+        icon="swap-horizontal"
+        message={t(isBackdated ? 'chains.fit.countsBackdated' : 'chains.fit.counts', {
+          chain: chain.label,
+        })}
+        detail={
+          fittedChain && !isBackdated
+            ? t('chains.fit.replaces', { chain: fittedChain.label })
+            : undefined
+        }
+      />
+    </FormSheet>
+  );
+}
