@@ -3,7 +3,10 @@ use serde_json::json;
 use sqlx::PgPool;
 
 use super::{fixture::Fixture, route_table::list_routes_requiring};
-use crate::support::{MOCK_ATHLETE_ID, MOCK_GEAR_ID, OAuthMock, TestApp, TestUser};
+use crate::{
+    strava::support::{ATHLETE_ID, ROAD_GEAR_ID, StravaApp},
+    support::{TestApp, TestUser},
+};
 
 /// Returns the bodies of a sync, an export and every bike route that all members may call.
 async fn collect_responses(fixture: &Fixture, user: &TestUser) -> String {
@@ -78,31 +81,33 @@ async fn responses_to_helper_omit_share_code(pool: PgPool) {
 
 #[sqlx::test]
 async fn responses_to_helper_omit_strava_ids_and_rides(pool: PgPool) {
-    let strava = OAuthMock::start(pool).await;
-    let app = &strava.app;
-    let fixture = Fixture::with_owner(app, strava.connect_user().await).await;
-    let link = json!({ "stravaGearId": MOCK_GEAR_ID });
+    let app = StravaApp::start(pool).await;
+    let fixture = Fixture::with_owner(&app.api, app.sign_in_athlete(ATHLETE_ID).await.user).await;
+    let link = json!({ "stravaGearId": ROAD_GEAR_ID });
     fixture
         .owner
         .put(&fixture.bike.build_path("/strava-link"), link)
         .await
         .assert_status_ok();
-    app.insert_strava_ride(
-        fixture.bike,
-        42_195,
-        "2024-05-01T08:00:00Z".parse().unwrap(),
-    )
-    .await;
-    app.execute_sql("update strava_rides set strava_activity_id = 555444333222")
+    app.api
+        .insert_strava_ride(
+            fixture.bike,
+            42_195,
+            "2024-05-01T08:00:00Z".parse().unwrap(),
+        )
+        .await;
+    app.api
+        .execute_sql("update strava_rides set strava_activity_id = 555444333222")
         .await;
 
     let text = collect_responses(&fixture, &fixture.helper).await;
 
+    let quoted_gear_id = json!(ROAD_GEAR_ID).to_string();
     assert_omits(
         &text,
         &[
-            &MOCK_ATHLETE_ID.to_string(),
-            MOCK_GEAR_ID,
+            &ATHLETE_ID.to_string(),
+            &quoted_gear_id,
             "555444333222",
             "2024-05-01",
         ],

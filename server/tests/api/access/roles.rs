@@ -10,7 +10,10 @@ use super::{
     fixture::Fixture,
     route_table::{BikeRoute, list_bike_routes, list_routes_requiring},
 };
-use crate::support::{OAuthMock, TestApp, TestUser, assert_error};
+use crate::{
+    strava::support::{ATHLETE_ID, StravaApp},
+    support::{TestApp, TestUser, assert_error},
+};
 
 /// Drops the query and the parameter names: `GET /v1/bikes/{}/events`.
 fn format_operation(method: &str, path: &str) -> String {
@@ -80,11 +83,11 @@ fn route_table_covers_every_bike_route() {
 
 #[sqlx::test]
 async fn owner_may_call_every_route(pool: PgPool) {
-    let strava = OAuthMock::start(pool).await;
-    let owner = strava.connect_user().await;
+    let app = StravaApp::start(pool).await;
+    let owner = app.sign_in_athlete(ATHLETE_ID).await.user;
 
     for route in list_bike_routes() {
-        let fixture = Fixture::with_owner(&strava.app, owner.clone()).await;
+        let fixture = Fixture::with_owner(&app.api, owner.clone()).await;
         assert_allowed(&fixture, &route, &owner).await;
     }
 }

@@ -5,7 +5,7 @@ use chrono::Utc;
 use quietlink_server::domain::kinds::MemberRole::{self, Helper, Owner};
 use serde_json::{Value, json};
 
-use crate::support::MOCK_GEAR_ID;
+use crate::strava::support::ROAD_GEAR_ID;
 
 #[derive(Debug)]
 pub struct BikeRoute {
@@ -48,7 +48,7 @@ pub fn list_bike_routes() -> Vec<BikeRoute> {
         (Owner,  "DELETE", "/reminders/{reminderId}", Value::Null),
         (Owner,  "GET",    "/rides?since=2020-01-01T00:00:00Z", Value::Null),
         (Owner,  "POST",   "/share-code", Value::Null),
-        (Owner,  "PUT",    "/strava-link", json!({ "stravaGearId": MOCK_GEAR_ID })),
+        (Owner,  "PUT",    "/strava-link", json!({ "stravaGearId": ROAD_GEAR_ID })),
     ];
     rows.into_iter().map(build_route).collect()
 }

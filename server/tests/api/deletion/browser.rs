@@ -2,9 +2,11 @@ use std::sync::Arc;
 
 use axum_extra::extract::cookie::Cookie;
 use axum_test::{TestRequest, TestResponse, TestServer};
-use url::Url;
 
-use crate::support::TestApp;
+use crate::{
+    strava::support::{ATHLETE_ID, read_redirect_query},
+    support::TestApp,
+};
 
 pub const COOKIE_NAME: &str = "deletion_session";
 
@@ -19,19 +21,17 @@ impl Browser {
     /// Stops at Strava's consent page.
     pub async fn start_sign_in(app: &TestApp) -> Self {
         let response = app.server.get("/delete-account/sign-in").await;
-        let url = Url::parse(response.header("location").to_str().unwrap()).unwrap();
-        let (_, state) = url.query_pairs().find(|(name, _)| name == "state").unwrap();
         Self {
             server: app.server.clone(),
             cookie: response.cookie(COOKIE_NAME),
-            csrf_token: state.into_owned(),
+            csrf_token: read_redirect_query(&response)["state"].clone(),
         }
     }
 
     /// Stops at the confirmation form.
     pub async fn sign_in(app: &TestApp) -> Self {
         let mut browser = Self::start_sign_in(app).await;
-        browser.cookie = browser.get_callback("code=web").await.cookie(COOKIE_NAME);
+        browser.cookie = browser.approve_sign_in().await.cookie(COOKIE_NAME);
         let html = browser.get_page("/confirm").await.text();
         let (_, value) = html.split_once(r#"name="csrf_token" value=""#).unwrap();
         browser.csrf_token = value.split('"').next().unwrap().to_owned();
@@ -46,6 +46,10 @@ impl Browser {
 
     pub fn get_callback(&self, query: &str) -> TestRequest {
         self.get_page(&format!("/callback?state={}&{query}", self.csrf_token))
+    }
+
+    pub fn approve_sign_in(&self) -> TestRequest {
+        self.get_callback(&format!("code=code-{ATHLETE_ID}"))
     }
 
     /// Returns the page at which the browser ends.

@@ -1,15 +1,13 @@
-use std::time::Duration;
-
 use chrono::Utc;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 use wiremock::ResponseTemplate;
 
-use super::browser::Browser;
-use crate::support::{
-    MOCK_ATHLETE_ID, MOCK_ATHLETE_NAME, MOCK_GEAR_ID, OAuthMock, TestApp, TestBike, TestUser,
-    assert_error, get_time_days_ago, read_success,
+use super::{REVOKE_PATH, browser::Browser, wait_for_revoked_token};
+use crate::{
+    strava::support::{ATHLETE_ID, ROAD_GEAR_ID, StravaApp, UNBOUNDED_DELAY},
+    support::{TestApp, TestBike, TestUser, assert_error, get_time_days_ago, read_success},
 };
 
 async fn delete_account(user: &TestUser) {
@@ -29,9 +27,9 @@ async fn log_entries(user: &TestUser, bike: TestBike) {
 
 /// Creates the mock's athlete as an owner, a helper and the target of other users' records.
 /// Returns them with the values that identify them or their bike.
-async fn create_active_user(strava: &OAuthMock) -> (TestUser, [String; 4]) {
-    let app = &strava.app;
-    let user = strava.connect_user().await;
+async fn create_active_user(strava_app: &StravaApp) -> (TestUser, [String; 4]) {
+    let user = strava_app.sign_in_athlete(ATHLETE_ID).await.user;
+    let app = &strava_app.api;
     let own_bike = user.create_bike().await;
     let (other_user, other_bike) = app.create_owner_and_bike().await;
     app.add_helper(own_bike, &other_user).await;
@@ -46,7 +44,7 @@ async fn create_active_user(strava: &OAuthMock) -> (TestUser, [String; 4]) {
         actor.set_nickname("bike", bike.id, "Red one").await;
     }
     user.create_reminder(own_bike, json!({})).await;
-    let link = json!({ "stravaGearId": MOCK_GEAR_ID });
+    let link = json!({ "stravaGearId": ROAD_GEAR_ID });
     read_success(user.put(&own_bike.build_path("/strava-link"), link).await);
     app.insert_strava_ride(own_bike, 42_195, Utc::now()).await;
     user.post_join("wrong").await;
@@ -54,8 +52,8 @@ async fn create_active_user(strava: &OAuthMock) -> (TestUser, [String; 4]) {
     let identifiers = [
         user.id.to_string(),
         own_bike.id.to_string(),
-        MOCK_ATHLETE_ID.to_string(),
-        MOCK_ATHLETE_NAME.to_owned(),
+        ATHLETE_ID.to_string(),
+        "Mira Holt".to_owned(),
     ];
     (user, identifiers)
 }
@@ -68,30 +66,27 @@ async fn find_rows(app: &TestApp, identifiers: &[String]) -> Vec<String> {
 
 #[sqlx::test]
 async fn deletion_from_app_leaves_no_row_naming_user(pool: PgPool) {
-    let strava = OAuthMock::start(pool).await;
-    let (user, identifiers) = create_active_user(&strava).await;
-    assert!(find_rows(&strava.app, &identifiers).await.len() > 20);
+    let app = StravaApp::start(pool).await;
+    let (user, identifiers) = create_active_user(&app).await;
+    assert!(find_rows(&app.api, &identifiers).await.len() > 20);
 
     delete_account(&user).await;
 
     assert_eq!(
-        find_rows(&strava.app, &identifiers).await,
+        find_rows(&app.api, &identifiers).await,
         Vec::<String>::new()
     );
 }
 
 #[sqlx::test]
 async fn deletion_from_web_leaves_no_row_naming_user(pool: PgPool) {
-    let strava = OAuthMock::start(pool).await;
-    let (_, identifiers) = create_active_user(&strava).await;
+    let app = StravaApp::start(pool).await;
+    let (_, identifiers) = create_active_user(&app).await;
 
-    Browser::sign_in(&strava.app)
-        .await
-        .submit_form("DELETE")
-        .await;
+    Browser::sign_in(&app.api).await.submit_form("DELETE").await;
 
     assert_eq!(
-        find_rows(&strava.app, &identifiers).await,
+        find_rows(&app.api, &identifiers).await,
         Vec::<String>::new()
     );
 }
@@ -154,23 +149,25 @@ async fn deletion_revokes_grant_whatever_strava_answers(pool: PgPool) {
     for response in [
         ResponseTemplate::new(200),
         ResponseTemplate::new(503),
-        ResponseTemplate::new(200).set_delay(Duration::from_hours(1)),
+        ResponseTemplate::new(200).set_delay(UNBOUNDED_DELAY),
     ] {
-        let strava = OAuthMock::start(pool.clone()).await;
-        let mut revocations = strava.record_revocations(response).await;
+        let app = StravaApp::start(pool.clone()).await;
+        let _override = app.strava.override_path(REVOKE_PATH, response);
 
-        delete_account(&strava.connect_user().await).await;
+        delete_account(&app.sign_in_athlete(ATHLETE_ID).await.user).await;
 
-        assert_eq!(revocations.recv().await.unwrap(), "token=refresh-app");
+        assert_eq!(
+            wait_for_revoked_token(&app).await,
+            format!("refresh-{ATHLETE_ID}-1")
+        );
     }
 }
 
 #[sqlx::test]
 async fn unreadable_tokens_do_not_block_deletion(pool: PgPool) {
-    let strava = OAuthMock::start(pool).await;
-    let user = strava.connect_user().await;
-    strava
-        .app
+    let app = StravaApp::start(pool).await;
+    let user = app.sign_in_athlete(ATHLETE_ID).await.user;
+    app.api
         .execute_sql("update strava_connections set encrypted_tokens = 'corrupt'")
         .await;
 

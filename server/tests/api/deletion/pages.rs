@@ -2,19 +2,27 @@ use chrono::Utc;
 use quietlink_server::strava::tokens::load_tokens;
 use serde_json::{Value, json};
 use sqlx::PgPool;
-use wiremock::ResponseTemplate;
 
-use super::browser::{Browser, COOKIE_NAME};
-use crate::support::{OAuthMock, TestApp, TestUser};
+use super::{
+    browser::{Browser, COOKIE_NAME},
+    wait_for_revoked_token,
+};
+use crate::{
+    strava::support::{ATHLETE_ID, StravaApp},
+    support::{TestApp, TestUser},
+};
 
 const EXPIRED_TITLE: &str = "This page has expired";
 const DELETED_TITLE: &str = "Your account is deleted";
 
-async fn open_confirmation_form(pool: PgPool) -> (OAuthMock, TestUser, Browser) {
-    let strava = OAuthMock::start(pool).await;
-    let user = strava.connect_user().await;
-    let browser = Browser::sign_in(&strava.app).await;
-    (strava, user, browser)
+async fn open_confirmation_form(pool: PgPool) -> (StravaApp, TestUser, Browser) {
+    let app = StravaApp::start(pool).await;
+    app.strava.update_athlete(ATHLETE_ID, |athlete| {
+        athlete.profile["firstname"] = json!("<b>x</b>")
+    });
+    let user = app.sign_in_athlete(ATHLETE_ID).await.user;
+    let browser = Browser::sign_in(&app.api).await;
+    (app, user, browser)
 }
 
 async fn assert_account_exists(user: &TestUser) {
@@ -68,8 +76,8 @@ async fn markup_in_name_and_typed_text_is_escaped(pool: PgPool) {
 
 #[sqlx::test]
 async fn form_with_another_browser_token_is_refused(pool: PgPool) {
-    let (strava, user, mut browser) = open_confirmation_form(pool).await;
-    browser.csrf_token = Browser::sign_in(&strava.app).await.csrf_token;
+    let (app, user, mut browser) = open_confirmation_form(pool).await;
+    browser.csrf_token = Browser::sign_in(&app.api).await.csrf_token;
 
     browser
         .submit_form("DELETE")
@@ -91,8 +99,8 @@ async fn form_before_sign_in_is_refused(pool: PgPool) {
 
 #[sqlx::test]
 async fn form_after_session_expiry_is_refused(pool: PgPool) {
-    let (strava, user, mut browser) = open_confirmation_form(pool).await;
-    let cipher = &strava.app.state.strava.cipher;
+    let (app, user, mut browser) = open_confirmation_form(pool).await;
+    let cipher = &app.api.state.strava.cipher;
     let mut session: Value = cipher
         .decrypt_value(COOKIE_NAME, browser.cookie.value())
         .unwrap();
@@ -120,11 +128,14 @@ async fn cancelling_removes_cookie(pool: PgPool) {
 
 #[sqlx::test]
 async fn sign_in_stores_new_tokens_of_connected_user(pool: PgPool) {
-    let (strava, user, _) = open_confirmation_form(pool).await;
+    let (app, user, _) = open_confirmation_form(pool).await;
 
-    let tokens = load_tokens(&strava.app.state, user.id).await.unwrap();
+    let tokens = load_tokens(&app.api.state, user.id).await.unwrap();
 
-    assert_eq!(tokens.unwrap().refresh_token.secret(), "refresh-web");
+    assert_eq!(
+        tokens.unwrap().refresh_token.secret(),
+        &format!("refresh-{ATHLETE_ID}-2")
+    );
 }
 
 #[sqlx::test]
@@ -134,7 +145,7 @@ async fn callback_with_another_browser_state_is_refused(pool: PgPool) {
     browser.csrf_token = Browser::start_sign_in(&app).await.csrf_token;
 
     browser
-        .get_callback("code=web")
+        .approve_sign_in()
         .await
         .assert_text_contains(EXPIRED_TITLE);
 }
@@ -161,29 +172,33 @@ async fn server_failure_shows_error_page(pool: PgPool) {
 
 #[sqlx::test]
 async fn sign_in_creates_no_account(pool: PgPool) {
-    let strava = OAuthMock::start(pool).await;
-    let expected_rows = strava.app.dump_database().await;
+    let app = StravaApp::start(pool).await;
+    app.strava.update_athlete(ATHLETE_ID, |_| ());
+    let expected_rows = app.api.dump_database().await;
 
-    let response = Browser::start_sign_in(&strava.app)
+    let response = Browser::start_sign_in(&app.api)
         .await
-        .get_callback("code=web")
+        .approve_sign_in()
         .await;
 
     response.assert_text_contains("No Quietlink account found");
-    assert_eq!(strava.app.dump_database().await, expected_rows);
+    assert_eq!(app.api.dump_database().await, expected_rows);
 }
 
 #[sqlx::test]
 async fn sign_in_without_account_revokes_its_grant(pool: PgPool) {
-    let strava = OAuthMock::start(pool).await;
-    let mut revocations = strava.record_revocations(ResponseTemplate::new(200)).await;
+    let app = StravaApp::start(pool).await;
+    app.strava.update_athlete(ATHLETE_ID, |_| ());
 
-    Browser::start_sign_in(&strava.app)
+    Browser::start_sign_in(&app.api)
         .await
-        .get_callback("code=web")
+        .approve_sign_in()
         .await;
 
-    assert_eq!(revocations.recv().await.unwrap(), "token=refresh-web");
+    assert_eq!(
+        wait_for_revoked_token(&app).await,
+        format!("refresh-{ATHLETE_ID}-1")
+    );
 }
 
 #[sqlx::test]

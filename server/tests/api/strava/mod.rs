@@ -8,7 +8,7 @@ mod process;
 mod read_budget;
 mod reconciliation;
 mod sign_in;
-mod support;
+pub mod support;
 mod tokens;
 mod webhook;
 mod worker;
