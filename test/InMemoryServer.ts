@@ -1,9 +1,10 @@
 import type { paths } from '@/api/schema';
-import type { Account, Bike, Schemas, SyncResponse } from '@/api/types';
+import type { Account, Bike, Preset, Schemas, SyncResponse } from '@/api/types';
 import { applyPendingWrites } from '@/domain/pendingWrites/applyPendingWrites';
 import type { Write } from '@/domain/pendingWrites/types';
 
-import { buildAccount } from './factories';
+import { CATALOG_PRODUCTS } from './catalog';
+import { buildAccount, buildPreset } from './factories';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
@@ -42,6 +43,10 @@ export class InMemoryServer {
       isNewUser: false,
     }),
     'POST /v1/sync': ({ body }) => this.createSyncResponse(body.syncToken),
+    'GET /v1/catalog': () => ({ products: CATALOG_PRODUCTS }),
+    'PUT /v1/presets/{id}': ({ params: { id }, body }) =>
+      this.storePreset(buildPreset({ id, ...body })),
+    'DELETE /v1/presets/{id}': ({ params }) => this.removePreset(params.id),
     'POST /v1/strava/sync': () => undefined,
     'PATCH /v1/me': ({ body }) => Object.assign(this.account.user, body),
     'POST /v1/bikes/{bikeId}/events': (request) =>
@@ -101,6 +106,16 @@ export class InMemoryServer {
     const storedBike = { ...bike, revision: previousRevision + 1 };
     this.bikes = [...this.bikes.filter(({ id }) => id !== bike.id), storedBike];
     return storedBike;
+  }
+
+  private storePreset(preset: Preset): Preset {
+    this.removePreset(preset.id);
+    this.account.presets.push(preset);
+    return preset;
+  }
+
+  private removePreset(presetId: string): void {
+    this.account.presets = this.account.presets.filter(({ id }) => id !== presetId);
   }
 
   private async recordRequest(request: Request): Promise<RecordedRequest> {

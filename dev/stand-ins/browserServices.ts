@@ -4,6 +4,7 @@ import { BackHandler, TextInput } from 'react-native';
 import type { AppServices } from '@/services/appServices';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserSharing } from './browserSharing';
 
 /** Replaces the services that a browser cannot provide. */
 export function createBrowserServices(deviceServices: AppServices): AppServices {
@@ -11,6 +12,7 @@ export function createBrowserServices(deviceServices: AppServices): AppServices 
     ...deviceServices,
     DateTimePicker: BrowserDateTimePicker,
     secureStore: deviceServices.preferences,
+    sharing: browserSharing,
   };
 }
 

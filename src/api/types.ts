@@ -4,6 +4,7 @@ export type Schemas = components['schemas'];
 
 export type Account = Schemas['Account'];
 export type Bike = Schemas['Bike'];
+export type CatalogProduct = Schemas['CatalogProduct'];
 export type Chain = Schemas['Chain'];
 export type ChainKind = Schemas['ChainKind'];
 export type DistanceUnit = Schemas['DistanceUnit'];

@@ -29,6 +29,7 @@ import { Column } from './Layout';
 import { Text } from './Text';
 
 const ANIMATION = { duration: 220 };
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 export interface SheetHandle {
   /** Slides the sheet out, then calls `onClose`. */
@@ -40,6 +41,8 @@ export interface SheetProps extends PropsWithChildren {
   subtitle?: string;
   /** Stays at the bottom of the sheet, above the keyboard. */
   footer?: ReactNode;
+  /** For content whose height changes while the user types, such as search results. */
+  isFullHeight?: boolean;
   /** Called once the sheet is off screen. The parent then unmounts it. */
   onClose: () => void;
   /** When set, the backdrop and the back button call this instead of closing, and dragging is off. */
@@ -55,6 +58,7 @@ export function Sheet({
   title,
   subtitle,
   footer,
+  isFullHeight,
   onClose,
   onDismissAttempt,
   ref,
@@ -68,6 +72,9 @@ export function Sheet({
   const [footerHeight, setFooterHeight] = useState(0);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  // The keyboard of a field beneath the sheet would cover it.
+  useEffect(() => void KeyboardController.dismiss(), []);
 
   function closeSheet() {
     void KeyboardController.dismiss();
@@ -133,6 +140,8 @@ export function Sheet({
             animatedIndex={animatedIndex}
             animationConfigs={ANIMATION}
             topInset={insets.top + spacing.large}
+            snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+            enableDynamicSizing={!isFullHeight}
             enablePanDownToClose={!onDismissAttempt}
             keyboardBlurBehavior="restore"
             backgroundComponent={SheetBackground}

@@ -2,6 +2,7 @@ import { NavigationContainer, type InitialState } from '@react-navigation/native
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Portal } from 'react-native-paper';
 
+import { CatalogScreen } from '@/features/presets/CatalogScreen';
 import { useActiveSession } from '@/sync/SessionContext';
 import { navigationTheme } from '@/theme/libraryThemes';
 
@@ -27,6 +28,7 @@ export function RootNavigator() {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Main" component={MainTabs} />
           <Stack.Screen name="Bike" component={BikeScreen} />
+          <Stack.Screen name="Catalog" component={CatalogScreen} />
         </Stack.Navigator>
       </Portal.Host>
     </NavigationContainer>

@@ -8,6 +8,7 @@ import type { DateTimePickerProps } from './DateTimePicker';
 import type { HapticsService } from './haptics';
 import type { KeyValueStore } from './keyValueStores';
 import type { NetworkService } from './network';
+import type { SharingService } from './sharing';
 
 /** Every device capability that the app uses. The entry point chooses the implementations. */
 export interface AppServices {
@@ -22,4 +23,5 @@ export interface AppServices {
   openDatabase: () => Promise<Database>;
   preferences: KeyValueStore;
   secureStore: KeyValueStore;
+  sharing: SharingService;
 }

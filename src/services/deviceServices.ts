@@ -7,6 +7,7 @@ import { DateTimePicker } from './DateTimePicker';
 import { haptics } from './haptics';
 import { preferences, secureStore } from './keyValueStores';
 import { network } from './network';
+import { sharing } from './sharing';
 
 export function createDeviceServices(apiUrl: string): AppServices {
   return {
@@ -21,5 +22,6 @@ export function createDeviceServices(apiUrl: string): AppServices {
     openDatabase,
     preferences,
     secureStore,
+    sharing,
   };
 }

@@ -43,6 +43,11 @@ export function createFakeServices(server: InMemoryServer) {
     openDatabase: () => database,
     preferences: createMemoryStore(),
     secureStore: createMemoryStore(),
+    sharing: {
+      shareText: jest.fn().mockResolvedValue(undefined),
+      shareFile: jest.fn().mockResolvedValue(undefined),
+      deleteSharedFiles: jest.fn(),
+    },
   } satisfies AppServices;
 }
 

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeError } from '@/api/errors';
+import type { ChainKind } from '@/api/types';
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { EmptyCard, ErrorCard, SkeletonCards } from '@/components/StateCards';
+import { searchCatalog } from '@/domain/catalogSearch';
+
+import { ProductList, type ProductHandlers } from './ProductList';
+import { useCatalog } from './useCatalog';
+
+/** Bounds the rows that each keystroke renders. */
+const INITIAL_ROW_COUNT = 25;
+
+interface CatalogResultsProps extends ProductHandlers {
+  query: string;
+  kind: ChainKind | 'all';
+}
+
+export function CatalogResults({ query, kind, ...handlers }: CatalogResultsProps) {
+  const { t } = useTranslation();
+  const { products, isLoading, error, retryDownload } = useCatalog();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  if (!products && isLoading) return <SkeletonCards />;
+  if (!products) {
+    return (
+      <ErrorCard
+        title={t('presets.catalog.errorTitle')}
+        message={error ? describeError(error) : t('errors.network')}
+        onRetry={retryDownload}
+      />
+    );
+  }
+
+  const matches = searchCatalog(
+    products.filter((product) => kind === 'all' || product.kind === kind),
+    query,
+  );
+  if (matches.length === 0) {
+    return (
+      <EmptyCard
+        graphic={<IconTile icon="magnify" tone="neutral" />}
+        title={t('presets.catalog.noMatchTitle')}
+        message={t('presets.catalog.noMatchMessage')}
+      />
+    );
+  }
+
+  const visibleMatches = isExpanded ? matches : matches.slice(0, INITIAL_ROW_COUNT);
+  const hiddenCount = matches.length - visibleMatches.length;
+  return (
+    <>
+      <ProductList products={visibleMatches} {...handlers} />
+      {hiddenCount > 0 && (
+        <Button
+          variant="text"
+          icon="chevron-down"
+          label={t('presets.catalog.showMore', { count: hiddenCount })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChainKind, Preset } from '@/api/types';
+import { Sheet, type SheetHandle } from '@/components/Sheet';
+
+import { CatalogResults } from './CatalogResults';
+import { CatalogSearchField } from './CatalogSearchField';
+import { NewPresetButton } from './NewPresetButton';
+
+interface CatalogSheetProps {
+  kind: ChainKind;
+  onSelect: (preset: Preset) => void;
+  onClose: () => void;
+}
+
+/** The catalogue as a sheet, so that the form beneath it keeps its input. */
+export function CatalogSheet({ kind, onSelect, onClose }: CatalogSheetProps) {
+  const { t } = useTranslation();
+  const sheetRef = useRef<SheetHandle>(null);
+  const [query, setQuery] = useState('');
+
+  function selectPreset(preset: Preset) {
+    sheetRef.current?.close();
+    onSelect(preset);
+  }
+
+  return (
+    <Sheet
+      ref={sheetRef}
+      isFullHeight
+      title={t('presets.catalog.title')}
+      subtitle={t('presets.catalog.subtitle')}
+      onClose={onClose}
+    >
+      <CatalogSearchField autoFocus query={query} onChange={setQuery} />
+      <CatalogResults
+        query={query}
+        kind={kind}
+        onPresetCreated={selectPreset}
+        onPresetFound={selectPreset}
+      />
+      <NewPresetButton
+        isKindFixed
+        label={t('presets.catalog.notListed')}
+        initialName={query}
+        initialKind={kind}
+        onSaved={selectPreset}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { formatName, getBikeName } from '@/domain/displayNames';
+import type { PresetUsage } from '@/domain/presets';
+import { useNicknames } from '@/sync/queries';
+
+/** One line for each bike: "Road Bike · Chain A, Chain B". */
+export function PresetUsageList({ usages }: { usages: PresetUsage[] }) {
+  const nicknames = useNicknames();
+  return (
+    <Column gap="tiny">
+      {usages.map(({ bike, chains }) => (
+        <Row key={bike.id} align="flex-start">
+          <View style={styles.icon}>
+            <Icon name="link-variant" size={16} />
+          </View>
+          <Text variant="secondary">
+            <Text variant="secondary" color="textPrimary">
+              {formatName(getBikeName(bike, nicknames))}
+            </Text>
+            {` · ${chains.map((chain) => chain.label).join(', ')}`}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { paddingTop: 1 },
+});
