@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/Toast';
 import { StartupGate } from '@/features/auth/StartupGate';
+import { CrashBoundary } from '@/features/settings/CrashBoundary';
 import { SessionRouter } from '@/navigation/SessionRouter';
 import type { AppServices } from '@/services/appServices';
 import { ServicesContext } from '@/services/ServicesContext';
@@ -25,7 +26,9 @@ export function App({ services }: { services: AppServices }) {
             <PaperProvider theme={paperTheme}>
               <StatusBar style="light" />
               <StartupGate>
-                <SessionRouter />
+                <CrashBoundary onError={services.crashReporter.reportError}>
+                  <SessionRouter />
+                </CrashBoundary>
               </StartupGate>
               <ToastHost />
             </PaperProvider>

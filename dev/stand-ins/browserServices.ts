@@ -10,6 +10,8 @@ import { browserSharing } from './browserSharing';
 export function createBrowserServices(deviceServices: AppServices): AppServices {
   return {
     ...deviceServices,
+    // Raises a caught render error as an uncaught one, which fails an end-to-end test.
+    crashReporter: { reportError: (error) => window.reportError(error) },
     DateTimePicker: BrowserDateTimePicker,
     secureStore: deviceServices.preferences,
     sharing: browserSharing,

@@ -37,9 +37,9 @@ export function ActionSheet({ actions, onClose, ...sheetProps }: ActionSheetProp
   return (
     <Sheet ref={sheetRef} onClose={runChosenAction} {...sheetProps}>
       <Column>
-        {actions.map((action) => (
+        {actions.map((action, index) => (
           <ListRow
-            key={action.label}
+            key={index}
             leading={
               <Icon
                 name={action.icon}

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { GarageScreen } from '@/features/garage/GarageScreen';
 import { PresetsScreen } from '@/features/presets/PresetsScreen';
 import { useCatalog } from '@/features/presets/useCatalog';
+import { SettingsScreen } from '@/features/settings/SettingsScreen';
+import { useUnitPreference } from '@/features/settings/useUnitPreference';
 
 import type { MainTabParams } from './routes';
 import { createTabOptions, TabBar } from './TabBar';
@@ -12,6 +14,7 @@ const Tabs = createBottomTabNavigator<MainTabParams>();
 
 export function MainTabs() {
   const { t } = useTranslation();
+  useUnitPreference();
   // Downloads the catalogue after launch, so that a picker has it offline.
   useCatalog();
   return (
@@ -25,6 +28,11 @@ export function MainTabs() {
         name="Presets"
         component={PresetsScreen}
         options={createTabOptions(t('common.tabs.presets'), 'water-outline')}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions(t('common.tabs.settings'), 'cog-outline')}
       />
     </Tabs.Navigator>
   );

@@ -8,8 +8,7 @@ import { RootNavigator } from './RootNavigator';
 /** Shows Sign-in, or the app of the signed-in user. */
 export function SessionRouter() {
   const session = useSession();
-  if (session.status !== 'active')
-    return <SignInScreen hasSessionExpired={session.status === 'expired'} />;
+  if (session.status !== 'active') return <SignInScreen session={session} />;
   return (
     <SyncProvider key={session.credentials.userId} session={session}>
       <FirstSyncGate>

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { AppStateService } from './appState';
 import type { BrowserService } from './browser';
+import type { CrashReporter } from './crashReporter';
 import type { CryptoService } from './crypto';
 import type { Database } from './database';
 import type { DateTimePickerProps } from './DateTimePicker';
@@ -15,6 +16,7 @@ export interface AppServices {
   apiUrl: string;
   appState: AppStateService;
   browser: BrowserService;
+  crashReporter: CrashReporter;
   crypto: CryptoService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   fetch: (request: Request) => Promise<Response>;

@@ -1,6 +1,7 @@
 import type { AppServices } from './appServices';
 import { appState } from './appState';
 import { browser } from './browser';
+import { crashReporter } from './crashReporter';
 import { crypto } from './crypto';
 import { openDatabase } from './database';
 import { DateTimePicker } from './DateTimePicker';
@@ -14,6 +15,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     apiUrl,
     appState,
     browser,
+    crashReporter,
     crypto,
     DateTimePicker,
     fetch: (request) => fetch(request),

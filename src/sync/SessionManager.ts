@@ -1,3 +1,4 @@
+import { getErrorCode } from '@/api/errors';
 import type { AppServices } from '@/services/appServices';
 import type { Database } from '@/services/database';
 import { Emitter } from '@/services/subscription';
@@ -8,10 +9,13 @@ import { SyncEngine } from './SyncEngine';
 import { UserCache } from './UserCache';
 
 export const SESSION_KEY = 'session';
+export const UNIT_KEY = 'unit';
 
 export interface Credentials {
   userId: string;
   token: string;
+  /** Set from a deletion request until a sync shows that the account still exists. */
+  isDeletionRequested?: boolean;
 }
 
 export interface ActiveSession {
@@ -23,7 +27,12 @@ export interface ActiveSession {
   isNewUser: boolean;
 }
 
-export type Session = ActiveSession | { status: 'signed_out' } | { status: 'expired' };
+export type Session = ActiveSession | EndedSession;
+
+export type EndedSession =
+  { status: 'signed_out'; isAccountDeleted?: boolean } | { status: 'expired' };
+
+const DELETED_SESSION: EndedSession = { status: 'signed_out', isAccountDeleted: true };
 
 const managers = new WeakMap<AppServices, Promise<SessionManager>>();
 
@@ -65,7 +74,7 @@ export class SessionManager {
         void session.engine.requestSync();
         return;
       }
-      await this.endSession('signed_out');
+      await this.endSession({ status: 'signed_out' });
       await this.storeCredentials(credentials);
       await this.startSession(credentials, isNewUser);
     });
@@ -73,11 +82,25 @@ export class SessionManager {
 
   /** Erases the user's data from this phone, unsent writes included. */
   signOut(): Promise<void> {
-    return this.transitions.runTask(async () => {
-      const { session } = this;
-      await this.endSession('signed_out');
-      if (session.status === 'active') await session.engine.cache.eraseData();
+    return this.transitions.runTask(() => this.eraseSession({ status: 'signed_out' }));
+  }
+
+  /** Deletes the account on the server, then erases it from this phone. */
+  async deleteAccount({ credentials, engine }: ActiveSession): Promise<void> {
+    await engine.runAccountRequest(async () => {
+      const isRetry = credentials.isDeletionRequested;
+      await this.setDeletionRequested(credentials, true);
+      try {
+        await engine.api.DELETE('/v1/me');
+      } catch (error) {
+        if (getErrorCode(error) !== 'unauthorized') throw error;
+        // On a retry, 401 means that the first request succeeded. Otherwise the token has expired.
+        if (isRetry) return;
+        await this.setDeletionRequested(credentials, false);
+        throw error;
+      }
     });
+    await this.transitions.runTask(() => this.eraseSession(DELETED_SESSION));
   }
 
   private async startSession(credentials: Credentials, isNewUser: boolean): Promise<void> {
@@ -87,27 +110,47 @@ export class SessionManager {
       renewToken: (token) => this.renewToken(credentials, token),
       expireToken: () => void this.expireSession(credentials),
     });
+    engine.syncResults.subscribe((hasSucceeded) => {
+      if (hasSucceeded && credentials.isDeletionRequested)
+        void this.setDeletionRequested(credentials, false);
+    });
     this.setSession({ status: 'active', credentials, engine, isNewUser });
   }
 
-  /** The cache and the queue stay for the same user's next sign-in. */
+  /** The cache and the queue stay for the same user's next sign-in, unless they deleted the account. */
   private expireSession(credentials: Credentials): Promise<void> {
     return this.transitions.runTask(async () => {
       const isCurrent =
         this.session.status === 'active' && this.session.credentials === credentials;
-      if (isCurrent) await this.endSession('expired');
+      if (!isCurrent) return;
+      if (credentials.isDeletionRequested) await this.eraseSession(DELETED_SESSION);
+      else await this.endSession({ status: 'expired' });
     });
   }
 
-  private async endSession(status: 'signed_out' | 'expired'): Promise<void> {
+  private async eraseSession(nextSession: EndedSession): Promise<void> {
+    const { session } = this;
+    if (session.status !== 'active') return;
+    await this.endSession(nextSession);
+    await session.engine.cache.eraseData();
+    await this.services.preferences.removeItem(UNIT_KEY);
+    this.services.sharing.deleteSharedFiles();
+  }
+
+  private async endSession(nextSession: EndedSession): Promise<void> {
     if (this.session.status !== 'active') return;
     await this.session.engine.stopRequests();
     await this.services.secureStore.removeItem(SESSION_KEY);
-    this.setSession({ status });
+    this.setSession(nextSession);
   }
 
   private renewToken(credentials: Credentials, token: string): Promise<void> {
     credentials.token = token;
+    return this.storeCredentials(credentials);
+  }
+
+  private setDeletionRequested(credentials: Credentials, isRequested: boolean): Promise<void> {
+    credentials.isDeletionRequested = isRequested;
     return this.storeCredentials(credentials);
   }
 

@@ -28,6 +28,7 @@ export function createFakeServices(server: InMemoryServer) {
       openAuthSession: jest.fn().mockResolvedValue('quietlink://auth?code=single-use-code'),
       openPage: jest.fn(),
     },
+    crashReporter: { reportError: jest.fn() },
     crypto: {
       createUuid: randomUUID,
       hashSha256: async (text) => createHash('sha256').update(text).digest('base64'),

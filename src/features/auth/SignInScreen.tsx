@@ -11,6 +11,7 @@ import { ChainProgressBar } from '@/components/ProgressBar';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useServices } from '@/services/ServicesContext';
+import type { EndedSession } from '@/sync/SessionManager';
 import { spacing } from '@/theme';
 
 import { useStravaSignIn } from './useStravaSignIn';
@@ -21,12 +22,12 @@ const BENEFITS = [
   { name: 'sharing', icon: 'account-multiple-outline' },
 ] as const;
 
-export function SignInScreen({ hasSessionExpired }: { hasSessionExpired: boolean }) {
+export function SignInScreen({ session }: { session: EndedSession }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <Screen>
-      <ScreenScrollView footer={<SignInActions hasSessionExpired={hasSessionExpired} />}>
+      <ScreenScrollView footer={<SignInActions session={session} />}>
         <Column
           gap="large"
           justify="center"
@@ -64,7 +65,7 @@ export function SignInScreen({ hasSessionExpired }: { hasSessionExpired: boolean
   );
 }
 
-function SignInActions({ hasSessionExpired }: { hasSessionExpired: boolean }) {
+function SignInActions({ session }: { session: EndedSession }) {
   const { t } = useTranslation();
   const { apiUrl, browser } = useServices();
   const { signIn, isPending, failure } = useStravaSignIn();
@@ -73,7 +74,10 @@ function SignInActions({ hasSessionExpired }: { hasSessionExpired: boolean }) {
   return (
     <Column gap="medium" style={styles.actions}>
       {failure && <ErrorBanner message={t(`auth.failure.${failure}`)} action={retryAction} />}
-      {!failure && hasSessionExpired && (
+      {!failure && session.status === 'signed_out' && session.isAccountDeleted && (
+        <Banner icon="check-circle-outline" tone="ok" message={t('settings.deletion.done')} />
+      )}
+      {!failure && session.status === 'expired' && (
         <Banner icon="clock-alert-outline" tone="due" message={t('auth.sessionExpired')} />
       )}
       <Button

@@ -1,1 +1,65 @@
-export const settings = {} as const;
+export const settings = {
+  strava: {
+    syncing: 'Syncing with Strava…',
+    neverSynced: 'Signed in with Strava',
+    syncedToday: 'Strava synced at {{time}}',
+    syncedEarlier: 'Strava synced {{date}}, {{time}}',
+    resync: 'Resync',
+    resyncStarted: 'Checking every Strava ride since your import',
+    noLinkedBike: 'None of your bikes is linked to Strava, so there are no rides to check',
+    resyncOffline: 'Resync needs a connection',
+  },
+  unit: { title: 'Distance', label: 'Distance unit', km: 'Kilometres', mi: 'Miles' },
+  data: {
+    title: 'Your data',
+    exportAccount: 'Export my data',
+    exportAccountHint: 'Everything we hold, as JSON',
+    exportFileTitle: 'my data',
+    exportHistory: 'Export service history',
+    exportHistoryHint: 'One bike’s timeline, as CSV',
+    chooseBike: 'Choose a bike',
+    privacy: 'Privacy',
+  },
+  account: {
+    title: 'Account',
+    strava: 'Strava account settings',
+    stravaHint: 'Review or remove Quietlink’s access',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out now?',
+    message_zero: 'Everything you logged has now been sent.',
+    message_one:
+      '{{count}} change on this phone hasn’t been sent yet. Signing out discards it for good.',
+    message_other:
+      '{{count, number}} changes on this phone haven’t been sent yet. Signing out discards them for good.',
+    confirm_zero: 'Sign out',
+    confirm_one: 'Discard and sign out',
+    confirm_other: 'Discard and sign out',
+    cancel: 'Stay signed in',
+  },
+  deletion: {
+    action: 'Delete everything',
+    title: 'Delete everything?',
+    subtitle: 'This can’t be undone.',
+    goes: 'What goes',
+    stays: 'What stays',
+    consequence: {
+      bikes:
+        'Your bikes, with their chains, rides, reminders, notes and history. Anyone you shared them with loses them too.',
+      presets: 'Your presets, nicknames and mutes, and your access to other people’s bikes.',
+      identity: 'Your name and Quietlink’s link to Strava.',
+      strava: 'Your Strava account and everything in it.',
+      entries: 'What you logged on other people’s bikes, shown as “Deleted user”.',
+    },
+    word: 'DELETE',
+    field: 'Type DELETE to confirm',
+    done: 'Your account and all its data have been deleted.',
+  },
+  version: 'Quietlink {{version}}',
+  crash: {
+    title: 'Something went wrong',
+    message: 'Quietlink hit a problem and had to stop. Everything you saved is still here.',
+    restart: 'Restart',
+  },
+} as const;
