@@ -119,10 +119,9 @@ pub(super) async fn claim_job(
             select strava_jobs.*
             from strava_jobs
             join strava_connections using (user_id)
-            cross join strava_quota
             where greatest(
-                run_at, lease_expires_at, paused_until,
-                case when is_poll then polls_paused_until end,
+                run_at, lease_expires_at, (select paused_until from strava_quota),
+                case when is_poll then (select polls_paused_until from strava_quota) end,
                 case when kind = 'listing' then last_listing_started_at + $1 end
             ) <= now()
             order by is_poll, run_at
