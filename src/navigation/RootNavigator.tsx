@@ -2,7 +2,9 @@ import { NavigationContainer, type InitialState } from '@react-navigation/native
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Portal } from 'react-native-paper';
 
+import { AddBikeScreen } from '@/features/bikes/AddBikeScreen';
 import { CatalogScreen } from '@/features/presets/CatalogScreen';
+import { ImportBikesScreen } from '@/features/strava/ImportBikesScreen';
 import { useActiveSession } from '@/sync/SessionContext';
 import { navigationTheme } from '@/theme/libraryThemes';
 
@@ -27,6 +29,8 @@ export function RootNavigator() {
       <Portal.Host>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Main" component={MainTabs} />
+          <Stack.Screen name="AddBike" component={AddBikeScreen} />
+          <Stack.Screen name="ImportBikes" component={ImportBikesScreen} />
           <Stack.Screen name="Bike" component={BikeScreen} />
           <Stack.Screen name="Catalog" component={CatalogScreen} />
         </Stack.Navigator>

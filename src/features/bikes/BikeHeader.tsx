@@ -5,12 +5,30 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { NameText } from '@/components/NameText';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { getBikeName } from '@/domain/displayNames';
+import { formatName, getBikeName, getPersonName } from '@/domain/displayNames';
 import { formatDistance } from '@/domain/units';
+import { FlagSheet } from '@/features/flags/FlagSheet';
+import { useHistoryExport } from '@/features/settings/useHistoryExport';
+import { BikeNicknameSheet } from '@/features/sharing/BikeNicknameSheet';
+import { LeaveBikeDialog } from '@/features/sharing/LeaveBikeDialog';
+import { LinkBikeSheet } from '@/features/strava/LinkBikeSheet';
 import { useNicknames, useUnit } from '@/sync/queries';
 
+import { BikeMenu } from './BikeMenu';
 import { useCurrentBike } from './CurrentBikeContext';
+import { DeleteBikeDialog } from './DeleteBikeDialog';
 import { DistanceSheet } from './DistanceSheet';
+import { RenameBikeSheet } from './RenameBikeSheet';
+
+const SHEETS = {
+  distance: DistanceSheet,
+  flag: FlagSheet,
+  nickname: BikeNicknameSheet,
+  rename: RenameBikeSheet,
+  link: LinkBikeSheet,
+  delete: DeleteBikeDialog,
+  leave: LeaveBikeDialog,
+};
 
 export function BikeHeader() {
   const { t } = useTranslation();
@@ -18,24 +36,71 @@ export function BikeHeader() {
   const bike = useCurrentBike();
   const nicknames = useNicknames();
   const unit = useUnit();
-  const [isAddingDistance, setIsAddingDistance] = useState(false);
+  const exportHistory = useHistoryExport(bike);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
+  const OpenSheet = sheetName && SHEETS[sheetName];
+
+  function getSubtitle(): string {
+    const odometer = formatDistance(bike.odometerM, unit);
+    if (bike.role === 'helper') {
+      const owner = formatName(getPersonName(bike.ownerId, bike.ownerName, nicknames));
+      return t('bikes.header.shared', { owner, odometer });
+    }
+    return bike.stravaLinkStatus === 'none' ? odometer : t('bikes.header.linked', { odometer });
+  }
+
+  const actions = (
+    <>
+      {bike.stravaLinkStatus === 'none' && (
+        <IconButton
+          icon="plus-circle-outline"
+          accessibilityLabel={t('bikes.distance.title')}
+          onPress={() => setSheetName('distance')}
+        />
+      )}
+      <IconButton
+        icon="flag-outline"
+        accessibilityLabel={t('bikes.header.flag')}
+        onPress={() => setSheetName('flag')}
+      />
+      {bike.role === 'owner' && (
+        <IconButton
+          icon="share-variant-outline"
+          accessibilityLabel={t('bikes.header.share')}
+          onPress={() => navigation.navigate('Share', { bikeId: bike.id })}
+        />
+      )}
+      <IconButton
+        icon="tag-outline"
+        accessibilityLabel={t('bikes.header.nickname')}
+        onPress={() => setSheetName('nickname')}
+      />
+      <IconButton
+        icon="dots-vertical"
+        accessibilityLabel={t('bikes.header.menu')}
+        onPress={() => setIsMenuOpen(true)}
+      />
+    </>
+  );
+
   return (
     <>
       <ScreenHeader
         title={<NameText role="heading" name={getBikeName(bike, nicknames)} />}
-        subtitle={formatDistance(bike.odometerM, unit)}
+        subtitle={getSubtitle()}
         onBack={() => navigation.dispatch(StackActions.pop())}
-        actions={
-          bike.stravaLinkStatus === 'none' && (
-            <IconButton
-              icon="plus-circle-outline"
-              accessibilityLabel={t('bikes.distance.title')}
-              onPress={() => setIsAddingDistance(true)}
-            />
-          )
-        }
+        actions={actions}
       />
-      {isAddingDistance && <DistanceSheet bike={bike} onClose={() => setIsAddingDistance(false)} />}
+      {isMenuOpen && (
+        <BikeMenu
+          bike={bike}
+          onOpenSheet={setSheetName}
+          onExport={exportHistory}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+      {OpenSheet && <OpenSheet bike={bike} onClose={() => setSheetName(null)} />}
     </>
   );
 }

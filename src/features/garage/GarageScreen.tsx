@@ -1,43 +1,89 @@
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, ListRow } from '@/components/List';
-import { Logo } from '@/components/Logo';
+import { Column } from '@/components/Layout';
 import { Screen, ScreenList } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { EmptyCard } from '@/components/StateCards';
+import { SectionHeader } from '@/components/SectionHeader';
+import { useNow } from '@/components/useNow';
+import type { Bike } from '@/api/types';
 import { ConnectionBanner } from '@/features/common/ConnectionBanner';
+import { StravaNotices } from '@/features/strava/StravaNotices';
 import { useRefresh } from '@/sync/mutations';
-import { useBikes } from '@/sync/queries';
+import { useBikes, useNicknames } from '@/sync/queries';
+
+import { findMostUrgentBike, needsAttention } from './attention';
+import { BikeCard } from './BikeCard';
+import { EMPTY_FILTER, filterBikes } from './bikeFilter';
+import { EmptyGarage } from './EmptyGarage';
+import { GarageActions } from './GarageActions';
+import { GarageFilter, NoMatchingBikes } from './GarageFilter';
+import { GarageHeader } from './GarageHeader';
+import { GarageSheet, type SheetRequest } from './GarageSheet';
+
+const MIN_BIKE_COUNT_FOR_FILTER = 7;
 
 export function GarageScreen() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const bikes = useBikes();
-  const refresh = useRefresh();
   return (
     <Screen>
-      <ScreenHeader title={t('common.tabs.garage')} />
+      <GarageHeader />
+      {bikes.length > 0 ? <BikeList bikes={bikes} /> : <EmptyGarage />}
+    </Screen>
+  );
+}
+
+function BikeList({ bikes }: { bikes: Bike[] }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const nicknames = useNicknames();
+  const refresh = useRefresh();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
+  const hasFilter = bikes.length >= MIN_BIKE_COUNT_FOR_FILTER;
+  const visibleBikes = hasFilter ? filterBikes(bikes, filter, nicknames, now) : bikes;
+  const mostUrgentBike = findMostUrgentBike(visibleBikes, now);
+  const firstSharedBike = visibleBikes.find((bike) => bike.role === 'helper');
+  const ownsLinkedBike = bikes.some(
+    (bike) => bike.role === 'owner' && bike.stravaLinkStatus !== 'none',
+  );
+
+  const listHeader = (
+    <Column gap="medium">
+      <ConnectionBanner />
+      {ownsLinkedBike && <StravaNotices ignoredPermission="bike_list" />}
+      <GarageActions />
+      {hasFilter && (
+        <GarageFilter
+          filter={filter}
+          onChange={setFilter}
+          bikeCounts={{
+            all: bikes.length,
+            attention: bikes.filter((bike) => needsAttention(bike, now)).length,
+          }}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <>
       <ScreenList
-        data={bikes}
+        data={visibleBikes}
         refresh={refresh}
-        ListHeaderComponent={ConnectionBanner}
-        ListEmptyComponent={
-          <EmptyCard
-            graphic={<Logo />}
-            title={t('garage.empty.title')}
-            message={t('garage.empty.message')}
-          />
-        }
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={<NoMatchingBikes filter={filter} onChange={setFilter} />}
         renderItem={({ item: bike }) => (
-          <ListCard>
-            <ListRow
-              title={bike.name}
-              onPress={() => navigation.navigate('Bike', { bikeId: bike.id })}
+          <Column gap="medium">
+            {bike === firstSharedBike && <SectionHeader title={t('garage.sharedWithMe')} />}
+            <BikeCard
+              bike={bike}
+              isGlowing={bike === mostUrgentBike}
+              onOpenSheet={setSheetRequest}
             />
-          </ListCard>
+          </Column>
         )}
       />
-    </Screen>
+      {sheetRequest && <GarageSheet request={sheetRequest} onClose={() => setSheetRequest(null)} />}
+    </>
   );
 }

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Quietlink',
   back: 'Back',
   cancel: 'Cancel',
+  clearSearch: 'Clear search',
   close: 'Close',
   delete: 'Delete',
   loading: 'Loading',

@@ -1,0 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { describeError } from '@/api/errors';
+import { Card } from '@/components/Card';
+import { FormTextField } from '@/components/FormTextField';
+import { Screen, ScreenScrollView } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/Toast';
+import { createOptionalDistanceSchema } from '@/domain/fieldSchemas';
+import { INITIAL_DISTANCE_RANGE } from '@/domain/limits';
+import { DistanceField } from '@/features/common/DistanceField';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useServices } from '@/services/ServicesContext';
+import { useUnit } from '@/sync/queries';
+
+import { useCreateBike } from './bikeMutations';
+import { createBikeNameSchema, createChainSetupSchema } from './bikeSchemas';
+import { ChainSetupFields } from './ChainSetupFields';
+import { FormExit } from './FormExit';
+import { SaveFooter } from './SaveFooter';
+
+export function AddBikeScreen({ navigation }: RootScreenProps<'AddBike'>) {
+  const { t } = useTranslation();
+  const { crypto } = useServices();
+  const unit = useUnit();
+  const createBike = useCreateBike();
+  const [bikeId] = useState(() => crypto.createUuid());
+  const schema = z.object({
+    name: createBikeNameSchema(),
+    odometerM: createOptionalDistanceSchema({ unit, range: INITIAL_DISTANCE_RANGE }),
+    chain: createChainSetupSchema(unit)
+      .nullable()
+      .refine((chain) => chain !== null),
+  });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { name: '', odometerM: '', chain: null },
+  });
+  const {
+    field: { ref: chainRef, value: chain, onChange: setChain },
+  } = useController({ control, name: 'chain' });
+
+  function saveBike(values: z.output<typeof schema>) {
+    createBike.mutate(
+      { id: bikeId, ...values },
+      { onSuccess: ({ name }) => showToast({ message: t('bikes.add.saved', { name }) }) },
+    );
+  }
+
+  const footer = (
+    <SaveFooter
+      label={t('bikes.add.save')}
+      disabledReason={chain ? undefined : t('bikes.chainSetup.kindRequired')}
+      failure={createBike.error && { message: describeError(createBike.error) }}
+      isLoading={createBike.isPending}
+      onPress={handleSubmit(saveBike)}
+    />
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('bikes.add.title')}
+        subtitle={t('bikes.add.subtitle')}
+        onBack={navigation.goBack}
+      />
+      <ScreenScrollView footer={footer}>
+        <Card>
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('bikes.name.label')}
+            placeholder={t('bikes.name.placeholder')}
+            autoCapitalize="words"
+          />
+          <DistanceField
+            control={control}
+            name="odometerM"
+            label={t('bikes.add.odometer')}
+            hint={t('bikes.add.odometerHint')}
+            placeholder="0"
+          />
+        </Card>
+        <Card>
+          <ChainSetupFields
+            value={chain}
+            onChange={setChain}
+            distanceError={formState.errors.chain?.distanceSinceApplyM?.message}
+            distanceInputRef={chainRef}
+          />
+        </Card>
+        <Text variant="secondary">{t('bikes.add.linkHint')}</Text>
+      </ScreenScrollView>
+      <FormExit hasInput={formState.isDirty} isSaved={createBike.isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { NameText } from '@/components/NameText';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { findChainPreset, findFittedChain, getChainStatus } from '@/domain/chainStatus';
+import { formatName, getBikeName, getPersonName } from '@/domain/displayNames';
+import { formatDistance } from '@/domain/units';
+import { ChainStatusTag } from '@/features/chains/ChainStatusTag';
+import { joinDetails } from '@/features/chains/describeChain';
+import { useNicknames, useUnit } from '@/sync/queries';
+import { sizes } from '@/theme';
+
+import { CardNote } from './CardNote';
+import type { CardProps } from './cardProps';
+import { FittedChainSummary } from './FittedChainSummary';
+import { NoChainSummary } from './NoChainSummary';
+
+const MIN_NAME_WIDTH = 140;
+
+/** Memoised: an unchanged bike keeps its identity across syncs, so its card does not render. */
+export const BikeCard = memo(function BikeCard({
+  bike,
+  isGlowing,
+  onOpenSheet,
+}: CardProps & { isGlowing: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const nicknames = useNicknames();
+  const unit = useUnit();
+  const { fontScale } = useWindowDimensions();
+  const chain = findFittedChain(bike);
+  const preset = chain && findChainPreset(bike, chain);
+  const openBike = () => navigation.navigate('Bike', { bikeId: bike.id });
+
+  function getSubtitle(): string {
+    if (bike.role === 'helper')
+      return formatName(getPersonName(bike.ownerId, bike.ownerName, nicknames));
+    return chain ? joinDetails(chain.label, preset?.name) : formatDistance(bike.odometerM, unit);
+  }
+
+  // A tap anywhere opens the bike. Only the heading is a control, so that none contains another.
+  return (
+    <Touchable role="none" accessible={false} tabIndex={-1} onPress={openBike}>
+      <Card testID="bike-card" isGlowing={isGlowing} style={styles.card}>
+        <Touchable accessibilityHint={t('garage.card.openHint')} onPress={openBike}>
+          <Row wrap style={styles.heading}>
+            <Column style={[styles.names, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+              <NameText name={getBikeName(bike, nicknames)} />
+              <Text variant="secondary">{getSubtitle()}</Text>
+            </Column>
+            {chain ? (
+              <ChainStatusTag chain={chain} status={getChainStatus(chain, preset)} />
+            ) : (
+              <Icon name="chevron-right" />
+            )}
+          </Row>
+        </Touchable>
+        {chain ? (
+          <FittedChainSummary bike={bike} chain={chain} onOpenSheet={onOpenSheet} />
+        ) : (
+          <NoChainSummary bike={bike} onOpenSheet={onOpenSheet} />
+        )}
+        {bike.stravaLinkStatus === 'reconnect_required' && (
+          <CardNote icon="link-variant-off" text={t(`garage.card.distanceStopped.${bike.role}`)} />
+        )}
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 10, paddingTop: 12 },
+  heading: { minHeight: sizes.touchTarget, alignContent: 'center' },
+  names: { flexGrow: 1, flexShrink: 1 },
+});

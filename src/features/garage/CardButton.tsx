@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Bike } from '@/api/types';
+import { Button, type ButtonProps } from '@/components/Button';
+import { useBikeLabel } from '@/features/chains/useBikeLabel';
+import { useUnit } from '@/sync/queries';
+
+import type { CardProps } from './cardProps';
+
+/** Every card has the same buttons, so screen readers also get the bike's name. */
+export function CardButton({ bike, accessibilityLabel, ...props }: ButtonProps & { bike: Bike }) {
+  const { t } = useTranslation();
+  const bikeLabel = useBikeLabel(bike);
+  const action = accessibilityLabel ?? props.label;
+  return (
+    <Button
+      isCompact
+      accessibilityLabel={t('garage.card.actionOnBike', { action, bike: bikeLabel })}
+      {...props}
+    />
+  );
+}
+
+/** Renders nothing on a bike that takes its distance from Strava. */
+export function AddDistanceButton({ bike, onOpenSheet }: CardProps) {
+  const { t } = useTranslation();
+  const unit = useUnit();
+  if (bike.stravaLinkStatus !== 'none') return null;
+  return (
+    <CardButton
+      bike={bike}
+      icon="plus"
+      label={t(`common.unit.${unit}`)}
+      accessibilityLabel={t('bikes.distance.title')}
+      onPress={() => onOpenSheet({ name: 'distance', bikeId: bike.id })}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Chain } from '@/api/types';
+import { Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { useNow } from '@/components/useNow';
+import { findChainPreset, findReadyChain, getChainStatus } from '@/domain/chainStatus';
+import { ChainCounter } from '@/features/chains/ChainCounter';
+import { ChainProgress } from '@/features/chains/ChainProgress';
+import {
+  describeExpectedDate,
+  describeNextRideWarning,
+  describeRemainingDistance,
+  joinDetails,
+} from '@/features/chains/describeChain';
+import { useFitChain } from '@/features/chains/useFitChain';
+import { CHAIN_KIND_ICONS } from '@/features/common/icons';
+import { useUnit } from '@/sync/queries';
+
+import { BikeTags } from './BikeTags';
+import { AddDistanceButton, CardButton } from './CardButton';
+import { CardNote } from './CardNote';
+import type { CardProps } from './cardProps';
+import { CardRow } from './CardRow';
+
+export function FittedChainSummary({ bike, chain, onOpenSheet }: CardProps & { chain: Chain }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const unit = useUnit();
+  const fitChain = useFitChain(bike);
+  const preset = findChainPreset(bike, chain);
+  const status = getChainStatus(chain, preset);
+  const isDue = status === 'due' || status === 'overdue';
+  const readyChain = isDue ? findReadyChain(bike) : undefined;
+  const nextRideWarning = preset && !isDue && describeNextRideWarning(bike, chain, preset, unit);
+  const outlook = preset
+    ? joinDetails(
+        describeRemainingDistance(chain, preset, unit),
+        describeExpectedDate(chain, preset, now),
+      )
+    : t('garage.card.noPreset');
+
+  const logButton = (
+    <CardButton
+      bike={bike}
+      variant={isDue ? 'tinted' : 'outlined'}
+      icon={CHAIN_KIND_ICONS[chain.kind]}
+      label={t(`chains.log.title.${chain.kind}`)}
+      onPress={() => onOpenSheet({ name: 'log', bikeId: bike.id, chainId: chain.id })}
+      style={styles.grow}
+    />
+  );
+
+  return (
+    <>
+      <CardRow
+        buttons={
+          <>
+            <AddDistanceButton bike={bike} onOpenSheet={onOpenSheet} />
+            {!readyChain && logButton}
+          </>
+        }
+      >
+        <ChainCounter bike={bike} chain={chain} variant="cardCounter" />
+      </CardRow>
+      <ChainProgress bike={bike} chain={chain} size="medium" />
+      <Row wrap>
+        <Text variant="secondary" style={styles.grow}>
+          {outlook}
+        </Text>
+        <BikeTags bike={bike} />
+      </Row>
+      {nextRideWarning && <CardNote icon="road-variant" text={nextRideWarning} />}
+      {readyChain && (
+        <Row wrap align="stretch">
+          <CardButton
+            bike={bike}
+            icon="swap-horizontal"
+            label={t('chains.fit.named', { chain: readyChain.label })}
+            onPress={() => fitChain(readyChain)}
+            style={styles.grow}
+          />
+          {logButton}
+        </Row>
+      )}
+      {!preset && (
+        <CardButton
+          bike={bike}
+          variant="tinted"
+          icon="bell-plus-outline"
+          label={t('chains.preset.set')}
+          onPress={() => onOpenSheet({ name: 'preset', bikeId: bike.id, chainId: chain.id })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+});

@@ -1,0 +1,41 @@
+import type { Bike, Nickname } from '@/api/types';
+import { formatName, getBikeName, getPersonName } from '@/domain/displayNames';
+
+import { needsAttention } from './attention';
+
+export interface BikeFilter {
+  searchText: string;
+  scope: 'all' | 'attention';
+}
+
+export const EMPTY_FILTER: BikeFilter = { searchText: '', scope: 'all' };
+
+export function filterBikes(
+  bikes: Bike[],
+  { searchText, scope }: BikeFilter,
+  nicknames: Nickname[],
+  now: Date,
+): Bike[] {
+  const terms = normalizeText(searchText).split(/\s+/);
+  return bikes
+    .filter((bike) => scope === 'all' || needsAttention(bike, now))
+    .filter((bike) => {
+      const text = normalizeText(getSearchableText(bike, nicknames));
+      return terms.every((term) => text.includes(term));
+    });
+}
+
+/** The names that the bike's card shows. */
+function getSearchableText(bike: Bike, nicknames: Nickname[]): string {
+  const bikeName = formatName(getBikeName(bike, nicknames));
+  if (bike.role === 'owner') return bikeName;
+  return `${bikeName} ${formatName(getPersonName(bike.ownerId, bike.ownerName, nicknames))}`;
+}
+
+/** Removes case, accents and apostrophes, whose form depends on the keyboard. */
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase();
+}

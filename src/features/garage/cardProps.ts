@@ -1,0 +1,8 @@
+import type { Bike } from '@/api/types';
+
+import type { SheetRequest } from './GarageSheet';
+
+export interface CardProps {
+  bike: Bike;
+  onOpenSheet: (request: SheetRequest) => void;
+}
