@@ -4,15 +4,22 @@ import { BackHandler, TextInput } from 'react-native';
 import type { AppServices } from '@/services/appServices';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserLinks } from './browserLinks';
+import { browserCamera, BrowserQrScanner } from './BrowserQrScanner';
+import { createRecordingPushChannel } from './recordingPushChannel';
 import { browserSharing } from './browserSharing';
 
 /** Replaces the services that a browser cannot provide. */
 export function createBrowserServices(deviceServices: AppServices): AppServices {
   return {
     ...deviceServices,
+    camera: browserCamera,
     // Raises a caught render error as an uncaught one, which fails an end-to-end test.
     crashReporter: { reportError: (error) => window.reportError(error) },
     DateTimePicker: BrowserDateTimePicker,
+    links: browserLinks,
+    pushChannel: createRecordingPushChannel(deviceServices.pushChannel),
+    QrScanner: BrowserQrScanner,
     secureStore: deviceServices.preferences,
     sharing: browserSharing,
   };

@@ -3,6 +3,7 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { useServices } from '@/services/ServicesContext';
 
+import { startPushSync } from './pushSync';
 import { SNAPSHOT_QUERY_KEY } from './queries';
 import { ActiveSessionContext } from './SessionContext';
 import type { ActiveSession } from './SessionManager';
@@ -24,6 +25,8 @@ export function SyncProvider({ session, children }: PropsWithChildren<{ session:
       triggers.remove();
     };
   }, [engine, queryClient, services]);
+
+  useEffect(() => startPushSync(session, services.pushChannel).remove, [services, session]);
 
   return (
     <ActiveSessionContext value={session}>

@@ -7,7 +7,10 @@ import type { KeyValueStore } from '@/services/keyValueStores';
 import { Emitter } from '@/services/subscription';
 
 import type { InMemoryServer } from '../InMemoryServer';
+import { createFakeCamera, FakeQrScanner } from './camera';
 import { createTestDatabase } from './database';
+import { createFakeLinks } from './links';
+import { RecordingPushChannel } from './pushChannel';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -28,6 +31,11 @@ export function createFakeServices(server: InMemoryServer) {
       openAuthSession: jest.fn().mockResolvedValue('quietlink://auth?code=single-use-code'),
       openPage: jest.fn(),
     },
+    camera: createFakeCamera(),
+    clipboard: {
+      readText: jest.fn().mockResolvedValue(''),
+      writeText: jest.fn().mockResolvedValue(true),
+    },
     crashReporter: { reportError: jest.fn() },
     crypto: {
       createUuid: randomUUID,
@@ -36,6 +44,7 @@ export function createFakeServices(server: InMemoryServer) {
     DateTimePicker: FakeDateTimePicker,
     fetch: server.fetch,
     haptics: { playLightImpact: jest.fn() },
+    links: createFakeLinks(),
     network: {
       isConnected: async () => connectivity.getValue(),
       setConnected: connectivity.setValue,
@@ -43,6 +52,8 @@ export function createFakeServices(server: InMemoryServer) {
     },
     openDatabase: () => database,
     preferences: createMemoryStore(),
+    pushChannel: new RecordingPushChannel(),
+    QrScanner: FakeQrScanner,
     secureStore: createMemoryStore(),
     sharing: {
       shareText: jest.fn().mockResolvedValue(undefined),
