@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BikeHeader } from '@/features/bikes/BikeHeader';
 import { CurrentBikeProvider } from '@/features/bikes/CurrentBikeProvider';
 import { ChainsTab } from '@/features/chains/ChainsTab';
+import { NotesTab } from '@/features/notes/NotesTab';
 
 import type { BikeTabParams, RootScreenProps } from './routes';
 import { createTabOptions, TabBar } from './TabBar';
@@ -27,6 +28,11 @@ function BikeTabs() {
         name="Chains"
         component={ChainsTab}
         options={createTabOptions(t('common.tabs.chains'), 'link-variant')}
+      />
+      <Tabs.Screen
+        name="Notes"
+        component={NotesTab}
+        options={createTabOptions(t('common.tabs.notes'), 'note-text-outline')}
       />
     </Tabs.Navigator>
   );

@@ -5,10 +5,13 @@ import { Portal } from 'react-native-paper';
 import { AddBikeScreen } from '@/features/bikes/AddBikeScreen';
 import { CatalogScreen } from '@/features/presets/CatalogScreen';
 import { ImportBikesScreen } from '@/features/strava/ImportBikesScreen';
+import { JoinScreen } from '@/features/sharing/JoinScreen';
+import { ShareScreen } from '@/features/sharing/ShareScreen';
 import { useActiveSession } from '@/sync/SessionContext';
 import { navigationTheme } from '@/theme/libraryThemes';
 
 import { BikeScreen } from './BikeTabs';
+import { JoinLinkRedirect, type PendingJoinLink } from './joinLink';
 import { MainTabs } from './MainTabs';
 import type { RootStackParams } from './routes';
 
@@ -18,7 +21,7 @@ const FIRST_RUN_STATE: InitialState = {
   routes: [{ name: 'Main' }, { name: 'ImportBikes', params: { isFirstRun: true } }],
 };
 
-export function RootNavigator() {
+export function RootNavigator({ joinLink }: { joinLink: PendingJoinLink }) {
   const { isNewUser } = useActiveSession();
   return (
     <NavigationContainer
@@ -33,7 +36,10 @@ export function RootNavigator() {
           <Stack.Screen name="ImportBikes" component={ImportBikesScreen} />
           <Stack.Screen name="Bike" component={BikeScreen} />
           <Stack.Screen name="Catalog" component={CatalogScreen} />
+          <Stack.Screen name="Share" component={ShareScreen} />
+          <Stack.Screen name="Join" component={JoinScreen} />
         </Stack.Navigator>
+        <JoinLinkRedirect {...joinLink} />
       </Portal.Host>
     </NavigationContainer>
   );

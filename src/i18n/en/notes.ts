@@ -1,1 +1,24 @@
-export const notes = {} as const;
+export const notes = {
+  field: 'Bike notes',
+  placeholder: 'Saddle height, tire pressures, torque settings, where the spares are…',
+  sharedHint: 'Everyone with access can edit',
+  unsaved: 'Not saved yet',
+  tooLong_one: 'Remove {{count, number}} character to save',
+  tooLong_other: 'Remove {{count, number}} characters to save',
+  save: 'Save notes',
+  saved: 'Notes saved',
+  refused: 'Your edit wasn’t saved, but its text is still here',
+  changedBy: 'Notes changed by {{name}}',
+  draftConflict: 'Saving your edit will replace theirs',
+  versions: {
+    title: 'Previous notes',
+    subtitle: 'Changed by {{name}} · {{day}} at {{time}}',
+    label: 'Version',
+    previous: 'Previous',
+    lastSeen: 'Last seen',
+    latest: 'Their edit',
+    empty: 'The notes were empty.',
+    dismiss: 'Dismiss notice',
+    restore: 'Use this text',
+  },
+} as const;

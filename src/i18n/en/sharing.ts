@@ -5,8 +5,8 @@ export const sharing = {
     codeLabel: 'Share code {{characters}}',
     explanation:
       'Anyone with this code can see this bike’s distances and history, log services and raise flags.',
-    stravaPrivacy:
-      'They never see your Strava rides, but the distances they see change with every ride, private ones included.',
+    linkedExplanation:
+      '$t(sharing.share.explanation) They never see your Strava rides, but they will see the distances change, private rides included.',
     send: 'Send code',
     copy: 'Copy code',
     copied: 'Code copied',
@@ -18,7 +18,8 @@ export const sharing = {
     action: 'Regenerate',
     title: 'Regenerate the code?',
     message:
-      'The code and its QR change, and {{code}} stops working. People who have already joined keep their access.',
+      'The code and its QR change, and the old ones stop working. People who have already joined keep their access.',
+    confirm: 'Regenerate code',
     done: 'New code ready',
   },
   members: {
@@ -35,6 +36,7 @@ export const sharing = {
     title: 'Revoke access?',
     message:
       '{{name}} will no longer see this bike, and their entries stay on its timeline. The share code changes too, so they can’t rejoin with it.',
+    confirm: 'Revoke access',
     done: 'Access revoked, and the code has changed',
   },
   join: {
@@ -43,7 +45,6 @@ export const sharing = {
     allowCamera: 'Scan a QR code',
     cameraPurpose: 'The camera is only used to read the owner’s QR',
     cameraDenied: 'Camera access is off',
-    cameraDeniedDetail: 'Type the code, or allow the camera in system settings to scan it.',
     cameraUnavailable: 'The camera isn’t available, so type the code instead',
     openSettings: 'Open settings',
     foreignQr: 'That isn’t a Quietlink QR code',
@@ -59,10 +60,11 @@ export const sharing = {
     offlineDetail: 'The code will be checked as soon as you’re back online.',
     invalidCodeDetail: 'Check each character, or ask the owner whether the code has changed.',
     openBike: 'Open bike',
+    openGarage: 'Open Garage',
     ownedBy: 'Owned by {{name}}',
     permissions: 'You’ll be able to log services, tick off checks and raise flags.',
     confirm: 'Confirm',
-    joined: 'You’ve joined {{bike}}',
+    joined: 'Added to your garage',
   },
   leave: {
     title: 'Leave this bike?',
