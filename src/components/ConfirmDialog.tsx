@@ -1,17 +1,7 @@
-import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
-
-import { radii, spacing } from '@/theme';
-
 import { ActionPair } from './ActionPair';
-import { Card } from './Card';
-import { Text } from './Text';
+import { Dialog, type DialogContentProps } from './Dialog';
 
-export interface ConfirmDialogProps extends PropsWithChildren {
-  title: string;
-  message: string;
+export interface ConfirmDialogProps extends DialogContentProps {
   confirmLabel: string;
   cancelLabel?: string;
   isCritical?: boolean;
@@ -23,8 +13,6 @@ export interface ConfirmDialogProps extends PropsWithChildren {
 
 /** Open for as long as it is mounted. */
 export function ConfirmDialog({
-  title,
-  message,
   confirmLabel,
   cancelLabel,
   isCritical,
@@ -32,39 +20,20 @@ export function ConfirmDialog({
   isDisabled,
   onConfirm,
   onCancel,
-  children,
+  ...contentProps
 }: ConfirmDialogProps) {
-  const { t } = useTranslation();
   const variant = isCritical ? 'filledCritical' : 'filled';
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onCancel}
-        overlayAccessibilityLabel={t('common.close')}
-        contentContainerStyle={styles.container}
-      >
-        <Card role="alertdialog" aria-label={title} style={styles.card}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <Text variant="title" role="heading">
-              {title}
-            </Text>
-            <Text color="textSecondary">{message}</Text>
-            {children}
-          </ScrollView>
-          <ActionPair
-            cancelLabel={cancelLabel}
-            onCancel={onCancel}
-            confirm={{ label: confirmLabel, variant, isLoading, isDisabled, onPress: onConfirm }}
-          />
-        </Card>
-      </Modal>
-    </Portal>
+    <Dialog
+      {...contentProps}
+      onDismiss={onCancel}
+      actions={
+        <ActionPair
+          cancelLabel={cancelLabel}
+          onCancel={onCancel}
+          confirm={{ label: confirmLabel, variant, isLoading, isDisabled, onPress: onConfirm }}
+        />
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { maxHeight: '90%', marginHorizontal: spacing.page },
-  card: { flexShrink: 1, gap: 20, padding: 20, borderRadius: radii.sheet },
-  content: { gap: spacing.small },
-});

@@ -5,6 +5,7 @@ import { BikeHeader } from '@/features/bikes/BikeHeader';
 import { CurrentBikeProvider } from '@/features/bikes/CurrentBikeProvider';
 import { ChainsTab } from '@/features/chains/ChainsTab';
 import { NotesTab } from '@/features/notes/NotesTab';
+import { TimelineTab } from '@/features/timeline/TimelineTab';
 
 import type { BikeTabParams, RootScreenProps } from './routes';
 import { createTabOptions, TabBar } from './TabBar';
@@ -28,6 +29,11 @@ function BikeTabs() {
         name="Chains"
         component={ChainsTab}
         options={createTabOptions(t('common.tabs.chains'), 'link-variant')}
+      />
+      <Tabs.Screen
+        name="Timeline"
+        component={TimelineTab}
+        options={createTabOptions(t('common.tabs.timeline'), 'history')}
       />
       <Tabs.Screen
         name="Notes"

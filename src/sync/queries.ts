@@ -21,6 +21,10 @@ export function useSnapshot<Selection extends NonNullable<unknown> | null>(
   return data;
 }
 
+export function useAccount(): Account {
+  return useSnapshot(({ account }) => account);
+}
+
 export function useUser(): Account['user'] {
   return useSnapshot(({ account }) => account.user);
 }

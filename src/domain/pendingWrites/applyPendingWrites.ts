@@ -50,7 +50,7 @@ function addEvent(bike: Bike, write: PendingEventWrite, account: Account): Bike 
   return estimateEvent({ ...bike, events, presets }, event);
 }
 
-function removeEvent(bike: Bike, eventId: string): Bike {
+export function removeEvent(bike: Bike, eventId: string): Bike {
   const event = bike.events.find(({ id }) => id === eventId);
   if (!event) return bike;
   const events = bike.events.filter(({ id, flagId }) => id !== eventId && flagId !== eventId);

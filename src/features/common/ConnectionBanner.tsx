@@ -3,8 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { useConnection, useIsOnline } from '@/sync/queries';
 
-/** Heads every screen that shows synced data. It renders nothing while online. */
+import { RefusedWritesBanner } from './RefusedWritesBanner';
+
+/** Heads every screen that shows synced data. It renders nothing while online with no refusal. */
 export function ConnectionBanner() {
+  return (
+    <>
+      <OfflineBanner />
+      <RefusedWritesBanner />
+    </>
+  );
+}
+
+export function OfflineBanner() {
   const { t } = useTranslation();
   const connection = useConnection();
   if (connection === 'online') return null;

@@ -6,6 +6,7 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   loading: 'Loading',
+  ok: 'OK',
   pending: 'Pending',
   retry: 'Try again',
   save: 'Save',

@@ -1,0 +1,73 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Bike, ServiceEvent } from '@/api/types';
+import { Button } from '@/components/Button';
+import { Sheet, type SheetHandle } from '@/components/Sheet';
+import { StatRow } from '@/components/StatRow';
+import { Text } from '@/components/Text';
+import { useNow } from '@/components/useNow';
+import { formatShortDate, formatTime } from '@/domain/dates';
+import { canRemoveEvent } from '@/domain/eventRemoval';
+import { formatEventTitle } from '@/domain/eventTitles';
+import { formatDistance } from '@/domain/units';
+import { useNicknames, useUser } from '@/sync/queries';
+
+import { formatEventByline, getEventNote } from './describeEvent';
+
+interface EntrySheetProps {
+  bike: Bike;
+  event: ServiceEvent;
+  /** Called after `onClose`. */
+  onRemove: (eventId: string) => void;
+  onClose: () => void;
+}
+
+/** An entry's details, and the way to remove it without swiping. */
+export function EntrySheet({ bike, event, onRemove, onClose }: EntrySheetProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { id: userId, unit } = useUser();
+  const nicknames = useNicknames();
+  const sheetRef = useRef<SheetHandle>(null);
+  const isRemovalRequestedRef = useRef(false);
+  const note = getEventNote(event);
+
+  function requestRemoval() {
+    isRemovalRequestedRef.current = true;
+    sheetRef.current?.close();
+  }
+
+  function finishClosing() {
+    onClose();
+    if (isRemovalRequestedRef.current) onRemove(event.id);
+  }
+
+  return (
+    <Sheet
+      ref={sheetRef}
+      title={formatEventTitle(event, bike, unit)}
+      subtitle={formatEventByline(event, bike, unit, nicknames)}
+      onClose={finishClosing}
+      footer={
+        canRemoveEvent(event, bike, userId) && (
+          <Button
+            variant="critical"
+            icon="trash-can-outline"
+            label={t('timeline.remove.action')}
+            onPress={requestRemoval}
+          />
+        )
+      }
+    >
+      <StatRow
+        stats={[
+          { label: t('timeline.sheet.date'), value: formatShortDate(event.at, now) },
+          { label: t('timeline.sheet.time'), value: formatTime(event.at) },
+          { label: t('timeline.sheet.odometer'), value: formatDistance(event.odometerM, unit) },
+        ]}
+      />
+      {note && <Text>{note}</Text>}
+    </Sheet>
+  );
+}
