@@ -4,6 +4,7 @@ import { BackHandler, TextInput } from 'react-native';
 import type { AppServices } from '@/services/appServices';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { getBrowserNotifications } from './notifications/BrowserNotifications';
 import { browserLinks } from './browserLinks';
 import { browserCamera, BrowserQrScanner } from './BrowserQrScanner';
 import { createRecordingPushChannel } from './recordingPushChannel';
@@ -13,6 +14,12 @@ import { browserSharing } from './browserSharing';
 export function createBrowserServices(deviceServices: AppServices): AppServices {
   return {
     ...deviceServices,
+    // A browser is a system that never runs the task.
+    backgroundTask: { registerTask: async () => {}, unregisterTask: async () => {} },
+    // Raises a caught render error as an uncaught one, which fails an end-to-end test.
+    crashReporter: { reportError: (error) => window.reportError(error) },
+    DateTimePicker: BrowserDateTimePicker,
+    notifications: getBrowserNotifications(),
     camera: browserCamera,
     // Raises a caught render error as an uncaught one, which fails an end-to-end test.
     crashReporter: { reportError: (error) => window.reportError(error) },

@@ -2,6 +2,8 @@ import { NavigationContainer, type InitialState } from '@react-navigation/native
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Portal } from 'react-native-paper';
 
+import { AlertPermissionDialog } from '@/features/alerts/AlertPermissionDialog';
+import { AlertTapHandler } from '@/features/alerts/AlertTapHandler';
 import { AddBikeScreen } from '@/features/bikes/AddBikeScreen';
 import { CatalogScreen } from '@/features/presets/CatalogScreen';
 import { ImportBikesScreen } from '@/features/strava/ImportBikesScreen';
@@ -39,6 +41,8 @@ export function RootNavigator({ joinLink }: { joinLink: PendingJoinLink }) {
           <Stack.Screen name="Share" component={ShareScreen} />
           <Stack.Screen name="Join" component={JoinScreen} />
         </Stack.Navigator>
+        <AlertTapHandler />
+        <AlertPermissionDialog />
         <JoinLinkRedirect {...joinLink} />
       </Portal.Host>
     </NavigationContainer>

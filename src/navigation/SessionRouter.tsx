@@ -1,3 +1,4 @@
+import { useAlertTriggers } from '@/features/alerts/useAlertTriggers';
 import { FirstSyncGate } from '@/features/auth/FirstSyncGate';
 import { SignInScreen } from '@/features/auth/SignInScreen';
 import { useSession } from '@/sync/SessionContext';
@@ -9,6 +10,7 @@ import { RootNavigator } from './RootNavigator';
 /** Shows Sign-in, or the app of the signed-in user. */
 export function SessionRouter() {
   const session = useSession();
+  useAlertTriggers();
   const joinLink = usePendingJoinLink();
   if (session.status !== 'active') return <SignInScreen session={session} />;
   return (

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { AppStateService } from './appState';
+import type { BackgroundTaskService } from './backgroundTask';
 import type { BrowserService } from './browser';
 import type { ClipboardService } from './clipboard';
 import type { CrashReporter } from './crashReporter';
@@ -11,6 +12,7 @@ import type { HapticsService } from './haptics';
 import type { KeyValueStore } from './keyValueStores';
 import type { LinksService } from './links';
 import type { NetworkService } from './network';
+import type { NotificationService } from './notifications';
 import type { PushChannel } from './pushChannel';
 import type { CameraService, QrScannerProps } from './QrScanner';
 import type { SharingService } from './sharing';
@@ -19,6 +21,7 @@ import type { SharingService } from './sharing';
 export interface AppServices {
   apiUrl: string;
   appState: AppStateService;
+  backgroundTask: BackgroundTaskService;
   browser: BrowserService;
   camera: CameraService;
   clipboard: ClipboardService;
@@ -29,6 +32,7 @@ export interface AppServices {
   haptics: HapticsService;
   links: LinksService;
   network: NetworkService;
+  notifications: NotificationService;
   openDatabase: () => Promise<Database>;
   preferences: KeyValueStore;
   pushChannel: PushChannel;

@@ -1,5 +1,6 @@
 import type { AppServices } from './appServices';
 import { appState } from './appState';
+import { backgroundTask } from './backgroundTask';
 import { browser } from './browser';
 import { clipboard } from './clipboard';
 import { crashReporter } from './crashReporter';
@@ -10,6 +11,7 @@ import { haptics } from './haptics';
 import { preferences, secureStore } from './keyValueStores';
 import { links } from './links';
 import { network } from './network';
+import { notifications } from './notifications';
 import { createSocketPushChannel } from './pushChannel';
 import { camera, QrScanner } from './QrScanner';
 import { sharing } from './sharing';
@@ -18,6 +20,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
   return {
     apiUrl,
     appState,
+    backgroundTask,
     browser,
     camera,
     clipboard,
@@ -28,6 +31,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     haptics,
     links,
     network,
+    notifications,
     openDatabase,
     preferences,
     pushChannel: createSocketPushChannel({ apiUrl, appState, network }),

@@ -5,8 +5,8 @@ import type { SyncEngine } from './SyncEngine';
 
 const SYNC_INTERVAL_MS = 60_000;
 const FIRST_RETRY_DELAY_MS = 2_000;
-const STRAVA_POLL_INTERVAL_MS = 3_000;
-const STRAVA_POLL_DURATION_MS = 20_000;
+export const STRAVA_POLL_INTERVAL_MS = 3_000;
+export const STRAVA_POLL_DURATION_MS = 20_000;
 
 /** Syncs at once, on foreground, on reconnect, and on a timer while the app is active. */
 export function startSyncTriggers(engine: SyncEngine, services: AppServices): Subscription {

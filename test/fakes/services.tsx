@@ -9,6 +9,7 @@ import { Emitter } from '@/services/subscription';
 import type { InMemoryServer } from '../InMemoryServer';
 import { createFakeCamera, FakeQrScanner } from './camera';
 import { createTestDatabase } from './database';
+import { FakeNotifications } from './notifications';
 import { createFakeLinks } from './links';
 import { RecordingPushChannel } from './pushChannel';
 
@@ -26,6 +27,7 @@ export function createFakeServices(server: InMemoryServer) {
       setActive: activity.setValue,
       onChange: activity.onChange,
     },
+    backgroundTask: { registerTask: jest.fn(), unregisterTask: jest.fn() },
     browser: {
       getAuthRedirectUri: () => 'quietlink://auth',
       openAuthSession: jest.fn().mockResolvedValue('quietlink://auth?code=single-use-code'),
@@ -50,6 +52,7 @@ export function createFakeServices(server: InMemoryServer) {
       setConnected: connectivity.setValue,
       onChange: connectivity.onChange,
     },
+    notifications: new FakeNotifications(),
     openDatabase: () => database,
     preferences: createMemoryStore(),
     pushChannel: new RecordingPushChannel(),

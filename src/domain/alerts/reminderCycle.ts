@@ -1,0 +1,76 @@
+import { setHours } from 'date-fns/setHours';
+
+import type { Bike, Reminder } from '@/api/types';
+import { t } from '@/i18n';
+
+import { findFittedChain, forecastDate } from '../chainStatus';
+import { formatReminderName } from '../displayNames';
+import { getReminderDueDay, getReminderStatus, type ReminderStatus } from '../reminderStatus';
+import { formatDistance } from '../units';
+import { formatAlertTitle } from './alertTitle';
+import { getFireTime, getForecastStart } from './forecastTimes';
+import { getCycleKey } from './keys';
+import { QUIET_END_HOUR } from './quietHours';
+import type { AlertCandidate, AlertContext, AlertCycle } from './types';
+
+export function getReminderCycle(
+  bike: Bike,
+  reminder: Reminder,
+  context: AlertContext,
+): AlertCycle {
+  // A degrease reminder follows the fitted chain, and has a cycle for each chain.
+  const chain = reminder.type === 'degrease' ? findFittedChain(bike) : undefined;
+  const status = getReminderStatus(reminder, context.now);
+  const name = formatReminderName(reminder.type, reminder.label);
+  const dueDay = getReminderDueDay(reminder);
+  const dueAt = dueDay && setHours(dueDay, QUIET_END_HOUR);
+
+  function getForecastTime(): Date | null {
+    if (!status.distance || status.isDue) return null;
+    const startAt = getForecastStart(bike, reminder.lastDoneAt, context);
+    const remainingM = status.distance.limit - status.distance.used;
+    const date = forecastDate(remainingM, (chain ?? bike).rateMPerDay, startAt);
+    // An estimate adds nothing once the time limit has made the reminder due.
+    if (date && dueDay && date >= dueDay) return null;
+    return getFireTime(date, startAt, context);
+  }
+
+  const forecast: AlertCandidate = {
+    stage: 'reminder_forecast',
+    isReached: false,
+    scheduledAt: getForecastTime(),
+    getText: () => ({
+      title: formatAlertTitle(
+        t('alerts.reminder.forecastHeadline', { reminder: name }),
+        bike,
+        context,
+      ),
+      body: t('alerts.reminder.forecastBody', {
+        distance: formatDistance(reminder.distanceM ?? 0, context.account.user.unit),
+      }),
+    }),
+  };
+  const due: AlertCandidate = {
+    stage: 'reminder_due',
+    isReached: status.isDue,
+    scheduledAt: dueAt,
+    getText: () => ({
+      title: formatAlertTitle(t('alerts.reminder.dueHeadline', { reminder: name }), bike, context),
+      body: formatDueBody(status, context),
+    }),
+  };
+  return {
+    key: getCycleKey(chain ? `${reminder.id}+${chain.id}` : reminder.id, reminder.lastDoneAt),
+    channel: 'reminders',
+    candidates: [forecast, due],
+  };
+}
+
+function formatDueBody({ distance, time }: ReminderStatus, { account }: AlertContext): string {
+  if (distance && distance.used >= distance.limit)
+    return t('alerts.reminder.distanceBody', {
+      distance: formatDistance(distance.used, account.user.unit),
+    });
+  // A scheduled alert is read on the day of the limit.
+  return t('alerts.reminder.timeBody', { count: time ? Math.max(time.used, time.limit) : 0 });
+}

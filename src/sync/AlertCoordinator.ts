@@ -1,0 +1,78 @@
+import { NotificationScheduler } from '@/alerts/NotificationScheduler';
+import { planAlerts } from '@/domain/alerts/planAlerts';
+import type { AlertRecords } from '@/domain/alerts/types';
+import type { AppServices } from '@/services/appServices';
+import type { NotificationPermission } from '@/services/notifications';
+
+import { SerialQueue } from './SerialQueue';
+import { getSessionManager } from './SessionManager';
+
+const RECORDS_KEY = 'alertRecords';
+
+const coordinators = new WeakMap<AppServices, AlertCoordinator>();
+
+/** One for each `services`, so that the app and the background task never replan concurrently. */
+export function getAlertCoordinator(services: AppServices): AlertCoordinator {
+  const coordinator = coordinators.get(services) ?? new AlertCoordinator(services);
+  coordinators.set(services, coordinator);
+  return coordinator;
+}
+
+/** Plans the signed-in user's alerts, applies the plan and stores its keys, one plan at a time. */
+class AlertCoordinator {
+  private readonly queue = new SerialQueue();
+  private readonly scheduler: NotificationScheduler;
+  private queuedReplan: Promise<void> | null = null;
+  private permission: NotificationPermission | null = null;
+
+  constructor(private readonly services: AppServices) {
+    this.scheduler = new NotificationScheduler(services.notifications);
+  }
+
+  /** Calls made before a replan starts share it. */
+  requestReplan(): Promise<void> {
+    this.queuedReplan ??= this.queue.runTask(() => {
+      this.queuedReplan = null;
+      return this.runReplan();
+    });
+    return this.queuedReplan;
+  }
+
+  /** Makes the next replan read the permission again. */
+  invalidatePermission(): void {
+    this.permission = null;
+  }
+
+  removeAllAlerts(): Promise<void> {
+    return this.queue.runTask(() => this.scheduler.removeAllNotifications());
+  }
+
+  private async runReplan(): Promise<void> {
+    const manager = await getSessionManager(this.services);
+    const { session } = manager;
+    if (session.status !== 'active') return;
+    const { engine } = session;
+    const records = (await engine.cache.readValue<AlertRecords>(RECORDS_KEY)) ?? {};
+    this.permission ??= await this.services.notifications.getPermission();
+    if (manager.session !== session) return;
+
+    const { snapshot } = engine;
+    // Before a user's first sync, whatever the system holds belongs to the previous user.
+    if (!snapshot) return this.scheduler.removeAllNotifications();
+
+    const plan = planAlerts({
+      bikes: Object.values(snapshot.bikesById),
+      account: snapshot.account,
+      records,
+      now: new Date(),
+      syncedAt: new Date(snapshot.syncedAt),
+      hasPermission: this.permission === 'granted',
+      isAppActive: this.services.appState.isActive(),
+      useQuietHours: true,
+    });
+    // The keys are stored last: a crash in between repeats an alert instead of losing it.
+    await this.scheduler.applyPlan(plan);
+    if (JSON.stringify(plan.records) !== JSON.stringify(records))
+      await engine.cache.writeValue(RECORDS_KEY, plan.records);
+  }
+}
