@@ -19,3 +19,11 @@ test.each([
 ])('the range of %s equals the API’s', (name, range) => {
   expect(range).toEqual({ minM: schemas[name].minimum, maxM: schemas[name].maximum });
 });
+
+test.each([
+  ['WearPercent', limits.WEAR_PERCENT_RANGE],
+  ['WearLimitPercent', limits.WEAR_LIMIT_PERCENT_RANGE],
+  ['QuickLinkSplitCount', { min: 0, max: limits.MAX_QUICK_LINK_SPLITS }],
+])('the bounds of %s equal the API’s', (name, range) => {
+  expect(range).toEqual({ min: schemas[name].minimum, max: schemas[name].maximum });
+});

@@ -14,3 +14,12 @@ export interface DistanceRange {
 export const RIDE_DISTANCE_RANGE: DistanceRange = { minM: 1, maxM: 1_000_000 };
 export const INTERVAL_DISTANCE_RANGE: DistanceRange = { minM: 1, maxM: 100_000_000 };
 export const INITIAL_DISTANCE_RANGE: DistanceRange = { minM: 0, maxM: 1_000_000_000 };
+
+export interface PercentRange {
+  min: number;
+  max: number;
+}
+
+export const WEAR_PERCENT_RANGE: PercentRange = { min: 0, max: 5 };
+export const WEAR_LIMIT_PERCENT_RANGE: PercentRange = { min: 0.1, max: 2 };
+export const MAX_QUICK_LINK_SPLITS = 1000;

@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 import { AlertPermissionDialog } from '@/features/alerts/AlertPermissionDialog';
 import { AlertTapHandler } from '@/features/alerts/AlertTapHandler';
 import { AddBikeScreen } from '@/features/bikes/AddBikeScreen';
+import { ChainDetailScreen } from '@/features/chains/detail/ChainDetailScreen';
 import { CatalogScreen } from '@/features/presets/CatalogScreen';
 import { ImportBikesScreen } from '@/features/strava/ImportBikesScreen';
 import { JoinScreen } from '@/features/sharing/JoinScreen';
@@ -37,6 +38,7 @@ export function RootNavigator({ joinLink }: { joinLink: PendingJoinLink }) {
           <Stack.Screen name="AddBike" component={AddBikeScreen} />
           <Stack.Screen name="ImportBikes" component={ImportBikesScreen} />
           <Stack.Screen name="Bike" component={BikeScreen} />
+          <Stack.Screen name="ChainDetail" component={ChainDetailScreen} />
           <Stack.Screen name="Catalog" component={CatalogScreen} />
           <Stack.Screen name="Share" component={ShareScreen} />
           <Stack.Screen name="Join" component={JoinScreen} />

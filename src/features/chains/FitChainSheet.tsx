@@ -9,6 +9,7 @@ import { findFittedChain, findReadyChain, listShelfChains } from '@/domain/chain
 import { FormSheet } from '@/features/common/FormSheet';
 import { useLogEvents } from '@/features/common/useLogEvents';
 
+import { AddChainSheet } from './AddChainSheet';
 import { ChainPicker } from './ChainPicker';
 import type { ChainSheetProps } from './props';
 import { useBikeLabel } from './useBikeLabel';
@@ -20,13 +21,15 @@ interface FitChainSheetProps {
   onClose: () => void;
 }
 
+/** Fits a shelf chain at a chosen time. With an empty shelf, it adds a chain instead. */
 export function FitChainSheet({ bike: currentBike, chainId, onClose }: FitChainSheetProps) {
   // Saving changes the shelf while the sheet is still sliding out.
   const [bike] = useState(currentBike);
   const shelfChains = listShelfChains(bike);
   const chain =
     shelfChains.find(({ id }) => id === chainId) ?? findReadyChain(bike) ?? shelfChains[0];
-  return chain && <FitShelfChainSheet bike={bike} chain={chain} onClose={onClose} />;
+  if (!chain) return <AddChainSheet bike={currentBike} onClose={onClose} />;
+  return <FitShelfChainSheet bike={bike} chain={chain} onClose={onClose} />;
 }
 
 function FitShelfChainSheet({ bike, chain: initialChain, onClose }: ChainSheetProps) {

@@ -8,3 +8,21 @@ export interface ChainProps {
 export interface ChainSheetProps extends ChainProps {
   onClose: () => void;
 }
+
+/** Events that need only a chain and a time. */
+export type SimpleEventKind = 'degrease' | 'shelve' | 'replace_quick_link' | 'retire';
+
+export type ChainAction =
+  | SimpleEventKind
+  | 'show_menu'
+  | 'show_details'
+  | 'log'
+  | 'fit'
+  | 'set_preset'
+  | 'edit'
+  | 'measure_wear'
+  | 'delete';
+
+export interface ChainActionProps extends ChainProps {
+  onAction: (action: ChainAction, chain: Chain) => void;
+}

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FadingDivider } from '@/components/Divider';
+import type { IconName } from '@/components/Icon';
+import { Row } from '@/components/Layout';
+import { ProgressBar } from '@/components/ProgressBar';
+import { StatRow } from '@/components/StatRow';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { useNow } from '@/components/useNow';
+import { getWearStatus, type WearStatus } from '@/domain/chainWear';
+import { formatShortDate } from '@/domain/dates';
+import { formatDistance } from '@/domain/units';
+import { useUnit } from '@/sync/queries';
+import type { Tone } from '@/theme';
+
+import { ChainCardHeading } from '../ChainCardHeading';
+import type { ChainActionProps } from '../props';
+
+const APPEARANCES: Record<WearStatus, { tone: Tone; icon: IconName }> = {
+  unmeasured: { tone: 'neutral', icon: 'help-circle-outline' },
+  good: { tone: 'ok', icon: 'check' },
+  near_limit: { tone: 'due', icon: 'clock-outline' },
+  worn_out: { tone: 'critical', icon: 'alert-circle-outline' },
+};
+
+export function WearCard({ bike, chain, onAction }: ChainActionProps) {
+  const { t } = useTranslation();
+  const unit = useUnit();
+  const now = useNow();
+  const { latestWear, wearLimitPercent, averageApplicationGapM } = chain;
+  const status = getWearStatus(chain);
+  const isInUse = chain.state !== 'retired';
+  const stats = [
+    { label: t('chains.stats.total'), value: formatDistance(chain.totalDistanceM, unit) },
+    { label: t(`chains.stats.applications.${chain.kind}`), value: String(chain.applicationCount) },
+    {
+      label: t('chains.stats.averageGap'),
+      value:
+        averageApplicationGapM === null
+          ? t('chains.stats.none')
+          : formatDistance(averageApplicationGapM, unit),
+    },
+  ];
+  return (
+    <Card isGlowing={isInUse && status === 'worn_out'}>
+      <ChainCardHeading bike={bike} chain={chain} title={t('chains.wear.title')}>
+        <Tag label={t(`chains.wear.status.${status}`)} {...APPEARANCES[status]} />
+      </ChainCardHeading>
+      <Row wrap justify="space-between">
+        <Text variant="counter">
+          {latestWear
+            ? t('chains.wear.value', { percent: latestWear.wearPercent })
+            : t('chains.wear.noValue')}
+          <Text variant="secondary">{` ${t('chains.wear.ofLimit', { percent: wearLimitPercent })}`}</Text>
+        </Text>
+        {isInUse && (
+          <Button
+            isCompact
+            variant="tinted"
+            icon="ruler"
+            label={t('chains.wear.measure')}
+            onPress={() => onAction('measure_wear', chain)}
+          />
+        )}
+      </Row>
+      <ProgressBar
+        ratio={(latestWear?.wearPercent ?? 0) / wearLimitPercent}
+        tone={APPEARANCES[status].tone}
+        accessibilityLabel={t('chains.wear.progress')}
+      />
+      <Text variant="secondary">
+        {latestWear
+          ? t('chains.wear.measured', {
+              date: formatShortDate(latestWear.at, now),
+              distance: formatDistance(latestWear.totalDistanceM, unit),
+            })
+          : t('chains.wear.unmeasured')}
+      </Text>
+      <FadingDivider />
+      <StatRow stats={stats} />
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { Icon, type IconName } from '@/components/Icon';
+import { Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { findChainPreset, isQuickLinkNearLimit } from '@/domain/chainStatus';
+import { getWearStatus } from '@/domain/chainWear';
+import { useUnit } from '@/sync/queries';
+import type { ColorName } from '@/theme';
+
+import { describeNextRideWarning } from '../describeChain';
+import type { ChainProps } from '../props';
+
+export function ChainWarnings({ bike, chain }: ChainProps) {
+  const { t } = useTranslation();
+  const unit = useUnit();
+  const preset = findChainPreset(bike, chain);
+  const nextRideWarning = preset && describeNextRideWarning(bike, chain, preset, unit);
+  return (
+    <>
+      {nextRideWarning && <Warning icon="bike-fast" message={nextRideWarning} />}
+      {isQuickLinkNearLimit(chain) && (
+        <Warning icon="link-variant-off" message={t('chains.warnings.quickLink')} />
+      )}
+      {chain.latestWear && getWearStatus(chain) === 'worn_out' && (
+        <Warning
+          icon="alert-circle-outline"
+          color="statusCritical"
+          message={t('chains.warnings.wornOut', { percent: chain.latestWear.wearPercent })}
+        />
+      )}
+    </>
+  );
+}
+
+interface WarningProps {
+  icon: IconName;
+  message: string;
+  color?: ColorName;
+}
+
+function Warning({ icon, message, color = 'statusDue' }: WarningProps) {
+  return (
+    <Row>
+      <Icon name={icon} size={16} color={color} />
+      <Text variant="secondary" color={color}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
