@@ -13,3 +13,4 @@ export {
 } from './notifications';
 export type { Rider } from './rider';
 export { approveConsent, openConsentPage, signIn } from './sign-in';
+export { getBikeCard, pressSyncButton } from './garage';

@@ -1,0 +1,74 @@
+import { checkScreen, endRateLimitPause, expect, signIn, test } from '../support';
+
+const LONG_NAME = 'Specialized S-Works Tarmac SL8 Dura-Ace Di2 Team Replica 56c';
+
+test('import form', async ({ page, rider, strava }) => {
+  await rider.api.createPreset();
+  await strava.addBike(rider.athlete.id, { name: 'Road Bike', initialDistanceM: 8_412_000 });
+  await strava.addBike(rider.athlete.id, { name: 'Commuter', initialDistanceM: 3_067_000 });
+  await rider.importBike({ name: 'Hardtail', odometerM: 912_000 });
+  await signIn(page, rider.athlete);
+  await page.getByRole('button', { name: 'Import' }).click();
+  await page.getByRole('checkbox', { name: 'Road Bike' }).click();
+  await page.getByRole('radio', { name: 'Waxed' }).click();
+  await page.getByRole('button', { name: /^Wax:/ }).click();
+  await page.getByRole('radio', { name: 'Hot wax' }).click();
+  await page.getByLabel('Since last wax').fill('120');
+  await page.getByRole('checkbox', { name: 'Commuter' }).click();
+  await checkScreen(page, 'import');
+
+  await page.getByRole('group', { name: 'Commuter' }).getByRole('radio', { name: 'Oiled' }).click();
+  await strava.setFaults({ isRateLimited: true });
+  await page.getByRole('button', { name: 'Add 2 bikes' }).click();
+  await expect(page.getByText('Couldn’t add Road Bike')).toBeVisible();
+  await checkScreen(page, 'import-failed');
+});
+
+test('import form with a link target', async ({ page, rider, strava }) => {
+  await rider.api.createBike({ name: 'Town Bike', odometerM: 1_930_000 });
+  await strava.addBike(rider.athlete.id, { name: LONG_NAME, initialDistanceM: 123_456_000 });
+  await signIn(page, rider.athlete);
+  await page.getByRole('button', { name: 'Import' }).click();
+  await page.getByRole('checkbox', { name: LONG_NAME }).click();
+  await page.getByRole('button', { name: /^Add as/ }).click();
+  await checkScreen(page, 'import-target-sheet');
+
+  await page.getByRole('button', { name: /^Link to Town Bike/ }).click();
+  await expect(page.getByText(/It keeps its chains/)).toBeVisible();
+  await checkScreen(page, 'import-link');
+});
+
+test('import without a list', async ({ page, rider, strava }) => {
+  await signIn(page, rider.athlete);
+  await strava.setFaults({ isRateLimited: true });
+  await page.getByRole('button', { name: 'Import from Strava' }).click();
+  await expect(page.getByText('Strava is busy')).toBeVisible();
+  await checkScreen(page, 'import-busy');
+
+  await strava.setFaults({ isApiUnavailable: true });
+  await endRateLimitPause();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('Couldn’t load your Strava bikes')).toBeVisible();
+  await checkScreen(page, 'import-error');
+
+  await strava.setFaults({});
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('No bikes on Strava')).toBeVisible();
+  await checkScreen(page, 'import-empty');
+
+  // The handler never answers, so the request stays pending.
+  await page.route('**/v1/strava/bikes', () => {});
+  await page.getByRole('button', { name: 'Check again' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await checkScreen(page, 'import-loading');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('This needs a connection')).toBeVisible();
+  await checkScreen(page, 'import-offline');
+});
+
+test('first run without the profile permission', async ({ page, strava }) => {
+  await signIn(page, await strava.createAthlete({ firstName: 'Jo' }), ['profile:read_all']);
+  await expect(page.getByRole('button', { name: 'Ask again' })).toBeVisible();
+  await checkScreen(page, 'import-missing-permission');
+});
