@@ -5,6 +5,7 @@ import {
   buildBike,
   buildChain,
   buildFlag,
+  buildReminder,
   buildSharedBike,
   SAM,
 } from '@test/factories';
@@ -51,6 +52,13 @@ test('an open flag shows a tag', async () => {
   await renderApp({ bikes: [buildBike({ flags: [buildFlag()] })] });
 
   expect(getCard()).toHaveTextContent(/1 open flag/);
+});
+
+test('a due reminder shows a tag', async () => {
+  const reminders = [buildReminder({ distanceSinceDoneM: 500_000 })];
+  await renderApp({ bikes: [buildBike({ reminders })] });
+
+  expect(getCard()).toHaveTextContent(/Brake pads due/);
 });
 
 test('two taps log a wax', async () => {

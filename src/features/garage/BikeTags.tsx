@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Bike } from '@/api/types';
 import { Tag } from '@/components/Tag';
 import { PendingTag } from '@/features/common/PendingTag';
+import { DueRemindersTag } from '@/features/reminders/DueRemindersTag';
 import { usePendingWrites } from '@/sync/queries';
 
 /** What needs attention besides the chain. Its parent lays the tags out. */
@@ -19,6 +20,7 @@ export function BikeTags({ bike }: { bike: Bike }) {
           label={t('garage.card.openFlags', { count: bike.flags.length })}
         />
       )}
+      <DueRemindersTag bike={bike} />
       {refusedCount > 0 && (
         <Tag
           tone="critical"
