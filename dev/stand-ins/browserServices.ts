@@ -16,15 +16,12 @@ export function createBrowserServices(deviceServices: AppServices): AppServices 
     ...deviceServices,
     // A browser is a system that never runs the task.
     backgroundTask: { registerTask: async () => {}, unregisterTask: async () => {} },
-    // Raises a caught render error as an uncaught one, which fails an end-to-end test.
-    crashReporter: { reportError: (error) => window.reportError(error) },
-    DateTimePicker: BrowserDateTimePicker,
-    notifications: getBrowserNotifications(),
     camera: browserCamera,
     // Raises a caught render error as an uncaught one, which fails an end-to-end test.
     crashReporter: { reportError: (error) => window.reportError(error) },
     DateTimePicker: BrowserDateTimePicker,
     links: browserLinks,
+    notifications: getBrowserNotifications(),
     pushChannel: createRecordingPushChannel(deviceServices.pushChannel),
     QrScanner: BrowserQrScanner,
     secureStore: deviceServices.preferences,

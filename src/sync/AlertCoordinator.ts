@@ -5,16 +5,19 @@ import type { AppServices } from '@/services/appServices';
 import type { NotificationPermission } from '@/services/notifications';
 
 import { SerialQueue } from './SerialQueue';
-import { getSessionManager } from './SessionManager';
+import type { SessionManager } from './SessionManager';
 
 const RECORDS_KEY = 'alertRecords';
 
-const coordinators = new WeakMap<AppServices, AlertCoordinator>();
+const coordinators = new WeakMap<SessionManager, AlertCoordinator>();
 
-/** One for each `services`, so that the app and the background task never replan concurrently. */
-export function getAlertCoordinator(services: AppServices): AlertCoordinator {
-  const coordinator = coordinators.get(services) ?? new AlertCoordinator(services);
-  coordinators.set(services, coordinator);
+/** One for each `manager`, so that the app and the background task never replan concurrently. */
+export function getAlertCoordinator(
+  manager: SessionManager,
+  services: AppServices,
+): AlertCoordinator {
+  const coordinator = coordinators.get(manager) ?? new AlertCoordinator(manager, services);
+  coordinators.set(manager, coordinator);
   return coordinator;
 }
 
@@ -25,8 +28,16 @@ class AlertCoordinator {
   private queuedReplan: Promise<void> | null = null;
   private permission: NotificationPermission | null = null;
 
-  constructor(private readonly services: AppServices) {
+  constructor(
+    private readonly manager: SessionManager,
+    private readonly services: AppServices,
+  ) {
     this.scheduler = new NotificationScheduler(services.notifications);
+    manager.changes.subscribe(() => {
+      // An expired session keeps its alerts: they are still true, and a tap leads to Sign-in.
+      if (manager.session.status === 'signed_out')
+        void this.queue.runTask(() => this.scheduler.removeAllNotifications());
+    });
   }
 
   /** Calls made before a replan starts share it. */
@@ -43,18 +54,13 @@ class AlertCoordinator {
     this.permission = null;
   }
 
-  removeAllAlerts(): Promise<void> {
-    return this.queue.runTask(() => this.scheduler.removeAllNotifications());
-  }
-
   private async runReplan(): Promise<void> {
-    const manager = await getSessionManager(this.services);
-    const { session } = manager;
+    const { session } = this.manager;
     if (session.status !== 'active') return;
     const { engine } = session;
     const records = (await engine.cache.readValue<AlertRecords>(RECORDS_KEY)) ?? {};
     this.permission ??= await this.services.notifications.getPermission();
-    if (manager.session !== session) return;
+    if (this.manager.session !== session) return;
 
     const { snapshot } = engine;
     // Before a user's first sync, whatever the system holds belongs to the previous user.

@@ -6,24 +6,19 @@ import type { SessionManager } from './SessionManager';
 
 /** Replans on sign-in, after every sync and local write, and on foreground. */
 export function startAlertTriggers(manager: SessionManager, services: AppServices): Subscription {
-  const coordinator = getAlertCoordinator(services);
+  const coordinator = getAlertCoordinator(manager, services);
   const requestReplan = () => void coordinator.requestReplan();
   let engineChanges: Subscription | undefined;
 
-  function subscribeToEngine() {
+  function handleSessionChange() {
     engineChanges?.remove();
-    if (manager.session.status !== 'active') return;
+    if (manager.session.status !== 'active') {
+      void services.backgroundTask.unregisterTask();
+      return;
+    }
     engineChanges = manager.session.engine.changes.subscribe(requestReplan);
     requestReplan();
     void services.backgroundTask.registerTask();
-  }
-
-  function handleSessionChange() {
-    subscribeToEngine();
-    // An expired session keeps its alerts: they are still true, and a tap leads to Sign-in.
-    if (manager.session.status !== 'signed_out') return;
-    void coordinator.removeAllAlerts();
-    void services.backgroundTask.unregisterTask();
   }
 
   const sessionChanges = manager.changes.subscribe(handleSessionChange);
@@ -32,7 +27,7 @@ export function startAlertTriggers(manager: SessionManager, services: AppService
     coordinator.invalidatePermission();
     requestReplan();
   });
-  subscribeToEngine();
+  handleSessionChange();
 
   return {
     remove() {

@@ -9,10 +9,10 @@ import { STRAVA_POLL_DURATION_MS, STRAVA_POLL_INTERVAL_MS } from './syncTriggers
  * when the sync failed; alerts are then planned from the cache.
  */
 export async function syncAndScheduleAlerts(services: AppServices): Promise<boolean> {
-  const { session } = await getSessionManager(services);
-  if (session.status !== 'active') return true;
-  const { engine } = session;
-  const coordinator = getAlertCoordinator(services);
+  const manager = await getSessionManager(services);
+  if (manager.session.status !== 'active') return true;
+  const { engine } = manager.session;
+  const coordinator = getAlertCoordinator(manager, services);
   coordinator.invalidatePermission();
 
   async function syncAndReplan(): Promise<boolean> {

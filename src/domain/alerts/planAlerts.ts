@@ -31,6 +31,9 @@ interface BikeAlert extends PlannedAlert {
   channel: NotificationChannel;
 }
 
+/** By alert key; null for an alert shown at once. */
+type FireTimes = ReadonlyMap<string, number | null>;
+
 /** Returns the notifications that should exist, given the state, the time and the stored keys. */
 export function planAlerts(input: AlertPlanInput): AlertPlan {
   const bikePlans = input.bikes.map((bike) => planBike(bike, input.records[bike.id], input));
@@ -44,10 +47,11 @@ export function planAlerts(input: AlertPlanInput): AlertPlan {
     .filter(hasFireTime)
     .sort((a, b) => a.fireAtMs - b.fireAtMs)
     .slice(0, MAX_SCHEDULED_COUNT);
-  const fireTimesMs = new Map(scheduledAlerts.map(({ key, fireAtMs }) => [key, fireAtMs]));
+  const plannedAlerts = [...immediateAlerts, ...scheduledAlerts];
+  const fireTimesMs: FireTimes = new Map(plannedAlerts.map(({ key, fireAtMs }) => [key, fireAtMs]));
 
   return {
-    notifications: [...immediateAlerts, ...scheduledAlerts].map(toNotification),
+    notifications: plannedAlerts.map(toNotification),
     retainedIds: bikePlans.flatMap(({ cyclePlans }) =>
       cyclePlans.flatMap((plan) => plan.retainedKeys),
     ),
@@ -85,18 +89,22 @@ function toNotification({
   return { id: key, channel, ...candidate.getText(), target: { bikeId, tab }, fireAtMs };
 }
 
-function toBikeRecord(plan: BikePlan, fireTimesMs: ReadonlyMap<string, number>): BikeRecord {
+function toBikeRecord(plan: BikePlan, fireTimesMs: FireTimes): BikeRecord {
   const currentRecords = plan.cyclePlans.map((cyclePlan) => toCycleRecord(cyclePlan, fireTimesMs));
   return { muteEndedAt: plan.muteEndedAt, cycles: [...currentRecords, ...plan.inactiveRecords] };
 }
 
-/** An alert that did not fit in the schedule gets no fire time, so it never counts as delivered. */
-function toCycleRecord(
-  { record, alerts }: CyclePlan,
-  fireTimesMs: ReadonlyMap<string, number>,
-): CycleRecord {
-  const entries = alerts
-    .filter(({ key }) => fireTimesMs.has(key))
-    .map(({ key, candidate }) => [candidate.stage, fireTimesMs.get(key)] as const);
-  return { ...record, fireTimesMs: Object.fromEntries(entries) };
+/** An alert that did not fit in the schedule gets no key, so it never counts as delivered. */
+function toCycleRecord({ record, alerts }: CyclePlan, fireTimesMs: FireTimes): CycleRecord {
+  const nextRecord: CycleRecord = {
+    ...record,
+    deliveredStages: [...record.deliveredStages],
+    fireTimesMs: {},
+  };
+  for (const { key, candidate } of alerts) {
+    const fireAtMs = fireTimesMs.get(key);
+    if (fireAtMs === null) nextRecord.deliveredStages.push(candidate.stage);
+    else if (fireAtMs !== undefined) nextRecord.fireTimesMs[candidate.stage] = fireAtMs;
+  }
+  return nextRecord;
 }

@@ -15,7 +15,7 @@ export interface PlannedAlert {
 
 export interface CyclePlan {
   cycle: AlertCycle;
-  /** Without fire times, which are stored only for the alerts that fit in the system's schedule. */
+  /** Without the keys of `alerts`, which are stored only for those that fit in the schedule. */
   record: CycleRecord;
   alerts: PlannedAlert[];
   /** The delivered alerts that are still true and have not been superseded. */
