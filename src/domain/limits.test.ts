@@ -27,3 +27,9 @@ test.each([
 ])('the bounds of %s equal the API’s', (name, range) => {
   expect(range).toEqual({ min: schemas[name].minimum, max: schemas[name].maximum });
 });
+
+test('the range of a reminder’s days equals the API’s', () => {
+  const { minimum, maximum } = schemas.DayCount;
+
+  expect(limits.REMINDER_DAYS_RANGE).toEqual({ min: minimum, max: maximum });
+});

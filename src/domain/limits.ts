@@ -23,3 +23,5 @@ export interface PercentRange {
 export const WEAR_PERCENT_RANGE: PercentRange = { min: 0, max: 5 };
 export const WEAR_LIMIT_PERCENT_RANGE: PercentRange = { min: 0.1, max: 2 };
 export const MAX_QUICK_LINK_SPLITS = 1000;
+
+export const REMINDER_DAYS_RANGE = { min: 1, max: 3650 };

@@ -2,7 +2,9 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import type { Bike, Reminder } from '@/api/types';
+import type { Bike, Chain, Reminder, ReminderType } from '@/api/types';
+
+import { findFittedChain, forecastDate } from './chainStatus';
 
 /** Metres for a distance limit, calendar days for a time limit. */
 export interface LimitProgress {
@@ -41,6 +43,44 @@ export function listDueReminders(bike: Bike, now: Date): Reminder[] {
   return bike.reminders.filter((reminder) => getReminderStatus(reminder, now).isDue);
 }
 
-function getUsedRatio(progress: LimitProgress | null): number {
+/** Most used limit first, paused reminders last. Equal reminders keep their order. */
+export function sortRemindersByUrgency(reminders: Reminder[], now: Date): Reminder[] {
+  return reminders
+    .map((reminder) => ({ reminder, usedRatio: getReminderStatus(reminder, now).usedRatio }))
+    .sort(
+      (a, b) =>
+        Number(a.reminder.isPaused) - Number(b.reminder.isPaused) || b.usedRatio - a.usedRatio,
+    )
+    .map(({ reminder }) => reminder);
+}
+
+/** The chain that a reminder of `type` reads: the fitted oiled one, for `degrease` only. */
+export function findReminderChain(bike: Bike, type: ReminderType): Chain | undefined {
+  const chain = findFittedChain(bike);
+  return type === 'degrease' && chain?.kind === 'oil' ? chain : undefined;
+}
+
+export interface ExpectedDueDate {
+  date: Date;
+  /** True when `date` comes from the riding rate, false when it is the time limit's day. */
+  isEstimate: boolean;
+}
+
+/** When the first limit will be reached; null while due or paused, or if none ever will be. */
+export function getExpectedReminderDate(
+  bike: Bike,
+  reminder: Reminder,
+  now: Date,
+): ExpectedDueDate | null {
+  const { distance, isDue } = getReminderStatus(reminder, now);
+  if (isDue || reminder.isPaused) return null;
+  const { rateMPerDay } = findReminderChain(bike, reminder.type) ?? bike;
+  const estimate = distance && forecastDate(distance.limit - distance.used, rateMPerDay, now);
+  const dueDay = getReminderDueDay(reminder);
+  if (estimate && (!dueDay || estimate < dueDay)) return { date: estimate, isEstimate: true };
+  return dueDay && { date: dueDay, isEstimate: false };
+}
+
+export function getUsedRatio(progress: LimitProgress | null): number {
   return progress ? progress.used / progress.limit : 0;
 }

@@ -2,9 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { BikeHeader } from '@/features/bikes/BikeHeader';
+import { useCurrentBike } from '@/features/bikes/CurrentBikeContext';
 import { CurrentBikeProvider } from '@/features/bikes/CurrentBikeProvider';
 import { ChainsTab } from '@/features/chains/ChainsTab';
 import { NotesTab } from '@/features/notes/NotesTab';
+import { RemindersTab } from '@/features/reminders/RemindersTab';
+import { useDueRemindersLabel } from '@/features/reminders/useDueRemindersLabel';
 import { TimelineTab } from '@/features/timeline/TimelineTab';
 
 import type { BikeTabParams, RootScreenProps } from './routes';
@@ -23,12 +26,18 @@ export function BikeScreen({ route }: RootScreenProps<'Bike'>) {
 
 function BikeTabs() {
   const { t } = useTranslation();
+  const dueRemindersLabel = useDueRemindersLabel(useCurrentBike());
   return (
     <Tabs.Navigator backBehavior="none" tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen
         name="Chains"
         component={ChainsTab}
         options={createTabOptions(t('common.tabs.chains'), 'link-variant')}
+      />
+      <Tabs.Screen
+        name="Reminders"
+        component={RemindersTab}
+        options={createTabOptions(t('common.tabs.reminders'), 'bell-outline', dueRemindersLabel)}
       />
       <Tabs.Screen
         name="Timeline"

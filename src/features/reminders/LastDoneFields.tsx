@@ -1,0 +1,48 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Bike, ReminderType } from '@/api/types';
+import { DateTimeField } from '@/components/DateTimeField';
+import { useNow } from '@/components/useNow';
+import { formatShortDate } from '@/domain/dates';
+import { findReminderChain } from '@/domain/reminderStatus';
+import { getRideHistoryStart } from '@/domain/rideHistory';
+import { DistanceField } from '@/features/common/DistanceField';
+
+import { isBeforeRideHistory } from './reminderForm';
+import type { ReminderForm } from './reminderSchema';
+
+interface LastDoneFieldsProps {
+  form: ReminderForm;
+  bike: Bike;
+  type: ReminderType;
+}
+
+export function LastDoneFields({ form, bike, type }: LastDoneFieldsProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { field, fieldState } = useController({ control: form.control, name: 'lastDoneAt' });
+  const chain = findReminderChain(bike, type);
+  return (
+    <>
+      <DateTimeField
+        isTimeHidden
+        label={t('reminders.editor.lastDone')}
+        hint={chain && t('reminders.editor.lastDoneOnChain', { chain: chain.label })}
+        error={fieldState.error?.message}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      {isBeforeRideHistory(bike, field.value) && (
+        <DistanceField
+          control={form.control}
+          name="distanceSinceDoneM"
+          label={t('reminders.editor.distanceSince')}
+          hint={t('reminders.editor.distanceSinceHint', {
+            date: formatShortDate(getRideHistoryStart(bike), now),
+          })}
+        />
+      )}
+    </>
+  );
+}

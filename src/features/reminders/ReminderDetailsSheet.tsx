@@ -1,0 +1,74 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ListCard, ListRow } from '@/components/List';
+import { Sheet, type SheetHandle } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useNow } from '@/components/useNow';
+import { formatDay } from '@/domain/dates';
+import { formatReminderName } from '@/domain/displayNames';
+import { findReminderChain, getReminderStatus } from '@/domain/reminderStatus';
+import { useUnit } from '@/sync/queries';
+
+import { describeLimits, describePauseReason } from './describeReminder';
+import type { ReminderSheetProps } from './props';
+import { ReminderProgress } from './ReminderProgress';
+import { ReminderSummary } from './ReminderSummary';
+import { useOwnerLabel } from './useOwnerLabel';
+
+/** The editor's values, read-only, for a helper. */
+export function ReminderDetailsSheet({ bike, reminder, onClose }: ReminderSheetProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const unit = useUnit();
+  const owner = useOwnerLabel(bike);
+  const sheetRef = useRef<SheetHandle>(null);
+  const chain = findReminderChain(bike, reminder.type);
+  const distanceLimit = reminder.useDistance
+    ? describeLimits({ ...reminder, useTime: false }, unit)
+    : t('reminders.limit.off');
+  const timeLimit = reminder.useTime
+    ? describeLimits({ ...reminder, useDistance: false }, unit)
+    : t('reminders.limit.off');
+
+  return (
+    <Sheet
+      ref={sheetRef}
+      title={formatReminderName(reminder.type, reminder.label)}
+      subtitle={t('reminders.details.subtitle', { owner })}
+      footer={<Button label={t('common.close')} onPress={() => sheetRef.current?.close()} />}
+      onClose={onClose}
+    >
+      {reminder.isPaused ? (
+        <Banner
+          icon="pause"
+          message={t('reminders.paused.tag')}
+          detail={describePauseReason(bike)}
+        />
+      ) : (
+        <Card tone={getReminderStatus(reminder, now).isDue ? 'due' : undefined}>
+          <ReminderSummary bike={bike} reminder={reminder} now={now} />
+          <ReminderProgress reminder={reminder} now={now} />
+        </Card>
+      )}
+      <ListCard>
+        <DetailRow label={t('reminders.limit.distance')} value={distanceLimit} />
+        <DetailRow label={t('reminders.limit.time')} value={timeLimit} />
+        {!reminder.isPaused && (
+          <DetailRow
+            label={t('reminders.editor.lastDone')}
+            value={formatDay(reminder.lastDoneAt, now)}
+          />
+        )}
+        {chain && <DetailRow label={t('reminders.details.chain')} value={chain.label} />}
+      </ListCard>
+    </Sheet>
+  );
+}
+
+function DetailRow({ label, value }: { label: string; value: string }) {
+  return <ListRow title={label} trailing={<Text color="textSecondary">{value}</Text>} />;
+}
