@@ -1,4 +1,7 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import { colors } from '@/theme';
@@ -11,30 +14,40 @@ export interface DateTimePickerProps {
   onClose: () => void;
 }
 
-const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
+export const DateTimePicker = Platform.OS === 'android' ? DialogPicker : InlinePicker;
 
-/** A dialog on Android, which closes with its answer; an inline control on iOS, which stays open. */
-export function DateTimePicker({
-  mode,
-  value,
-  maximumDate,
-  onChange,
-  onClose,
-}: DateTimePickerProps) {
-  const isDialog = Platform.OS === 'android';
+/** Opens once. The library's component would reset the user's selection on every render. */
+function DialogPicker({ mode, value, maximumDate, onChange, onClose }: DateTimePickerProps) {
+  const openDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      maximumDate,
+      onDismiss: onClose,
+      onValueChange(_event, date) {
+        onClose();
+        onChange(date);
+      },
+    });
+  });
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+/** Stays open until its field is pressed again. */
+function InlinePicker({ mode, value, maximumDate, onChange }: DateTimePickerProps) {
   return (
     <NativeDateTimePicker
       mode={mode}
       value={value}
       maximumDate={maximumDate}
-      display={isDialog ? 'default' : IOS_DISPLAYS[mode]}
+      display={mode === 'date' ? 'inline' : 'spinner'}
       themeVariant="dark"
       accentColor={colors.brand}
-      onDismiss={onClose}
-      onValueChange={(_event, date) => {
-        if (isDialog) onClose();
-        onChange(date);
-      }}
+      onValueChange={(_event, date) => onChange(date)}
     />
   );
 }
