@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { sizes, type ColorName } from '@/theme';
+import { colors, radii, sizes, type ColorName } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -10,6 +10,8 @@ interface IconButtonProps {
   accessibilityLabel: string;
   onPress: () => void;
   color?: ColorName;
+  /** Matches an outlined `Button`. */
+  isOutlined?: boolean;
   isDisabled?: boolean;
 }
 
@@ -18,6 +20,7 @@ export function IconButton({
   accessibilityLabel,
   onPress,
   color,
+  isOutlined,
   isDisabled,
 }: IconButtonProps) {
   return (
@@ -25,7 +28,7 @@ export function IconButton({
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, isOutlined && styles.outlined]}
     >
       <Icon name={icon} size={23} color={color} />
     </Touchable>
@@ -39,4 +42,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  outlined: { borderRadius: radii.control, borderWidth: 1, borderColor: colors.controlBorder },
 });

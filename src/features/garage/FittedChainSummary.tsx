@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Chain } from '@/api/types';
+import { CardRow } from '@/components/CardRow';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useNow } from '@/components/useNow';
@@ -22,7 +23,6 @@ import { BikeTags } from './BikeTags';
 import { AddDistanceButton, CardButton } from './CardButton';
 import { CardNote } from './CardNote';
 import type { CardProps } from './cardProps';
-import { CardRow } from './CardRow';
 
 export function FittedChainSummary({ bike, chain, onOpenSheet }: CardProps & { chain: Chain }) {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CardRow } from '@/components/CardRow';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 
 import { BikeTags } from './BikeTags';
 import { AddDistanceButton, CardButton } from './CardButton';
 import type { CardProps } from './cardProps';
-import { CardRow } from './CardRow';
 
 export function NoChainSummary({ bike, onOpenSheet }: CardProps) {
   const { t } = useTranslation();

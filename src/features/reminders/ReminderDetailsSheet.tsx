@@ -1,10 +1,12 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ListCard, ListRow } from '@/components/List';
+import { Row } from '@/components/Layout';
+import { ListCard } from '@/components/List';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useNow } from '@/components/useNow';
@@ -12,6 +14,7 @@ import { formatDay } from '@/domain/dates';
 import { formatReminderName } from '@/domain/displayNames';
 import { findReminderChain, getReminderStatus } from '@/domain/reminderStatus';
 import { useUnit } from '@/sync/queries';
+import { spacing } from '@/theme';
 
 import { describeLimits, describePauseReason } from './describeReminder';
 import type { ReminderSheetProps } from './props';
@@ -70,5 +73,14 @@ export function ReminderDetailsSheet({ bike, reminder, onClose }: ReminderSheetP
 }
 
 function DetailRow({ label, value }: { label: string; value: string }) {
-  return <ListRow title={label} trailing={<Text color="textSecondary">{value}</Text>} />;
+  return (
+    <Row wrap accessible justify="space-between" style={styles.row}>
+      <Text color="textSecondary">{label}</Text>
+      <Text variant="bodyMedium">{value}</Text>
+    </Row>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0, paddingVertical: spacing.medium },
+});

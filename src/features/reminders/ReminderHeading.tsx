@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Layout';
@@ -12,13 +12,17 @@ import { joinDetails } from '@/features/chains/describeChain';
 import { REMINDER_ICONS } from '@/features/common/icons';
 import { PendingTag } from '@/features/common/PendingTag';
 import { usePendingWrites, useUnit } from '@/sync/queries';
+import { sizes } from '@/theme';
 
 import { describeLastDone, describeLimits } from './describeReminder';
 import type { ReminderProps } from './props';
 
+const MIN_TITLE_WIDTH = 160;
+
 export function ReminderHeading({ bike, reminder, now }: ReminderProps & { now: Date }) {
   const { t } = useTranslation();
   const unit = useUnit();
+  const { fontScale } = useWindowDimensions();
   const pendingWrites = usePendingWrites(bike.id);
   const { type, label, isPaused } = reminder;
   const { isDue } = getReminderStatus(reminder, now);
@@ -27,22 +31,22 @@ export function ReminderHeading({ bike, reminder, now }: ReminderProps & { now: 
     ? describeLimits(reminder, unit)
     : joinDetails(describeLastDone(reminder, now), findReminderChain(bike, type)?.label);
   return (
-    <Row style={styles.heading}>
-      <IconTile icon={REMINDER_ICONS[type]} tone={isPaused ? 'neutral' : activeTone} />
-      <Column fill>
-        <Row wrap style={styles.title}>
+    <Row wrap style={styles.heading}>
+      <Row gap="medium" style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        <IconTile icon={REMINDER_ICONS[type]} tone={isPaused ? 'neutral' : activeTone} />
+        <Column fill>
           <Text variant="cardTitle">{formatReminderName(type, label)}</Text>
-          {isDue && <Tag tone="due" icon="clock-outline" label={t('reminders.due')} />}
-          {isPaused && <Tag icon="pause" label={t('reminders.paused.tag')} />}
-          {hasPendingCheck(bike, reminder, pendingWrites) && <PendingTag />}
-        </Row>
-        <Text variant="secondary">{subtitle}</Text>
-      </Column>
+          <Text variant="secondary">{subtitle}</Text>
+        </Column>
+      </Row>
+      {hasPendingCheck(bike, reminder, pendingWrites) && <PendingTag />}
+      {isDue && <Tag tone="due" icon="clock-outline" label={t('reminders.due')} />}
+      {isPaused && <Tag icon="pause" label={t('reminders.paused.tag')} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 10 },
-  title: { columnGap: 6, rowGap: 2 },
+  heading: { minHeight: sizes.touchTarget, alignContent: 'center' },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -51,7 +51,6 @@ export const reminders = {
   check: {
     done: 'Done',
     doneNamed: 'Done: {{name}}',
-    withDetails: 'Date or note',
     withDetailsNamed: 'Tick off with a date or note: {{name}}',
     title: 'Mark as done',
     backdatedHint: 'The reminder counts from the most recent time it was done',

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '@/components/Layout';
+import { Column, Row } from './Layout';
 
 /** Content with buttons beside it. Where both do not fit, the buttons fill a line of their own. */
 export function CardRow({ buttons, children }: PropsWithChildren<{ buttons: ReactNode }>) {
