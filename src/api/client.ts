@@ -50,7 +50,10 @@ export function createApiClient(services: HttpServices, credentials?: Credential
 
 /** Returns the body of a call that has one. */
 export async function readBody<Body>(call: Promise<{ data?: Body }>): Promise<Body> {
-  const { data } = await call;
+  const { data } = await call.catch((error: unknown) => {
+    if (!(error instanceof SyntaxError)) throw error;
+    throw new RequestError('unexpected', null, 'the response body is not JSON');
+  });
   if (data === undefined) throw new RequestError('unexpected', null, 'the response has no body');
   return data;
 }
@@ -68,12 +71,26 @@ async function sendRequest(
   const timeout = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
   credentials?.signal.addEventListener('abort', abortRequest);
   try {
-    const response = await services.fetch(new Request(request, { signal: controller.signal }));
-    // The body is read here so that the timeout also covers a response that stalls.
-    const text = await response.text();
-    return new Response(text === '' ? null : text, { status: response.status });
+    // On Android, Expo's `text()` never settles once the body has failed or been aborted.
+    return await Promise.race([
+      rejectOnAbort(controller.signal),
+      fetchWholeResponse(services, new Request(request, { signal: controller.signal })),
+    ]);
   } finally {
     clearTimeout(timeout);
     credentials?.signal.removeEventListener('abort', abortRequest);
   }
+}
+
+/** Reads the body, so that the timeout also covers a response that stalls. */
+async function fetchWholeResponse(services: HttpServices, request: Request): Promise<Response> {
+  const response = await services.fetch(request);
+  const text = await response.text();
+  return new Response(text === '' ? null : text, { status: response.status });
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('the request was aborted'))),
+  );
 }

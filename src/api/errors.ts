@@ -22,6 +22,9 @@ export class RequestError extends Error {
   }
 }
 
+/** A SQLite transaction failed and was rolled back, usually because the phone's storage is full. */
+export class StorageError extends Error {}
+
 export function getErrorCode(error: unknown): RequestErrorCode {
   return error instanceof RequestError ? error.code : 'unexpected';
 }
@@ -33,5 +36,6 @@ export function describeErrorCode(code: RequestErrorCode): string {
 
 /** Returns the user's words for any thrown value. */
 export function describeError(error: unknown): string {
+  if (error instanceof StorageError) return t('errors.storage');
   return describeErrorCode(getErrorCode(error));
 }

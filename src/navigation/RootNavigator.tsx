@@ -6,6 +6,7 @@ import { AlertPermissionDialog } from '@/features/alerts/AlertPermissionDialog';
 import { AlertTapHandler } from '@/features/alerts/AlertTapHandler';
 import { AddBikeScreen } from '@/features/bikes/AddBikeScreen';
 import { ChainDetailScreen } from '@/features/chains/detail/ChainDetailScreen';
+import { LostBikeDialog } from '@/features/offline/LostBikeDialog';
 import { CatalogScreen } from '@/features/presets/CatalogScreen';
 import { ImportBikesScreen } from '@/features/strava/ImportBikesScreen';
 import { JoinScreen } from '@/features/sharing/JoinScreen';
@@ -33,6 +34,7 @@ export function RootNavigator({ joinLink }: { joinLink: PendingJoinLink }) {
     >
       {/* Sheets and dialogs render here, where they can navigate and read synced data. */}
       <Portal.Host>
+        <LostBikeDialog />
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Main" component={MainTabs} />
           <Stack.Screen name="AddBike" component={AddBikeScreen} />

@@ -1,5 +1,6 @@
-import { createApiClient, readBody, type ApiClient } from '@/api/client';
-import { getErrorCode, RequestError } from '@/api/errors';
+import { createApiClient, type ApiClient } from '@/api/client';
+import { getErrorCode, RequestError, StorageError } from '@/api/errors';
+import { readSyncResponse } from '@/api/responses';
 import type { Bike } from '@/api/types';
 import type { PendingWrite, Write } from '@/domain/pendingWrites/types';
 import type { AppServices } from '@/services/appServices';
@@ -14,6 +15,7 @@ import {
   storeSyncResponse,
   type CacheState,
 } from './cacheState';
+import { recordLostBikes, removeLostBike } from './lostBikes';
 import { sendWrite } from './sendWrite';
 import { SerialQueue } from './SerialQueue';
 import { createSnapshot, type Connection, type Snapshot } from './snapshot';
@@ -23,12 +25,6 @@ export interface SessionToken {
   getToken(): string;
   renewToken(token: string): Promise<void>;
   expireToken(): void;
-}
-
-/** A bike that its owner deleted, or to which the user's access was revoked. */
-export interface RemovedBike {
-  bike: Bike;
-  droppedWriteCount: number;
 }
 
 /**
@@ -41,7 +37,6 @@ export class SyncEngine {
   readonly changes = new Emitter();
   /** Emits after each sync, with whether everything was sent and received. */
   readonly syncResults = new Emitter<boolean>();
-  readonly bikeRemovals = new Emitter<RemovedBike>();
   connection: Connection = 'online';
   snapshot: Snapshot | null;
 
@@ -77,6 +72,10 @@ export class SyncEngine {
 
   discardWrite(writeId: string): Promise<void> {
     return this.updateCache((state) => removeWrite(state, writeId));
+  }
+
+  dismissLostBike(bikeId: string): Promise<void> {
+    return this.updateCache((state) => removeLostBike(state, bikeId));
   }
 
   /** Sends the queue, then reads changes. Calls made before a sync starts share it. Never rejects. */
@@ -138,20 +137,39 @@ export class SyncEngine {
   }
 
   private async runSync(): Promise<boolean> {
-    try {
-      if (!(await this.services.network.isConnected())) {
-        this.setConnection('offline');
-        return false;
-      }
-      const isQueueFlushed = await this.flushWriteQueue();
-      await this.pullChanges();
-      this.setConnection('online');
-      return isQueueFlushed;
-    } catch (error) {
-      if (getErrorCode(error) === 'unauthorized') this.session.expireToken();
-      else this.setConnection('unreachable');
+    if (!(await this.hasNetwork())) {
+      this.setConnection('offline');
       return false;
     }
+    const token = this.session.getToken();
+    try {
+      const isQueueFlushed = await this.flushWriteQueue();
+      await this.pullChanges();
+      await this.reportConnection('online');
+      return isQueueFlushed;
+    } catch (error) {
+      if (this.abortController.signal.aborted) return false;
+      if (getErrorCode(error) !== 'unauthorized') await this.reportFailure(error);
+      // A 401 for a token that has been replaced meanwhile says nothing about the new one.
+      else if (token === this.session.getToken()) this.session.expireToken();
+      return false;
+    }
+  }
+
+  /** When the system cannot tell, a request decides. */
+  private hasNetwork(): Promise<boolean> {
+    return this.services.network.isConnected().catch(() => true);
+  }
+
+  /** The network can have gone while the requests ran. */
+  private async reportConnection(connection: Connection): Promise<void> {
+    this.setConnection((await this.hasNetwork()) ? connection : 'offline');
+  }
+
+  private reportFailure(error: unknown): Promise<void> {
+    if (error instanceof StorageError) return this.reportConnection('storage_failed');
+    if (!(error instanceof RequestError)) this.services.crashReporter.reportError(error);
+    return this.reportConnection('unreachable');
   }
 
   /** Returns false when the server deferred a write, which then holds back those behind it. */
@@ -174,30 +192,21 @@ export class SyncEngine {
   }
 
   private recordRefusal(write: PendingWrite, error: RequestError): Promise<void> {
-    if (error.code === 'not_a_member' && write.bikeId)
-      return this.removeInaccessibleBikes([write.bikeId]);
+    const { bikeId } = write;
+    if (error.code === 'not_a_member' && bikeId)
+      return this.updateCache((state) => recordLostBikes(state, [bikeId]));
     return this.updateCache((state) => markWriteRefused(state, write.id, error.code));
   }
 
   private async pullChanges(): Promise<void> {
     const syncToken = this.cache.state.lastSync?.syncToken;
-    const response = await readBody(this.api.POST('/v1/sync', { body: { syncToken } }));
+    const response = await readSyncResponse(this.api.POST('/v1/sync', { body: { syncToken } }));
     const visibleIds = new Set(response.bikeIds);
-    await this.removeInaccessibleBikes(
-      [...this.cache.state.bikes.keys()].filter((id) => !visibleIds.has(id)),
-    );
-    await this.updateCache((state) => storeSyncResponse(state, response, new Date()));
+    await this.updateCache((state) => {
+      const lostBikeIds = [...state.bikes.keys()].filter((id) => !visibleIds.has(id));
+      return storeSyncResponse(recordLostBikes(state, lostBikeIds), response, new Date());
+    });
     if (response.renewedToken) await this.session.renewToken(response.renewedToken);
-  }
-
-  private async removeInaccessibleBikes(bikeIds: string[]): Promise<void> {
-    if (bikeIds.length === 0) return;
-    const { bikes, pendingWrites } = this.cache.state;
-    await this.updateCache((state) => removeBikes(state, bikeIds));
-    for (const bike of bikeIds.flatMap((id) => bikes.get(id) ?? [])) {
-      const droppedWriteCount = pendingWrites.filter((write) => write.bikeId === bike.id).length;
-      this.bikeRemovals.emit({ bike, droppedWriteCount });
-    }
   }
 
   private async updateCache(getNextState: (state: CacheState) => CacheState): Promise<void> {

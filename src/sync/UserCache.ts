@@ -1,3 +1,4 @@
+import { StorageError } from '@/api/errors';
 import type { Database } from '@/services/database';
 
 import type { CacheState } from './cacheState';
@@ -30,7 +31,7 @@ export class UserCache {
   updateState(getNextState: (state: CacheState) => CacheState): Promise<void> {
     return this.runWrite(async () => {
       const nextState = getNextState(this.state);
-      await this.database.withTransactionAsync(() =>
+      await this.runTransaction(() =>
         writeCacheChanges(this.database, this.userId, this.state, nextState),
       );
       this.state = nextState;
@@ -49,21 +50,25 @@ export class UserCache {
   }
 
   writeValue(key: string, value: unknown): Promise<void> {
-    return this.runWrite(() =>
-      this.database.runAsync('replace into stored_values (user_id, key, value) values (?, ?, ?)', [
-        this.userId,
-        key,
-        JSON.stringify(value),
-      ]),
-    );
+    const sql = 'replace into stored_values (user_id, key, value) values (?, ?, ?)';
+    const parameters = [this.userId, key, JSON.stringify(value)];
+    return this.runWrite(() => this.runTransaction(() => this.database.runAsync(sql, parameters)));
   }
 
   /** Deletes the user's rows, unsent writes included. Later writes are ignored. */
   eraseData(): Promise<void> {
     return this.runWrite(async () => {
-      await this.database.withTransactionAsync(() => deleteUserRows(this.database, this.userId));
+      await this.runTransaction(() => deleteUserRows(this.database, this.userId));
       this.isErased = true;
     });
+  }
+
+  private async runTransaction(task: () => Promise<unknown>): Promise<void> {
+    try {
+      await this.database.withTransactionAsync(async () => void (await task()));
+    } catch (cause) {
+      throw new StorageError('the SQLite transaction failed', { cause });
+    }
   }
 
   private runWrite(task: () => Promise<unknown>): Promise<void> {

@@ -8,6 +8,14 @@ export interface LastSync {
   account: Account;
 }
 
+/** A bike that was deleted, or to which the user's access was revoked. */
+export interface LostBike {
+  id: string;
+  droppedWriteCount: number;
+  /** Null when the bike was not cached. `ownerName` is null for the user's own bike. */
+  details: { bikeName: string; ownerName: string | null; droppedWriteTitles: string[] } | null;
+}
+
 /** What the phone stores for one user. The functions below are its transitions. */
 export interface CacheState {
   /** Null until the first sync. */
@@ -16,6 +24,8 @@ export interface CacheState {
   bikes: ReadonlyMap<string, Bike>;
   /** Oldest first. */
   pendingWrites: PendingWrite[];
+  /** Those that the user has not been told of yet. */
+  lostBikes: LostBike[];
 }
 
 export function addWrite(state: CacheState, write: PendingWrite): CacheState {
@@ -73,13 +83,16 @@ export function storeSyncResponse(
 }
 
 /**
- * A removal replaces the queued event that it names. The removal is still sent, because an earlier
- * attempt may have arrived; the server remembers the id, so a late arrival is discarded too.
+ * A removal replaces the queued event that it names, and a refused removal of that event. It is
+ * still sent, because an earlier attempt may have arrived; the server remembers the id, so a late
+ * arrival is discarded too.
  */
 function supersedesWrite(write: PendingWrite, queued: PendingWrite): boolean {
   if (write.type !== 'remove_event') return false;
+  const isRefused = queued.errorCode !== null;
   return (
     queued.id === write.eventId ||
+    (queued.type === 'remove_event' && queued.eventId === write.eventId && isRefused) ||
     (queued.type === 'resolve_flag' && queued.flagId === write.eventId)
   );
 }

@@ -2,9 +2,11 @@ import type { Account, Bike } from '@/api/types';
 import type { PendingWrite } from '@/domain/pendingWrites/types';
 import type { Database } from '@/services/database';
 
-import type { CacheState } from './cacheState';
+import type { CacheState, LostBike } from './cacheState';
 
 const CACHE_TABLES = ['sync_state', 'bikes', 'stored_values'];
+/** Unsent writes, and the notices of those that were dropped. */
+const QUEUE_TABLES = ['pending_writes', 'lost_bikes'];
 
 export async function readCacheState(database: Database, userId: string): Promise<CacheState> {
   const [syncRow] = await database.getAllAsync<{
@@ -23,10 +25,15 @@ export async function readCacheState(database: Database, userId: string): Promis
     'select write from pending_writes where user_id = ? order by sequence',
     [userId],
   );
+  const noticeRows = await database.getAllAsync<{ notice: string }>(
+    'select notice from lost_bikes where user_id = ? order by rowid',
+    [userId],
+  );
   return {
     lastSync: syncRow ? { ...syncRow, account: JSON.parse(syncRow.account) as Account } : null,
     bikes: new Map(bikeRows.map((row) => [row.id, JSON.parse(row.bike) as Bike])),
     pendingWrites: writeRows.map((row) => JSON.parse(row.write) as PendingWrite),
+    lostBikes: noticeRows.map((row) => JSON.parse(row.notice) as LostBike),
   };
 }
 
@@ -68,6 +75,18 @@ export async function writeCacheChanges(
       [userId, write.id, JSON.stringify(write)],
     );
   }
+
+  const notices = diffById(previous.lostBikes, next.lostBikes);
+  for (const { id } of notices.removed) {
+    await database.runAsync('delete from lost_bikes where user_id = ? and id = ?', [userId, id]);
+  }
+  for (const notice of notices.changed) {
+    await database.runAsync('replace into lost_bikes (user_id, id, notice) values (?, ?, ?)', [
+      userId,
+      notice.id,
+      JSON.stringify(notice),
+    ]);
+  }
 }
 
 /** Another user's unsent writes stay, unread, for that user's next sign-in. */
@@ -78,7 +97,7 @@ export async function deleteOtherUsersCaches(database: Database, userId: string)
 }
 
 export async function deleteUserRows(database: Database, userId: string): Promise<void> {
-  for (const table of [...CACHE_TABLES, 'pending_writes']) {
+  for (const table of [...CACHE_TABLES, ...QUEUE_TABLES]) {
     await database.runAsync(`delete from ${table} where user_id = ?`, [userId]);
   }
 }

@@ -28,6 +28,14 @@ export const MIGRATIONS: readonly string[] = [
     write text not null
   );
   `,
+  `
+  create table lost_bikes (
+    user_id text not null,
+    id text not null,
+    notice text not null,
+    primary key (user_id, id)
+  );
+  `,
 ];
 
 export async function migrateDatabase(database: Database, migrations = MIGRATIONS): Promise<void> {

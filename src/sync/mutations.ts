@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { readBody, type ApiClient } from '@/api/client';
+import type { ApiClient } from '@/api/client';
+import { readBike } from '@/api/responses';
 import type { Bike } from '@/api/types';
 
 import { useSyncEngine } from './SessionContext';
@@ -14,7 +15,7 @@ export function useBikeMutation<Variables = void>(
   const engine = useSyncEngine();
   return useMutation({
     mutationFn: (variables: Variables) =>
-      engine.runBikeRequest(() => readBody(sendRequest(engine.api, variables))),
+      engine.runBikeRequest(() => readBike(sendRequest(engine.api, variables))),
   });
 }
 

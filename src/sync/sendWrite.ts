@@ -1,4 +1,5 @@
-import { readBody, type ApiClient } from '@/api/client';
+import type { ApiClient } from '@/api/client';
+import { readBike, readUser } from '@/api/responses';
 import type { Bike } from '@/api/types';
 import type { PendingWrite } from '@/domain/pendingWrites/types';
 
@@ -10,7 +11,7 @@ export async function sendWrite(
   write: PendingWrite,
 ): Promise<(state: CacheState) => CacheState> {
   if (write.type === 'set_unit') {
-    const user = await readBody(api.PATCH('/v1/me', { body: { unit: write.unit } }));
+    const user = await readUser(api.PATCH('/v1/me', { body: { unit: write.unit } }));
     return (state) => ({
       ...removeWrite(state, write.id),
       lastSync: state.lastSync && {
@@ -19,7 +20,7 @@ export async function sendWrite(
       },
     });
   }
-  const bike = await readBody(sendBikeWrite(api, write));
+  const bike = await readBike(sendBikeWrite(api, write));
   return (state) => storeBikes(removeWrite(state, write.id), [bike]);
 }
 

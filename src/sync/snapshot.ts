@@ -2,23 +2,27 @@ import type { Account, Bike, DistanceUnit } from '@/api/types';
 import { applyPendingWrites } from '@/domain/pendingWrites/applyPendingWrites';
 import type { PendingWrite } from '@/domain/pendingWrites/types';
 
-import type { CacheState } from './cacheState';
+import type { CacheState, LostBike } from './cacheState';
 
-/** `unreachable`: the phone has a network, but the latest sync failed. */
-export type Connection = 'online' | 'offline' | 'unreachable';
+/**
+ * `unreachable`: the phone has a network, but the latest sync got no usable response.
+ * `storage_failed`: it got one, but SQLite could not store it.
+ */
+export type Connection = 'online' | 'offline' | 'unreachable' | 'storage_failed';
 
 /** What screens and alerts read: the cache with its pending writes applied. */
 export interface Snapshot {
   account: Account;
   bikesById: Record<string, Bike>;
   pendingWrites: PendingWrite[];
+  lostBikes: LostBike[];
   syncedAt: string;
   connection: Connection;
 }
 
 /** Returns null until the first sync. */
 export function createSnapshot(state: CacheState, connection: Connection): Snapshot | null {
-  const { lastSync, bikes, pendingWrites } = state;
+  const { lastSync, bikes, pendingWrites, lostBikes } = state;
   if (!lastSync) return null;
   const { account, syncedAt } = lastSync;
   const unit = pendingWrites.reduce(applyUnitWrite, account.user.unit);
@@ -29,6 +33,7 @@ export function createSnapshot(state: CacheState, connection: Connection): Snaps
     account: { ...account, user: { ...account.user, unit } },
     bikesById: Object.fromEntries(bikeEntries),
     pendingWrites,
+    lostBikes,
     syncedAt,
     connection,
   };

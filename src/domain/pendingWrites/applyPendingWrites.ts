@@ -1,20 +1,36 @@
-import type { Account, Bike } from '@/api/types';
+import type { Account, Bike, ServiceEvent } from '@/api/types';
 
 import { compareNewestFirst } from '../eventOrder';
-import { refreshDegreaseReminders } from './bikeUpdates';
-import { estimateEvent } from './estimateEvent';
-import { estimateRemoval } from './estimateRemoval';
-import { findPreset, toServiceEvent } from './toServiceEvent';
-import type { PendingEventWrite, PendingWrite, PendingWriteOf } from './types';
+import { completeEstimate } from './completeEstimate';
+import { insertEvent, removeEvent } from './replayEvents';
+import { toServiceEvent } from './toServiceEvent';
+import type { PendingWrite, PendingWriteOf } from './types';
 
 /**
  * Estimates the bike after its unsent writes; the server's result replaces the estimate. Returns
  * the same object when none of the writes applies to it.
  */
 export function applyPendingWrites(bike: Bike, writes: PendingWrite[], account: Account): Bike {
-  return writes
-    .filter((write) => write.bikeId === bike.id && write.errorCode === null)
-    .reduce((estimate, write) => applyWrite(estimate, write, account), bike);
+  const unsentWrites = writes.filter(
+    (write) => write.bikeId === bike.id && write.errorCode === null && !containsWrite(bike, write),
+  );
+  if (unsentWrites.length === 0) return bike;
+
+  let estimate = bike;
+  const uncountedEvents: ServiceEvent[] = [];
+  for (const write of unsentWrites) {
+    if (write.type === 'edit_notes') {
+      estimate = editNotes(estimate, write, account);
+    } else if (write.type === 'remove_event') {
+      estimate = removeEvent(estimate, write.eventId);
+    } else if (write.type !== 'set_unit') {
+      const event = toServiceEvent(write, estimate, account);
+      if (precedesCachedEvents(event, bike)) uncountedEvents.push(event);
+      else estimate = insertEvent(estimate, event);
+    }
+  }
+  const events = [...estimate.events, ...uncountedEvents.sort(compareNewestFirst)];
+  return completeEstimate({ ...estimate, events }, bike, account);
 }
 
 /** True when the bike shows that the server has already applied the write. */
@@ -22,42 +38,14 @@ export function containsWrite(bike: Bike, write: PendingWrite): boolean {
   return bike.notesEditId === write.id || bike.events.some((event) => event.id === write.id);
 }
 
-function applyWrite(bike: Bike, write: PendingWrite, account: Account): Bike {
-  if (containsWrite(bike, write)) return bike;
-  switch (write.type) {
-    case 'create_event':
-    case 'raise_flag':
-    case 'resolve_flag':
-      return refreshDegreaseReminders(addEvent(bike, write, account));
-    case 'remove_event':
-      return refreshDegreaseReminders(removeEvent(bike, write.eventId));
-    case 'edit_notes':
-      return editNotes(bike, write, account);
-    case 'set_unit':
-      return bike;
-  }
-}
-
-function addEvent(bike: Bike, write: PendingEventWrite, account: Account): Bike {
-  const event = toServiceEvent(write, bike, account);
-  const events = [event, ...bike.events].sort(compareNewestFirst);
-  // An event older than the cached ones may already be in the counters, if only its reply was lost.
-  if (bike.hasOlderEvents && events.at(-1) === event) return { ...bike, events };
-
-  const preset = findPreset(bike, account, event.presetId);
-  const presets =
-    preset && !bike.presets.includes(preset) ? [...bike.presets, preset] : bike.presets;
-  return estimateEvent({ ...bike, events, presets }, event);
-}
-
-export function removeEvent(bike: Bike, eventId: string): Bike {
-  const event = bike.events.find(({ id }) => id === eventId);
-  if (!event) return bike;
-  const events = bike.events.filter(({ id, flagId }) => id !== eventId && flagId !== eventId);
-  return estimateRemoval({ ...bike, events }, event);
+/** Such an event may already be in the counters, if only its reply was lost. */
+function precedesCachedEvents(event: ServiceEvent, bike: Bike): boolean {
+  const oldestEvent = bike.events.at(-1);
+  return bike.hasOlderEvents && (!oldestEvent || compareNewestFirst(event, oldestEvent) > 0);
 }
 
 function editNotes(bike: Bike, write: PendingWriteOf<'edit_notes'>, account: Account): Bike {
+  if (write.text === bike.notes) return bike;
   return {
     ...bike,
     notes: write.text,

@@ -39,21 +39,37 @@ export function swapFittedChain(bike: Bike, chainId: string | null | undefined):
   return updateChain(unfittedBike, chainId, () => ({ state: 'fitted', rateMPerDay }));
 }
 
-/** Adds `distanceM`, negative for a removal, to each counter that was last reset before the ride. */
-export function addRideDistance(bike: Bike, ride: ServiceEvent, distanceM: number): Bike {
-  const addDistance = (counterM: number, resetAt: string | null) =>
-    isAtOrAfter(ride.at, resetAt) ? Math.max(0, counterM + distanceM) : counterM;
+/**
+ * Adds `distanceM`, negative for a removal, to the odometer, the reminders and `chainId`. With `at`,
+ * a counter that was last reset after that time is left as is.
+ */
+export function addDistance(
+  bike: Bike,
+  chainId: string | undefined,
+  distanceM: number,
+  at?: string,
+): Bike {
+  if (distanceM === 0) return bike;
+  const addToCounter = (counterM: number, resetAt: string | null) =>
+    !at || isAtOrAfter(at, resetAt) ? counterM + distanceM : counterM;
   const reminders = bike.reminders.map((reminder) => ({
     ...reminder,
-    distanceSinceDoneM: addDistance(reminder.distanceSinceDoneM, reminder.lastDoneAt),
+    distanceSinceDoneM: addToCounter(reminder.distanceSinceDoneM, reminder.lastDoneAt),
   }));
   const riddenBike = { ...bike, odometerM: bike.odometerM + distanceM, reminders };
-  return updateChain(riddenBike, ride.prevCounters.fittedChainId, (chain) => ({
+  return updateChain(riddenBike, chainId, (chain) => ({
+    hasHistory: true,
     totalDistanceM: chain.totalDistanceM + distanceM,
-    distanceSinceApplyM: addDistance(chain.distanceSinceApplyM, chain.lastAppliedAt),
+    distanceSinceApplyM: addToCounter(chain.distanceSinceApplyM, chain.lastAppliedAt),
     distanceSinceDegreaseM:
-      chain.kind === 'oil' ? addDistance(chain.distanceSinceDegreaseM, chain.lastDegreasedAt) : 0,
+      chain.kind === 'oil' ? addToCounter(chain.distanceSinceDegreaseM, chain.lastDegreasedAt) : 0,
   }));
+}
+
+/** True when `event` gives the chain its `presetId`, which is null once that preset is deleted. */
+export function assignsPreset(event: ServiceEvent, chain: Chain): boolean {
+  if (event.kind === chain.kind) return event.presetId !== null || event.presetName !== null;
+  return event.chainKind === chain.kind;
 }
 
 export function openFlag(bike: Bike, event: ServiceEvent): Bike {
@@ -67,25 +83,10 @@ export function openFlag(bike: Bike, event: ServiceEvent): Bike {
     at: event.at,
     receivedAt: event.at,
   };
-  return { ...bike, flags: [flag, ...closeFlag(bike, flag.id).flags] };
+  const flags = [flag, ...closeFlag(bike, flag.id).flags];
+  return { ...bike, flags: flags.sort((a, b) => Date.parse(b.at) - Date.parse(a.at)) };
 }
 
 export function closeFlag(bike: Bike, flagId: string | null): Bike {
   return { ...bike, flags: bike.flags.filter((flag) => flag.id !== flagId) };
-}
-
-/** Makes each degrease reminder read the fitted oiled chain. */
-export function refreshDegreaseReminders(bike: Bike): Bike {
-  const chain = findFittedChain(bike);
-  const reminders = bike.reminders.map((reminder) => {
-    if (reminder.type !== 'degrease') return reminder;
-    if (chain?.kind !== 'oil') return { ...reminder, isPaused: true, distanceSinceDoneM: 0 };
-    return {
-      ...reminder,
-      isPaused: false,
-      distanceSinceDoneM: chain.distanceSinceDegreaseM,
-      lastDoneAt: chain.lastDegreasedAt ?? chain.createdAt,
-    };
-  });
-  return { ...bike, reminders };
 }

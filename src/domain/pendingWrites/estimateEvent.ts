@@ -1,7 +1,8 @@
-import type { Bike, ServiceEvent } from '@/api/types';
+import type { Bike, Chain, ServiceEvent } from '@/api/types';
 
 import {
-  addRideDistance,
+  addDistance,
+  assignsPreset,
   closeFlag,
   isAtOrAfter,
   openFlag,
@@ -14,57 +15,68 @@ import {
 export function estimateEvent(bike: Bike, event: ServiceEvent): Bike {
   const { at, chainId } = event;
   switch (event.kind) {
+    case 'check':
+      return updateReminder(bike, event.reminderId, (reminder) =>
+        isAtOrAfter(at, reminder.lastDoneAt) ? { distanceSinceDoneM: 0, lastDoneAt: at } : {},
+      );
+    case 'ride':
+      return {
+        ...addDistance(bike, event.prevCounters.fittedChainId, event.distanceM ?? 0, at),
+        ...(isAtOrAfter(at, bike.lastDistanceEntryAt) && { lastDistanceEntryAt: at }),
+      };
+    case 'flag':
+      return openFlag(bike, event);
+    case 'resolve':
+      return closeFlag(bike, event.flagId);
+    case 'fit':
+      return updateChain(swapFittedChain(bike, chainId), chainId, () => ({ hasHistory: true }));
+    default:
+      return updateChain(bike, chainId, (chain) => ({
+        hasHistory: chain.hasHistory || !['set_preset', 'change_kind'].includes(event.kind),
+        ...getChainChanges(chain, event),
+      }));
+  }
+}
+
+function getChainChanges(chain: Chain, event: ServiceEvent): Partial<Chain> {
+  const { at } = event;
+  const presetId = assignsPreset(event, chain) ? event.presetId : chain.presetId;
+  switch (event.kind) {
     case 'wax':
     case 'oil':
-      return updateChain(bike, chainId, (chain) => ({
-        hasHistory: true,
+      return {
         applicationCount: chain.applicationCount + 1,
         quickLinkSplits: chain.quickLinkSplits + Number(event.quickLinkSplit),
         ...(isAtOrAfter(at, chain.lastAppliedAt) && {
           distanceSinceApplyM: 0,
           lastAppliedAt: at,
-          presetId: event.presetId ?? chain.presetId,
+          presetId,
         }),
-      }));
-    case 'degrease':
-      return updateChain(bike, chainId, (chain) =>
-        isAtOrAfter(at, chain.lastDegreasedAt)
-          ? { distanceSinceDegreaseM: 0, lastDegreasedAt: at }
-          : {},
-      );
-    case 'check':
-      return updateReminder(bike, event.reminderId, (reminder) =>
-        isAtOrAfter(at, reminder.lastDoneAt)
-          ? { distanceSinceDoneM: 0, lastDoneAt: at, lastDoneOdometerM: event.odometerM }
-          : {},
-      );
-    case 'ride':
-      return {
-        ...addRideDistance(bike, event, event.distanceM ?? 0),
-        ...(isAtOrAfter(at, bike.lastDistanceEntryAt) && { lastDistanceEntryAt: at }),
       };
-    case 'fit':
-      return swapFittedChain(bike, chainId);
+    case 'degrease':
+      return isAtOrAfter(at, chain.lastDegreasedAt)
+        ? { distanceSinceDegreaseM: 0, lastDegreasedAt: at }
+        : {};
     case 'shelve':
-      return updateChain(bike, chainId, (chain) =>
-        chain.state === 'fitted' ? { state: 'shelf', rateMPerDay: 0 } : {},
-      );
+      return chain.state === 'fitted' ? { state: 'shelf', rateMPerDay: 0 } : {};
     case 'retire':
-      return updateChain(bike, chainId, () => ({ state: 'retired', rateMPerDay: 0 }));
+      return { state: 'retired', rateMPerDay: 0 };
     case 'replace_quick_link':
-      return updateChain(bike, chainId, () => ({ quickLinkSplits: 0 }));
-    case 'measure_wear':
-      return updateChain(bike, chainId, ({ latestWear, totalDistanceM }) =>
-        isAtOrAfter(at, latestWear?.at)
-          ? { latestWear: { wearPercent: event.wearPercent ?? 0, at, totalDistanceM } }
-          : {},
-      );
-    case 'flag':
-      return openFlag(bike, event);
-    case 'resolve':
-      return closeFlag(bike, event.flagId);
+      return { quickLinkSplits: 0 };
+    case 'measure_wear': {
+      const { totalDistanceM } = chain;
+      return { latestWear: { wearPercent: event.wearPercent ?? 0, at, totalDistanceM } };
+    }
     case 'set_preset':
+      return { presetId };
     case 'change_kind':
-      return bike;
+      return {
+        kind: event.chainKind ?? chain.kind,
+        presetId: null,
+        distanceSinceDegreaseM: 0,
+        ...(event.chainKind === 'oil' && { lastDegreasedAt: at }),
+      };
+    default:
+      return {};
   }
 }

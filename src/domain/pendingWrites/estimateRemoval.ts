@@ -1,8 +1,10 @@
-import type { Bike, ServiceEvent } from '@/api/types';
+import type { Bike, Chain, ServiceEvent } from '@/api/types';
 
 import { findFittedChain } from '../chainStatus';
+import { compareNewestFirst } from '../eventOrder';
 import {
-  addRideDistance,
+  addDistance,
+  assignsPreset,
   closeFlag,
   openFlag,
   swapFittedChain,
@@ -10,35 +12,21 @@ import {
   updateReminder,
 } from './bikeUpdates';
 
-/** Estimates the counters without `event`: what it reset, plus whatever was ridden since. */
+/** Reverts `event`. The events after it must have been reverted first; `removeEvent` does both. */
 export function estimateRemoval(bike: Bike, event: ServiceEvent): Bike {
   const { chainId, prevCounters } = event;
+  const earlierEvents = bike.events.filter((other) => compareNewestFirst(other, event) > 0);
   switch (event.kind) {
-    case 'wax':
-    case 'oil':
-      return updateChain(bike, chainId, (chain) => ({
-        applicationCount: chain.applicationCount - 1,
-        quickLinkSplits: Math.max(0, chain.quickLinkSplits - Number(event.quickLinkSplit)),
-        distanceSinceApplyM: chain.distanceSinceApplyM + (prevCounters.distanceSinceApplyM ?? 0),
-        lastAppliedAt: prevCounters.lastResetAt ?? null,
-      }));
-    case 'degrease':
-      return updateChain(bike, chainId, (chain) => ({
-        distanceSinceDegreaseM:
-          chain.distanceSinceDegreaseM + (prevCounters.distanceSinceDegreaseM ?? 0),
-        lastDegreasedAt: prevCounters.lastResetAt ?? null,
-      }));
     case 'check':
       return updateReminder(bike, event.reminderId, (reminder) => ({
         distanceSinceDoneM: reminder.distanceSinceDoneM + (prevCounters.distanceSinceDoneM ?? 0),
-        lastDoneOdometerM: Math.max(
-          0,
-          reminder.lastDoneOdometerM - (prevCounters.distanceSinceDoneM ?? 0),
-        ),
         lastDoneAt: prevCounters.lastResetAt ?? reminder.lastDoneAt,
       }));
     case 'ride':
-      return addRideDistance(bike, event, -(event.distanceM ?? 0));
+      return {
+        ...addDistance(bike, prevCounters.fittedChainId, -(event.distanceM ?? 0), event.at),
+        lastDistanceEntryAt: earlierEvents.find(({ kind }) => kind === 'ride')?.at ?? null,
+      };
     case 'fit':
       return findFittedChain(bike)?.id === chainId
         ? swapFittedChain(bike, prevCounters.fittedChainId)
@@ -50,21 +38,64 @@ export function estimateRemoval(bike: Bike, event: ServiceEvent): Bike {
         updateChain(bike, chainId, () => ({ state: 'shelf' })),
         event,
       );
-    case 'replace_quick_link':
-      return updateChain(bike, chainId, (chain) => ({
-        quickLinkSplits: chain.quickLinkSplits + (prevCounters.quickLinkSplits ?? 0),
-      }));
     case 'flag':
       return closeFlag(bike, event.id);
     case 'resolve': {
       const flagEvent = bike.events.find(({ id }) => id === event.flagId);
       return flagEvent ? openFlag(bike, flagEvent) : bike;
     }
-    case 'measure_wear':
-    case 'set_preset':
-    case 'change_kind':
-      return bike;
+    default: {
+      const earlierChainEvents = earlierEvents.filter((other) => other.chainId === chainId);
+      return updateChain(bike, chainId, (chain) =>
+        restorePreset(revertChain(chain, event, earlierChainEvents), earlierChainEvents),
+      );
+    }
   }
+}
+
+function revertChain(chain: Chain, event: ServiceEvent, earlierEvents: ServiceEvent[]): Chain {
+  const { distanceSinceApplyM = 0, distanceSinceDegreaseM = 0, ...previous } = event.prevCounters;
+  switch (event.kind) {
+    case 'wax':
+    case 'oil':
+      return {
+        ...chain,
+        applicationCount: chain.applicationCount - 1,
+        quickLinkSplits: Math.max(0, chain.quickLinkSplits - Number(event.quickLinkSplit)),
+        distanceSinceApplyM: chain.distanceSinceApplyM + distanceSinceApplyM,
+        lastAppliedAt: previous.lastResetAt ?? null,
+      };
+    case 'degrease':
+      return {
+        ...chain,
+        distanceSinceDegreaseM: chain.distanceSinceDegreaseM + distanceSinceDegreaseM,
+        lastDegreasedAt: previous.lastResetAt ?? null,
+      };
+    case 'replace_quick_link':
+      return { ...chain, quickLinkSplits: chain.quickLinkSplits + (previous.quickLinkSplits ?? 0) };
+    case 'measure_wear':
+      return { ...chain, latestWear: null };
+    case 'change_kind':
+      return {
+        ...chain,
+        kind: event.chainKind === 'oil' ? 'wax' : 'oil',
+        presetId: null,
+        distanceSinceDegreaseM,
+        lastDegreasedAt: earlierEvents.find(resetsDegreaseCounter)?.at ?? null,
+      };
+    default:
+      return chain;
+  }
+}
+
+function resetsDegreaseCounter({ kind, chainKind }: ServiceEvent): boolean {
+  return kind === 'degrease' || (kind === 'change_kind' && chainKind === 'oil');
+}
+
+/** No event records a chain's initial preset, so without an earlier assignment nothing changes. */
+function restorePreset(chain: Chain, earlierEvents: ServiceEvent[]): Chain {
+  const assignment = earlierEvents.find((event) => assignsPreset(event, chain));
+  return assignment ? { ...chain, presetId: assignment.presetId } : chain;
 }
 
 /** Fits the chain again if `event` unfitted it and no other has been fitted since. */

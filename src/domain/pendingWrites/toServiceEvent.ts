@@ -3,7 +3,7 @@ import type { Account, Bike, Preset, ServiceEvent } from '@/api/types';
 import { findFittedChain } from '../chainStatus';
 import type { EventInput, PendingEventWrite } from './types';
 
-/** Returns the timeline entry that the server is expected to make of a write. */
+/** Returns the entry that the server will make of a write. `insertEvent` sets its counters. */
 export function toServiceEvent(
   write: PendingEventWrite,
   bike: Bike,
@@ -63,6 +63,7 @@ function getWriteFields(write: PendingEventWrite, bike: Bike, account: Account):
 function getInputFields(input: EventInput, bike: Bike, account: Account): EventFields {
   const reminder = bike.reminders.find(({ id }) => id === input.reminderId);
   const preset = findPreset(bike, account, input.presetId);
+  const fittedChain = findFittedChain(bike);
   return {
     kind: input.kind,
     chainId: input.chainId ?? null,
@@ -75,22 +76,8 @@ function getInputFields(input: EventInput, bike: Bike, account: Account): EventF
     distanceM: input.distanceM ?? null,
     wearPercent: input.wearPercent ?? null,
     note: input.note ?? null,
-    odometerM: bike.odometerM + (input.distanceM ?? 0),
-    prevCounters: { fittedChainId: findFittedChain(bike)?.id, ...getCurrentCounters(input, bike) },
+    // Ticking off the degrease reminder degreases the fitted chain.
+    ...(reminder?.type === 'degrease' &&
+      fittedChain?.kind === 'oil' && { kind: 'degrease', chainId: fittedChain.id }),
   };
-}
-
-function getCurrentCounters(input: EventInput, bike: Bike): ServiceEvent['prevCounters'] {
-  const chain = bike.chains.find(({ id }) => id === input.chainId);
-  if (chain) {
-    const lastResetAt = input.kind === 'degrease' ? chain.lastDegreasedAt : chain.lastAppliedAt;
-    return {
-      distanceSinceApplyM: chain.distanceSinceApplyM,
-      distanceSinceDegreaseM: chain.distanceSinceDegreaseM,
-      quickLinkSplits: chain.quickLinkSplits,
-      lastResetAt: lastResetAt ?? undefined,
-    };
-  }
-  const reminder = bike.reminders.find(({ id }) => id === input.reminderId);
-  return { distanceSinceDoneM: reminder?.distanceSinceDoneM, lastResetAt: reminder?.lastDoneAt };
 }

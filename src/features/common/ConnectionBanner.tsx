@@ -23,7 +23,7 @@ export function OfflineBanner() {
     <Banner
       icon="cloud-off-outline"
       message={t('common.connection.offline')}
-      detail={connection === 'unreachable' ? t('common.connection.unreachable') : undefined}
+      detail={connection === 'offline' ? undefined : t(`common.connection.${connection}`)}
     />
   );
 }

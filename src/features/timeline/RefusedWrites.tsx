@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { describeErrorCode } from '@/api/errors';
 import type { Bike } from '@/api/types';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
-import { Column } from '@/components/Layout';
-import { ListCard, ListRow } from '@/components/List';
+import { Column, Row } from '@/components/Layout';
+import { ListCard } from '@/components/List';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { useNow } from '@/components/useNow';
@@ -14,6 +15,7 @@ import { findBlockingEvent } from '@/domain/eventRemoval';
 import { formatWriteTitle } from '@/domain/eventTitles';
 import type { PendingWrite } from '@/domain/pendingWrites/types';
 import { useAccount } from '@/sync/queries';
+import { spacing } from '@/theme';
 
 import { formatEventReference } from './describeEvent';
 
@@ -43,27 +45,25 @@ export function RefusedWrites({ bike, writes, onDiscard }: RefusedWritesProps) {
     const title = formatWriteTitle(write, bike, account);
     const at = (write.type === 'create_event' && write.event.at) || write.createdAt;
     return (
-      <ListRow
-        key={write.id}
-        leading={<IconTile icon="cloud-alert-outline" tone="critical" />}
-        title={title}
-        subtitle={
-          <>
+      <Row key={write.id} gap="medium" align="flex-start" style={styles.row}>
+        <IconTile icon="cloud-alert-outline" tone="critical" />
+        <Column fill gap="small" align="flex-start">
+          <Column style={styles.text}>
+            <Text variant="bodyMedium">{title}</Text>
             <Text variant="secondary">{`${formatDay(at, now)} · ${formatTime(at)}`}</Text>
             <Text variant="secondary" color="statusCritical">
               {describeReason(write)}
             </Text>
-          </>
-        }
-        trailing={
+          </Column>
           <Button
             isCompact
+            icon="close"
             label={t('timeline.refused.discard')}
             accessibilityLabel={t('timeline.refused.discardNamed', { title })}
             onPress={() => onDiscard(write.id)}
           />
-        }
-      />
+        </Column>
+      </Row>
     );
   }
 
@@ -74,3 +74,8 @@ export function RefusedWrites({ bike, writes, onDiscard }: RefusedWritesProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.medium },
+  text: { alignSelf: 'stretch' },
+});

@@ -6,7 +6,7 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { NoticeDialog } from '@/components/NoticeDialog';
 import { useNow } from '@/components/useNow';
 import { canRemoveEvent, findBlockingEvent } from '@/domain/eventRemoval';
-import { removeEvent } from '@/domain/pendingWrites/applyPendingWrites';
+import { removeEvent } from '@/domain/pendingWrites/replayEvents';
 import { formatDistance } from '@/domain/units';
 import { t } from '@/i18n';
 import { useAccount } from '@/sync/queries';

@@ -1,4 +1,4 @@
-import { useRef, useState, type PropsWithChildren } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -9,10 +9,11 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { getToneBackground, getToneBorder, radii, spacing } from '@/theme';
 
-interface SwipeToRemoveProps extends PropsWithChildren {
+interface SwipeToRemoveProps {
   title: string;
   isEnabled: boolean;
   onRemove: () => void;
+  children: (isRevealed: boolean) => ReactNode;
 }
 
 export function SwipeToRemove({ title, isEnabled, onRemove, children }: SwipeToRemoveProps) {
@@ -55,7 +56,7 @@ export function SwipeToRemove({ title, isEnabled, onRemove, children }: SwipeToR
       onSwipeableClose={() => setIsRevealed(false)}
       containerStyle={styles.container}
     >
-      <Column style={isRevealed && styles.inert}>{children}</Column>
+      {children(isRevealed)}
     </Swipeable>
   );
 }
@@ -63,7 +64,6 @@ export function SwipeToRemove({ title, isEnabled, onRemove, children }: SwipeToR
 const styles = StyleSheet.create({
   // The row slides to the screen's edge instead of being cut at the page margin.
   container: { overflow: 'visible' },
-  inert: { pointerEvents: 'box-only' },
   actionArea: { width: 88, paddingLeft: spacing.small },
   action: {
     flex: 1,

@@ -50,6 +50,28 @@ export const TimelineRow = memo(function TimelineRow({
   const title = formatEventTitle(event, bike, unit);
   const isRemoved = status === 'pending_removal';
   const content = <EntryContent {...contentProps} />;
+
+  // A swiped row becomes a card of its own, and the end of the drag is not a press.
+  const renderCard = (isSwiped: boolean) => (
+    <Card
+      style={[
+        styles.card,
+        !isSwiped && !isFirstOfDay && styles.openTop,
+        !isSwiped && !isLastOfDay && styles.openBottom,
+      ]}
+    >
+      {!isSwiped && !isFirstOfDay && <Divider />}
+      {isRemoved ? (
+        content
+      ) : (
+        <Touchable onPress={isSwiped ? undefined : () => onOpen(event.id)}>{content}</Touchable>
+      )}
+      {bike.flags.some(({ id }) => id === event.id) && (
+        <ResolveButton flagEvent={event} text={title} />
+      )}
+    </Card>
+  );
+
   return (
     <Column gap="small" style={isLastOfDay && styles.lastOfDay}>
       {isFirstOfDay && <SectionHeader title={dayLabel} />}
@@ -58,15 +80,7 @@ export const TimelineRow = memo(function TimelineRow({
         isEnabled={isRemovable && !isRemoved}
         onRemove={() => onRemove(event.id)}
       >
-        <Card
-          style={[styles.card, !isFirstOfDay && styles.openTop, !isLastOfDay && styles.openBottom]}
-        >
-          {!isFirstOfDay && <Divider />}
-          {isRemoved ? content : <Touchable onPress={() => onOpen(event.id)}>{content}</Touchable>}
-          {bike.flags.some(({ id }) => id === event.id) && (
-            <ResolveButton flagEvent={event} text={title} />
-          )}
-        </Card>
+        {renderCard}
       </SwipeToRemove>
     </Column>
   );
@@ -127,7 +141,7 @@ const styles = StyleSheet.create({
   lastOfDay: { paddingBottom: spacing.medium },
   card: { gap: 0, paddingVertical: 0 },
   openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  openBottom: { paddingBottom: 1, borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   content: { paddingVertical: spacing.medium },
   line: { rowGap: 0 },
   title: { flexGrow: 1, flexBasis: '55%' },

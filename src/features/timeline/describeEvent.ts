@@ -73,14 +73,14 @@ export function formatEventReference(
 function listDetails(event: ServiceEvent, bike: Bike, unit: DistanceUnit): (string | null)[] {
   const { fittedChainId, quickLinkSplits, ...distances } = event.prevCounters;
   const formatGap = (distanceM?: number) =>
-    distanceM ? t('timeline.detail.after', { distance: formatDistance(distanceM, unit) }) : null;
+    distanceM ? preventLineBreaks(t('timeline.detail.after', { distance: formatDistance(distanceM, unit) })) : null;
   switch (event.kind) {
     case 'wax':
     case 'oil':
       return [
         event.presetName,
         formatGap(distances.distanceSinceApplyM),
-        event.quickLinkSplit ? t('timeline.detail.linkSplit') : null,
+        event.quickLinkSplit ? preventLineBreaks(t('timeline.detail.linkSplit')) : null,
       ];
     case 'degrease':
       return [formatGap(distances.distanceSinceDegreaseM)];
@@ -103,4 +103,8 @@ function listDetails(event: ServiceEvent, bike: Bike, unit: DistanceUnit): (stri
     default:
       return [];
   }
+}
+
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
 }

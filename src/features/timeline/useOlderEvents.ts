@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { readBody } from '@/api/client';
+import { readEventPage } from '@/api/responses';
 import type { Bike, Schemas, ServiceEvent } from '@/api/types';
 import { useIsOnline } from '@/sync/queries';
 import { useSyncEngine } from '@/sync/SessionContext';
@@ -28,7 +28,7 @@ export function useOlderEvents(syncedBike: Bike): OlderEvents {
   async function readPage(before: string | null): Promise<EventPage> {
     if (before === null) return syncedBike;
     const params = { path: { bikeId }, query: { before } };
-    return readBody(api.GET('/v1/bikes/{bikeId}/events', { params }));
+    return readEventPage(api.GET('/v1/bikes/{bikeId}/events', { params }));
   }
 
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({

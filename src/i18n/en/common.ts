@@ -33,6 +33,7 @@ export const common = {
   connection: {
     offline: 'Offline, showing last sync',
     unreachable: 'Quietlink’s server isn’t answering. We’ll keep trying.',
+    storage_failed: 'This phone couldn’t store the latest data. Free some storage.',
     required: 'This needs a connection',
   },
   validation: {

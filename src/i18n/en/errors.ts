@@ -2,6 +2,7 @@
 export const errors = {
   network: 'Can’t reach Quietlink. Check your connection and try again.',
   unexpected: 'Something went wrong. Please try again.',
+  storage: 'This phone couldn’t store that. Free some storage and try again.',
   unauthorized: 'Your session has ended. Sign in again to continue.',
   not_a_member: 'You no longer have access to this bike.',
   owner_required: 'Only the bike’s owner can do that.',

@@ -7,6 +7,7 @@ export { errors } from './errors';
 export { flags } from './flags';
 export { garage } from './garage';
 export { notes } from './notes';
+export { offline } from './offline';
 export { presets } from './presets';
 export { reminders } from './reminders';
 export { settings } from './settings';

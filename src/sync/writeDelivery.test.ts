@@ -1,0 +1,85 @@
+import fc from 'fast-check';
+
+import type { Write } from '@/domain/pendingWrites/types';
+import { createErrorResponse, type InMemoryServer } from '@test/InMemoryServer';
+import { buildRideWrite, restartApp, startPhone } from '@test/startPhone';
+
+const FAULTS = [
+  'none',
+  'dropped_request',
+  'dropped_reply',
+  'error_before_commit',
+  'error_after_commit',
+  'captive_portal',
+] as const;
+type Fault = (typeof FAULTS)[number];
+
+const writeArbitrary: fc.Arbitrary<Write> = fc.oneof(
+  fc.integer({ min: 1, max: 100_000 }).map((distanceM) => buildRideWrite(distanceM)),
+  fc.constantFrom<Write>(
+    { type: 'create_event', bikeId: 'bike-1', event: { kind: 'wax', chainId: 'chain-a' } },
+    { type: 'raise_flag', bikeId: 'bike-1', text: 'Rear brake rubs' },
+    { type: 'edit_notes', bikeId: 'bike-1', text: 'Saddle 74 cm' },
+    { type: 'edit_notes', bikeId: 'bike-1', text: 'Saddle 75 cm' },
+  ),
+);
+const stepArbitrary = fc.oneof(
+  writeArbitrary,
+  fc.constantFrom('sync' as const, 'restart' as const, 'toggle_network' as const),
+);
+
+/** Each request consumes one fault; once `faults` is empty, requests succeed. */
+function createFaultyFetch(server: InMemoryServer, faults: Fault[]) {
+  return async function sendRequest(request: Request): Promise<Response> {
+    const fault = faults.shift();
+    if (fault === 'dropped_request') throw new TypeError('Network request failed');
+    if (fault === 'error_before_commit') return createErrorResponse(503, 'unavailable');
+    if (fault === 'captive_portal') return new Response('{}');
+    const response = await server.fetch(request);
+    if (fault === 'dropped_reply') throw new TypeError('Network request failed');
+    return fault === 'error_after_commit' ? createErrorResponse(500, 'internal') : response;
+  };
+}
+
+async function checkDelivery(steps: (Write | string)[], generatedFaults: Fault[]) {
+  const { server, services, ...phone } = await startPhone();
+  let { engine } = phone;
+  const faults = [...generatedFaults];
+  services.fetch = createFaultyFetch(server, faults);
+  const acceptedIds: string[] = [];
+  let expectedOdometerM = 0;
+
+  // A write's sync is not awaited, so the next step runs while its request is in progress.
+  for (const step of steps) {
+    if (typeof step !== 'string') {
+      const [write] = await engine.enqueueWrites([step]);
+      acceptedIds.push(write.id);
+      if (step.type === 'create_event') expectedOdometerM += step.event.distanceM ?? 0;
+    } else if (step === 'sync') {
+      await engine.requestSync();
+    } else if (step === 'restart') {
+      engine = await restartApp(services, engine);
+    } else {
+      services.network.setConnected(!(await services.network.isConnected()));
+    }
+    expect(engine.snapshot?.bikesById['bike-1'].odometerM).toBe(expectedOdometerM);
+  }
+  faults.length = 0;
+  services.network.setConnected(true);
+  await engine.requestSync();
+
+  const receivedIds = server.requests.flatMap(({ body }) => body.id ?? []);
+  expect([...new Set(receivedIds)]).toEqual(acceptedIds);
+  expect(server.bikes[0].odometerM).toBe(expectedOdometerM);
+  expect((await restartApp(services, engine)).snapshot?.pendingWrites).toEqual([]);
+}
+
+test('every accepted write is delivered in order and counted once, under any faults', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(stepArbitrary, { minLength: 3, maxLength: 20 }),
+      fc.array(fc.constantFrom(...FAULTS), { minLength: 3, maxLength: 20 }),
+      checkDelivery,
+    ),
+    { seed: 20270108, numRuns: 500 },
+  ));

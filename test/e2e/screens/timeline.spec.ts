@@ -1,0 +1,119 @@
+import { checkScreen, expect, getPastTimestamp, signIn, test } from '../support';
+import {
+  confirmRemoval,
+  getEntry,
+  openTimeline,
+  requestRemoval,
+  swipeEntry,
+} from '../support/timeline';
+
+test('timeline with every kind of entry', async ({ page, context, rider, secondRider }) => {
+  const { api } = rider;
+  const { id: presetId } = await api.createPreset();
+  const bike = await api.createBike({
+    odometerM: 8_137_000,
+    chain: { presetId, distanceSinceApplyM: 288_000, quickLinkSplits: 4 },
+  });
+  const chainId = bike.chains[0].id;
+  const oiled = await api.addChain(bike.id, { label: 'Winter chain', kind: 'oil' });
+  const reminder = await api.addReminder(bike.id, {
+    type: 'battery',
+    days: 30,
+    lastDoneAt: getPastTimestamp(20, 9),
+    distanceSinceDoneM: 0,
+  });
+  await secondRider.api.joinBike(bike);
+  const history = [
+    [12, { kind: 'fit', chainId: oiled.id }],
+    [12, { kind: 'degrease', chainId: oiled.id }],
+    [12, { kind: 'oil', chainId: oiled.id }],
+    [11, { kind: 'shelve', chainId: oiled.id }],
+    [11, { kind: 'retire', chainId: oiled.id }],
+    [10, { kind: 'wax', chainId, presetId, quickLinkSplit: true }],
+    [10, { kind: 'replace_quick_link', chainId }],
+    [10, { kind: 'fit', chainId }],
+    [6, { kind: 'ride', distanceM: 275_000 }],
+    [6, { kind: 'measure_wear', chainId, wearPercent: 0.25, note: 'Measured in three places' }],
+    [1, { kind: 'check', reminderId: reminder.id }],
+  ] as const;
+  for (const [index, [ageDays, fields]] of history.entries()) {
+    await api.logEvent(bike.id, { ...fields, at: getPastTimestamp(ageDays, 8 + index) });
+  }
+  const flag = await api.raiseFlag(bike.id, 'Loose headset', getPastTimestamp(10, 7));
+  await secondRider.api.resolveFlag(bike.id, flag.id, getPastTimestamp(6, 20));
+  await secondRider.api.raiseFlag(bike.id, 'Rear brake rubs on climbs');
+  await api.logEvent(bike.id, { kind: 'wax', chainId, presetId, quickLinkSplit: true });
+
+  await signIn(page, rider.athlete);
+  await openTimeline(page);
+  await checkScreen(page, 'timeline');
+
+  await swipeEntry(getEntry(page, 'Checked battery'));
+  await checkScreen(page, 'timeline-swiped');
+
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Remove: Checked battery' }).click();
+  await confirmRemoval(page);
+  await page.getByRole('button', { name: /^Resolve: Rear brake/ }).click();
+  await expect(page.getByText('Flag resolved')).toBeVisible();
+  await expect(page.getByText('Flag resolved')).toBeHidden();
+  await checkScreen(page, 'timeline-pending');
+
+  await getEntry(page, 'Waxed Chain A').first().click();
+  await checkScreen(page, 'timeline-entry-sheet');
+  await page.getByRole('button', { name: 'Remove entry' }).click();
+  await expect(page.getByText('Chain A goes back to 275 km')).toBeVisible();
+  await checkScreen(page, 'timeline-remove-dialog');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await requestRemoval(getEntry(page, 'Waxed Chain A').last());
+  await expect(page.getByText('Remove the later entry first')).toBeVisible();
+  await checkScreen(page, 'timeline-blocked-dialog');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await getEntry(page, 'Fitted Winter chain').scrollIntoViewIfNeeded();
+  await swipeEntry(getEntry(page, 'Degreased Winter chain'));
+  await checkScreen(page, 'timeline-end');
+});
+
+test('empty timeline, long names and a refused write', async ({
+  page,
+  context,
+  rider,
+  createRider,
+}) => {
+  const bike = await rider.api.createBike({
+    odometerM: 123_456_000,
+    chain: { label: 'Shimano Dura-Ace twelve speed race day chain, gold edition 2' },
+  });
+  const chainId = bike.chains[0].id;
+  await signIn(page, rider.athlete);
+  await openTimeline(page);
+  await checkScreen(page, 'timeline-empty');
+
+  const helper = await createRider({
+    firstName: 'Maximiliana Wilhelmina Augusta',
+    lastName: 'Featherstonehaugh-Cholmondley',
+  });
+  await helper.api.joinBike(bike);
+  const { user } = await helper.api.getAccount();
+  await rider.api.setNickname('user', user.id, 'The mechanic at the shop near the bridge');
+  await helper.api.logEvent(bike.id, { kind: 'wax', chainId });
+  await expect(getEntry(page, 'Waxed Shimano')).toBeVisible();
+
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Add distance', exact: true }).click();
+  await page.getByLabel('Distance', { exact: true }).fill('42');
+  await page.getByRole('button', { name: 'Save distance' }).click();
+  await page.route('**/v1/bikes/*/events', (route) =>
+    route.fulfill({ status: 422, json: { code: 'bike_linked', message: '' } }),
+  );
+  await context.setOffline(false);
+  await expect(page.getByRole('button', { name: 'Discard: Rode 42 km' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden();
+  await checkScreen(page, 'timeline-refused');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Review' })).toBeVisible();
+  await checkScreen(page, 'garage-refused-banner');
+});

@@ -1,0 +1,34 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export async function openTimeline(page: Page, bikeName: RegExp = /^Road Bike/): Promise<void> {
+  await page.getByRole('button', { name: bikeName }).click();
+  await page.getByRole('tab', { name: 'Timeline' }).click();
+}
+
+/** The rows whose text starts with `title`, newest first. */
+export function getEntry(page: Page, title: string): Locator {
+  return page.getByTestId('timeline').getByRole('button', { name: new RegExp(`^${title}`) });
+}
+
+/** Drags the row to the left, which reveals its Remove button. */
+export async function swipeEntry(entry: Locator): Promise<void> {
+  const { mouse } = entry.page();
+  await entry.hover();
+  const box = await entry.boundingBox();
+  if (!box) throw new Error('the entry is not visible');
+  await mouse.down();
+  await mouse.move(box.x, box.y + box.height / 2, { steps: 8 });
+  await mouse.up();
+}
+
+/** Opens the dialog that confirms or refuses the removal, without swiping. */
+export async function requestRemoval(entry: Locator): Promise<void> {
+  await entry.click();
+  await entry.page().getByRole('button', { name: 'Remove entry' }).click();
+}
+
+export async function confirmRemoval(page: Page): Promise<void> {
+  const dialog = page.getByRole('alertdialog', { name: 'Remove this entry?' });
+  await dialog.getByRole('button', { name: 'Remove' }).click();
+  await expect(dialog).toBeHidden();
+}
