@@ -1,6 +1,5 @@
 import type { Bike, Chain, ServiceEvent } from '@/api/types';
 
-import { findFittedChain } from '../chainStatus';
 import { compareNewestFirst } from '../eventOrder';
 import {
   addDistance,
@@ -16,6 +15,7 @@ import {
 export function estimateRemoval(bike: Bike, event: ServiceEvent): Bike {
   const { chainId, prevCounters } = event;
   const earlierEvents = bike.events.filter((other) => compareNewestFirst(other, event) > 0);
+  const earlierChainEvents = earlierEvents.filter((other) => other.chainId === chainId);
   switch (event.kind) {
     case 'check':
       return updateReminder(bike, event.reminderId, (reminder) => ({
@@ -28,28 +28,24 @@ export function estimateRemoval(bike: Bike, event: ServiceEvent): Bike {
         lastDistanceEntryAt: earlierEvents.find(({ kind }) => kind === 'ride')?.at ?? null,
       };
     case 'fit':
-      return findFittedChain(bike)?.id === chainId
-        ? swapFittedChain(bike, prevCounters.fittedChainId)
-        : bike;
     case 'shelve':
-      return refitChain(bike, event);
-    case 'retire':
-      return refitChain(
-        updateChain(bike, chainId, () => ({ state: 'shelf' })),
-        event,
+    case 'retire': {
+      const lastChange = earlierChainEvents.find(({ kind }) => kind === 'fit' || kind === 'retire');
+      const state = lastChange?.kind === 'retire' ? 'retired' : 'shelf';
+      return updateChain(swapFittedChain(bike, prevCounters.fittedChainId), chainId, (chain) =>
+        chain.state === 'fitted' ? {} : { state },
       );
+    }
     case 'flag':
       return closeFlag(bike, event.id);
     case 'resolve': {
       const flagEvent = bike.events.find(({ id }) => id === event.flagId);
       return flagEvent ? openFlag(bike, flagEvent) : bike;
     }
-    default: {
-      const earlierChainEvents = earlierEvents.filter((other) => other.chainId === chainId);
+    default:
       return updateChain(bike, chainId, (chain) =>
         restorePreset(revertChain(chain, event, earlierChainEvents), earlierChainEvents),
       );
-    }
   }
 }
 
@@ -96,10 +92,4 @@ function resetsDegreaseCounter({ kind, chainKind }: ServiceEvent): boolean {
 function restorePreset(chain: Chain, earlierEvents: ServiceEvent[]): Chain {
   const assignment = earlierEvents.find((event) => assignsPreset(event, chain));
   return assignment ? { ...chain, presetId: assignment.presetId } : chain;
-}
-
-/** Fits the chain again if `event` unfitted it and no other has been fitted since. */
-function refitChain(bike: Bike, event: ServiceEvent): Bike {
-  const wasFitted = event.prevCounters.fittedChainId === event.chainId;
-  return wasFitted && !findFittedChain(bike) ? swapFittedChain(bike, event.chainId) : bike;
 }

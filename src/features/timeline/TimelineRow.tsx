@@ -141,7 +141,12 @@ const styles = StyleSheet.create({
   lastOfDay: { paddingBottom: spacing.medium },
   card: { gap: 0, paddingVertical: 0 },
   openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  openBottom: { paddingBottom: 1, borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  openBottom: {
+    paddingBottom: 1,
+    borderBottomWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
   content: { paddingVertical: spacing.medium },
   line: { rowGap: 0 },
   title: { flexGrow: 1, flexBasis: '55%' },

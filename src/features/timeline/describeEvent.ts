@@ -73,7 +73,9 @@ export function formatEventReference(
 function listDetails(event: ServiceEvent, bike: Bike, unit: DistanceUnit): (string | null)[] {
   const { fittedChainId, quickLinkSplits, ...distances } = event.prevCounters;
   const formatGap = (distanceM?: number) =>
-    distanceM ? preventLineBreaks(t('timeline.detail.after', { distance: formatDistance(distanceM, unit) })) : null;
+    distanceM
+      ? preventLineBreaks(t('timeline.detail.after', { distance: formatDistance(distanceM, unit) }))
+      : null;
   switch (event.kind) {
     case 'wax':
     case 'oil':
