@@ -32,7 +32,7 @@ module.exports = {
     createAppProject('android', ['**/*.test.tsx']),
     {
       displayName: 'dev',
-      roots: ['<rootDir>/dev'],
+      roots: ['<rootDir>/dev', '<rootDir>/bench'],
       testMatch: ['**/*.test.ts'],
       testEnvironment: 'node',
       moduleNameMapper,

@@ -1,0 +1,22 @@
+import { checkScreen, expect, setNotificationPermission, signIn, test } from '../support';
+
+test('notification permission', async ({ page, rider }) => {
+  await rider.api.createBike();
+  await setNotificationPermission(page, 'requestable');
+  await signIn(page, rider.athlete);
+  await expect(page.getByRole('alertdialog', { name: 'Get warned in time' })).toBeVisible();
+  await checkScreen(page, 'alerts-permission');
+
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByText('Alerts are off', { exact: true })).toBeVisible();
+  await checkScreen(page, 'alerts-not-requested');
+
+  page.once('dialog', (systemDialog) => systemDialog.dismiss());
+  await page.getByRole('button', { name: 'Turn on' }).click();
+  await expect(page.getByText('Alerts are off in system settings')).toBeVisible();
+  await checkScreen(page, 'alerts-denied');
+
+  await setNotificationPermission(page, 'granted');
+  await expect(page.getByText(/^Alerts are off/)).toBeHidden();
+});
