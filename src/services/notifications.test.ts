@@ -1,4 +1,3 @@
-import { requireNativeModule } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -6,18 +5,28 @@ import { NOW } from '@test/factories';
 
 import { notifications } from './notifications';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 // The remaining functions are the library's own, over jest-expo's mocks of its native modules.
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
-  addNotificationResponseReceivedListener: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
+jest.mock('expo-notifications', () => {
+  jest.spyOn(jest.requireMock('expo-modules-core'), 'requireNativeModule');
+  return {
+    ...jest.requireActual('expo-notifications'),
+    addNotificationResponseReceivedListener: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    setNotificationHandler: jest.fn(),
+  };
+});
 
-const nativeEmitter = requireNativeModule('ExpoNotificationsEmitter');
-const nativePermissions = requireNativeModule('ExpoNotificationPermissionsModule');
-const nativePresenter = requireNativeModule('ExpoNotificationPresenter');
-const nativeScheduler = requireNativeModule('ExpoNotificationScheduler');
+/** Returns the mock that the library received; jest-expo creates a new one for each caller. */
+function getNativeModule(name) {
+  const { calls, results } = jest.requireMock('expo-modules-core').requireNativeModule.mock;
+  return results[calls.findIndex(([moduleName]) => moduleName === name)].value;
+}
+
+const nativeEmitter = getNativeModule('ExpoNotificationsEmitter');
+const nativePermissions = getNativeModule('ExpoNotificationPermissionsModule');
+const nativePresenter = getNativeModule('ExpoNotificationPresenter');
+const nativeScheduler = getNativeModule('ExpoNotificationScheduler');
 const [foregroundHandler] = Notifications.setNotificationHandler.mock.lastCall;
 
 const TARGET = { bikeId: 'bike-1', tab: 'Chains' };
