@@ -7,7 +7,9 @@ import type { SessionManager } from './SessionManager';
 /** Replans on sign-in, after every sync and local write, and on foreground. */
 export function startAlertTriggers(manager: SessionManager, services: AppServices): Subscription {
   const coordinator = getAlertCoordinator(manager, services);
-  const requestReplan = () => void coordinator.requestReplan();
+  // A failed replan stores no keys, so the next trigger retries it.
+  const requestReplan = () =>
+    void coordinator.requestReplan().catch(services.crashReporter.reportError);
   let engineChanges: Subscription | undefined;
 
   function handleSessionChange() {

@@ -3,9 +3,14 @@ import { setHours } from 'date-fns/setHours';
 import type { Bike, Reminder } from '@/api/types';
 import { t } from '@/i18n';
 
-import { findFittedChain, forecastDate } from '../chainStatus';
 import { formatReminderName } from '../displayNames';
-import { getReminderDueDay, getReminderStatus, type ReminderStatus } from '../reminderStatus';
+import {
+  findReminderChain,
+  getExpectedReminderDate,
+  getReminderDueDay,
+  getReminderStatus,
+  type ReminderStatus,
+} from '../reminderStatus';
 import { formatDistance } from '../units';
 import { formatAlertTitle } from './alertTitle';
 import { getFireTime, getForecastStart } from './forecastTimes';
@@ -19,26 +24,15 @@ export function getReminderCycle(
   context: AlertContext,
 ): AlertCycle {
   // A degrease reminder follows the fitted chain, and has a cycle for each chain.
-  const chain = reminder.type === 'degrease' ? findFittedChain(bike) : undefined;
+  const chain = findReminderChain(bike, reminder.type);
   const status = getReminderStatus(reminder, context.now);
   const name = formatReminderName(reminder.type, reminder.label);
   const dueDay = getReminderDueDay(reminder);
-  const dueAt = dueDay && setHours(dueDay, QUIET_END_HOUR);
-
-  function getForecastTime(): Date | null {
-    if (!status.distance || status.isDue) return null;
-    const startAt = getForecastStart(bike, reminder.lastDoneAt, context);
-    const remainingM = status.distance.limit - status.distance.used;
-    const date = forecastDate(remainingM, (chain ?? bike).rateMPerDay, startAt);
-    // An estimate adds nothing once the time limit has made the reminder due.
-    if (date && dueDay && date >= dueDay) return null;
-    return getFireTime(date, startAt, context);
-  }
 
   const forecast: AlertCandidate = {
     stage: 'reminder_forecast',
     isReached: false,
-    scheduledAt: getForecastTime(),
+    scheduledAt: getForecastTime(bike, reminder, context),
     getText: () => ({
       title: formatAlertTitle(
         t('alerts.reminder.forecastHeadline', { reminder: name }),
@@ -53,7 +47,7 @@ export function getReminderCycle(
   const due: AlertCandidate = {
     stage: 'reminder_due',
     isReached: status.isDue,
-    scheduledAt: dueAt,
+    scheduledAt: dueDay && setHours(dueDay, QUIET_END_HOUR),
     getText: () => ({
       title: formatAlertTitle(t('alerts.reminder.dueHeadline', { reminder: name }), bike, context),
       body: formatDueBody(status, context),
@@ -64,6 +58,12 @@ export function getReminderCycle(
     channel: 'reminders',
     candidates: [forecast, due],
   };
+}
+
+function getForecastTime(bike: Bike, reminder: Reminder, context: AlertContext): Date | null {
+  const startAt = getForecastStart(bike, reminder.lastDoneAt, context);
+  const expected = getExpectedReminderDate(bike, reminder, startAt);
+  return expected?.isEstimate ? getFireTime(expected.date, startAt, context) : null;
 }
 
 function formatDueBody({ distance, time }: ReminderStatus, { account }: AlertContext): string {

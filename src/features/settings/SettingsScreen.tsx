@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
+import { AlertsOffBanner } from '@/features/alerts/AlertsOffBanner';
 import { ConnectionBanner } from '@/features/common/ConnectionBanner';
 import { PeopleSection } from '@/features/sharing/PeopleSection';
 import { StravaNotices } from '@/features/strava/StravaNotices';
@@ -26,6 +27,7 @@ export function SettingsScreen() {
         <ConnectionBanner />
         <ProfileCard />
         <StravaNotices />
+        <AlertsOffBanner />
         <UnitSection />
         <PeopleSection />
         <DataSection />

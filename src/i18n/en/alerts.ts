@@ -4,7 +4,7 @@ export const alerts = {
     headline: {
       next_ride_forecast: { wax: 'Wax may be due soon', oil: 'Oil may be due soon' },
       forecast: { wax: 'Wax is probably due', oil: 'Oil is probably due' },
-      next_ride: { wax: 'Wax before your next long ride', oil: 'Oil before your next long ride' },
+      next_ride: { wax: 'Wax before a long ride', oil: 'Oil before a long ride' },
       due: { wax: 'Wax due', oil: 'Oil due' },
       overdue: { wax: 'Wax overdue', oil: 'Oil overdue' },
     },
