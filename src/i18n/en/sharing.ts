@@ -12,7 +12,7 @@ export const sharing = {
     copied: 'Code copied',
     sendImage: 'Send QR image',
     invitation:
-      'Join my bike “{{bike}}” on Quietlink. Open {{link}} on your phone, or choose “Join a shared bike” and enter {{code}}',
+      'Join my bike “{{bike}}” on Quietlink. Open {{link}} on your phone, or tap Join in your Garage and enter {{code}}',
   },
   regenerate: {
     action: 'Regenerate',

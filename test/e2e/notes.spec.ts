@@ -1,0 +1,36 @@
+import { expect, signIn, test } from './support';
+import { createSharedBike, getButton, openTab } from './support/sharing';
+
+async function saveNotesOffline(page, rider, text) {
+  await signIn(page, rider.athlete);
+  await getButton(page, /^Road Bike/).click();
+  await openTab(page, 'Notes');
+  await page.context().setOffline(true);
+  await page.getByLabel('Bike notes').fill(text);
+  await getButton(page, 'Save notes').click();
+  await expect(getPendingTag(page)).toBeVisible();
+}
+
+function getPendingTag(page) {
+  return page.getByText('Pending', { exact: true }).filter({ visible: true });
+}
+
+test('of two offline notes edits the last to arrive wins, and the other can be read', async ({
+  page,
+  secondPage,
+  rider,
+  secondRider,
+}) => {
+  await createSharedBike(rider, [secondRider]);
+  await saveNotesOffline(secondPage, secondRider, 'Seatpost 5 Nm');
+  await saveNotesOffline(page, rider, 'Saddle 742 mm');
+
+  await page.context().setOffline(false);
+  await expect(getPendingTag(page)).toBeHidden();
+  await secondPage.context().setOffline(false);
+
+  await expect(page.getByLabel('Bike notes')).toHaveValue('Seatpost 5 Nm');
+  await getButton(page, 'Notes changed by Sam Okafor').click();
+  await expect(page.getByRole('dialog')).toContainText('Saddle 742 mm');
+  await expect(secondPage.getByLabel('Bike notes')).toHaveValue('Seatpost 5 Nm');
+});

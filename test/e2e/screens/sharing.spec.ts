@@ -1,0 +1,103 @@
+import { checkScreen, expect, signIn, test } from '../support';
+import { answerCameraPrompt, scanQrCode } from '../support/qr-code';
+import { createSharedBike, getButton, openTab } from '../support/sharing';
+
+const LONG_NAME = 'Specialized S-Works Tarmac SL8 Dura-Ace Di2 Team Replica 56c';
+const LONG_NICKNAME = 'The fast red one with the deep wheels on';
+
+test('share screen', async ({ page, rider, secondRider, createRider }) => {
+  const bike = await rider.importBike();
+  await signIn(page, rider.athlete);
+  await getButton(page, /^Road Bike/).click();
+  await getButton(page, 'Share bike').click();
+  await expect(page.getByText(/^Nobody else yet/)).toBeVisible();
+  await checkScreen(page, 'share-empty');
+
+  const mechanic = await createRider({ firstName: 'Jo', lastName: 'Lindqvist' });
+  await secondRider.api.joinBike(bike);
+  await mechanic.api.joinBike(bike);
+  await expect(getButton(page, 'Revoke Jo Lindqvist')).toBeVisible();
+  await checkScreen(page, 'share');
+
+  await getButton(page, 'Revoke Sam Okafor').click();
+  await checkScreen(page, 'share-revoke');
+
+  await getButton(page, 'Cancel').click();
+  await page.context().setOffline(true);
+  await getButton(page, 'Regenerate').click();
+  await expect(getButton(page, 'Regenerate code')).toBeDisabled();
+  await checkScreen(page, 'share-regenerate-offline');
+});
+
+test('join screen with the camera', async ({ page, rider, secondRider }) => {
+  const bike = await secondRider.api.createBike({ name: 'Gravel Bike' });
+  const longBike = await secondRider.api.createBike({ name: LONG_NAME });
+  await signIn(page, rider.athlete);
+  await getButton(page, /Join with their code/).click();
+  await checkScreen(page, 'join-camera-not-asked');
+
+  await answerCameraPrompt(page, 'accept');
+  await page.getByLabel('Share code').fill(bike.shareCode);
+  await expect(page.getByText('Owned by Sam Okafor')).toBeVisible();
+  await checkScreen(page, 'join-preview');
+
+  await page.getByLabel('Share code').fill('K7M');
+  await scanQrCode(page, 'WIFI:S:Workshop;;');
+  await expect(page.getByText('That isn’t a Quietlink QR code')).toBeVisible();
+  await checkScreen(page, 'join-foreign-qr');
+
+  await scanQrCode(page, `quietlink://join/${longBike.shareCode}`);
+  await expect(page.getByText(LONG_NAME)).toBeVisible();
+  await checkScreen(page, 'join-scanned');
+});
+
+test('join screen without the camera', async ({ page, rider }) => {
+  const bike = await rider.api.createBike();
+  await signIn(page, rider.athlete);
+  await getButton(page, /^Join/).click();
+  await answerCameraPrompt(page, 'dismiss');
+  await page.getByLabel('Share code').fill('AAAAAA');
+  await expect(page.getByText('No bike matches that code')).toBeVisible();
+  await checkScreen(page, 'join-invalid-code');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('Joining needs a connection')).toBeVisible();
+  await page.getByLabel('Share code').fill(bike.shareCode);
+  await checkScreen(page, 'join-offline');
+
+  await page.context().setOffline(false);
+  await expect(page.getByText('That’s the code of your own bike.')).toBeVisible();
+  await checkScreen(page, 'join-own-bike');
+});
+
+test('people, nicknames and leaving', async ({ page, rider, secondRider, createRider }) => {
+  const otherSam = await createRider({ firstName: 'Sam', lastName: 'Okafor' });
+  const mechanic = await createRider({ firstName: 'Jo', lastName: 'Lindqvist' });
+  await createSharedBike(rider, [secondRider, otherSam]);
+  const longBike = await createSharedBike(mechanic, [rider], {
+    name: LONG_NAME,
+    odometerM: 123_456_000,
+  });
+  await rider.api.setNickname('bike', longBike.id, LONG_NICKNAME);
+  await rider.api.setNickname('user', longBike.ownerId, 'Shop');
+  await signIn(page, rider.athlete);
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'Mute Shop (Jo Lindqvist)' }).click();
+  await expect(page.getByText('Muted', { exact: true })).toBeVisible();
+  await checkScreen(page, 'people');
+
+  await getButton(page, 'Nickname for Shop (Jo Lindqvist)').click();
+  await checkScreen(page, 'nickname-person');
+
+  await getButton(page, 'Cancel').click();
+  await openTab(page, 'Garage');
+  await getButton(page, /^The fast red one/).click();
+  await getButton(page, 'Set a nickname').click();
+  await checkScreen(page, 'nickname-bike');
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Bike options').click();
+  await getButton(page, /^Leave bike/).click();
+  await expect(page.getByText('Leave this bike?')).toBeVisible();
+  await checkScreen(page, 'leave-bike');
+});
