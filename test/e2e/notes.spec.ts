@@ -1,5 +1,5 @@
 import { expect, signIn, test } from './support';
-import { createSharedBike, getButton, openTab } from './support/sharing';
+import { createSharedBike, getButton, getPendingTag, openTab } from './support/sharing';
 
 async function saveNotesOffline(page, rider, text) {
   await signIn(page, rider.athlete);
@@ -9,10 +9,6 @@ async function saveNotesOffline(page, rider, text) {
   await page.getByLabel('Bike notes').fill(text);
   await getButton(page, 'Save notes').click();
   await expect(getPendingTag(page)).toBeVisible();
-}
-
-function getPendingTag(page) {
-  return page.getByText('Pending', { exact: true }).filter({ visible: true });
 }
 
 test('of two offline notes edits the last to arrive wins, and the other can be read', async ({

@@ -1,5 +1,20 @@
 import { expect, signIn, test } from './support';
+import { listDeliveredNotifications } from './support/notifications';
 import { createSharedBike, getButton, openTab } from './support/sharing';
+
+async function toggleMute(page, name) {
+  await openTab(page, 'Settings');
+  await Promise.all([
+    page.waitForResponse('**/v1/mutes/*'),
+    page.getByRole('switch', { name: `Mute ${name}` }).click(),
+  ]);
+}
+
+async function raiseFlag(page, text) {
+  await getButton(page, 'Flag a problem').click();
+  await page.getByLabel('What’s wrong?').fill(text);
+  await Promise.all([page.waitForResponse('**/flags'), getButton(page, 'Raise flag').click()]);
+}
 
 test('acceptance 7: a helper joins with a lowercase code, and their wax shows under their name', async ({
   page,
@@ -47,6 +62,31 @@ test('acceptance 8: a revoked helper loses the bike, and their entries keep thei
   await getButton(page, 'Back').click();
   await openTab(page, 'Timeline');
   await expect(getButton(page, /Waxed.*Sam Okafor/)).toBeVisible();
+});
+
+test('acceptance 9: a muted person’s flag shows on the card, and never alerts', async ({
+  secondPage,
+  page,
+  rider,
+  secondRider,
+}) => {
+  await createSharedBike(rider, [secondRider]);
+  await signIn(page, rider.athlete);
+  await getButton(page, /^Road Bike/).click();
+  await signIn(secondPage, secondRider.athlete);
+
+  await toggleMute(secondPage, 'Alex Rivera');
+  await raiseFlag(page, 'Rear brake rubs');
+  // No push is sent during a mute, so the next launch brings the flag.
+  await secondPage.reload();
+  await expect(secondPage.getByText('1 open flag')).toBeVisible();
+  await toggleMute(secondPage, 'Alex Rivera');
+  // This alert shows that alerts work, and that a replayed one would have arrived.
+  await raiseFlag(page, 'Bell is loose');
+
+  await expect
+    .poll(() => listDeliveredNotifications(secondPage))
+    .toMatchObject([{ body: expect.stringContaining('Bell is loose') }]);
 });
 
 test('acceptance 10: a nickname shows only to the person who set it', async ({

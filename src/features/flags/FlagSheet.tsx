@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import type { Bike } from '@/api/types';
@@ -46,6 +47,7 @@ export function FlagSheet({ bike, onClose }: { bike: Bike; onClose: () => void }
         name="text"
         label={t('flags.sheet.field')}
         placeholder={t('flags.sheet.placeholder')}
+        style={styles.input}
       />
       <Row align="flex-start" justify="space-between">
         <Text variant="secondary">
@@ -56,3 +58,8 @@ export function FlagSheet({ bike, onClose }: { bike: Bike; onClose: () => void }
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Longer text scrolls inside the field, so the caret stays above the keyboard.
+  input: { maxHeight: 150 },
+});

@@ -22,11 +22,18 @@ import { NotesVersionsSheet } from './NotesVersionsSheet';
 interface NotesChangeNoticeProps {
   bike: Bike;
   hasDraft: boolean;
+  /** A refusal reverts the bike's notes, which is not a change by someone else. */
+  isEditRefused: boolean;
   onRestore: (text: string) => void;
 }
 
 /** "Notes changed by X". It stays until it is dismissed or the user saves an edit. */
-export function NotesChangeNotice({ bike, hasDraft, onRestore }: NotesChangeNoticeProps) {
+export function NotesChangeNotice({
+  bike,
+  hasDraft,
+  isEditRefused,
+  onRestore,
+}: NotesChangeNoticeProps) {
   const { t } = useTranslation();
   const now = useNow();
   const user = useUser();
@@ -34,7 +41,7 @@ export function NotesChangeNotice({ bike, hasDraft, onRestore }: NotesChangeNoti
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [lastSeenText, storeLastSeenText] = useStoredValue<string>(`notesLastSeen:${bike.id}`);
   const isLoaded = lastSeenText !== undefined;
-  const isChanged = isLoaded && hasUnseenChange(bike, user.id, lastSeenText);
+  const isChanged = isLoaded && !isEditRefused && hasUnseenChange(bike, user.id, lastSeenText);
   const isLastSeenStale = isLoaded && !isChanged && lastSeenText !== bike.notes;
   const name = formatName(getPersonName(bike.notesEditedBy, bike.notesEditedByName, nicknames));
   const editedAt = bike.notesEditedAt ?? now;

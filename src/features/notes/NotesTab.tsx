@@ -58,7 +58,12 @@ export function NotesTab() {
             detail={describeErrorCode(editor.refusalCode)}
           />
         )}
-        <NotesChangeNotice bike={bike} hasDraft={editor.isDirty} onRestore={saveText} />
+        <NotesChangeNotice
+          bike={bike}
+          hasDraft={editor.isDirty}
+          isEditRefused={editor.refusalCode !== null}
+          onRestore={saveText}
+        />
         <TextInput
           multiline
           // The field grows instead, so that the page can keep the caret above the keyboard.

@@ -22,8 +22,8 @@ export function CodeBoxes({ code, focusedIndex, isInvalid }: CodeBoxesProps) {
           style={[
             fieldStyles.box,
             styles.box,
-            isInvalid && fieldStyles.invalid,
             index === focusedIndex && fieldStyles.focused,
+            isInvalid && fieldStyles.invalid,
           ]}
         >
           <Text variant="title" maxFontSizeMultiplier={1.2} style={styles.character}>

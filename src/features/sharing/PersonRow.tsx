@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/IconButton';
-import { Column, Row } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/List';
 import { NameText } from '@/components/NameText';
 import { Switch } from '@/components/Switch';
@@ -46,7 +46,7 @@ export function PersonRow({ person, isNameAmbiguous, onEditNickname }: PersonRow
       <ListRow
         leading={<Avatar name={person.displayName} />}
         title={<NameText variant="bodyMedium" name={displayName} />}
-        subtitle={details.join('\n')}
+        subtitle={t(isMuted ? 'sharing.people.muted' : 'sharing.people.alertsOn')}
         trailing={
           <Row gap="tiny">
             <IconButton
@@ -55,30 +55,27 @@ export function PersonRow({ person, isNameAmbiguous, onEditNickname }: PersonRow
               isDisabled={!isOnline}
               onPress={onEditNickname}
             />
-            <Column align="center" style={styles.muteControl}>
-              <Switch
-                accessibilityLabel={t('sharing.people.muteNamed', { name })}
-                isOn={isMuted}
-                isDisabled={!isOnline}
-                onChange={(isOn) => muteRequest.mutate(isOn, { onError: showErrorToast })}
-              />
-              <Text
-                variant="caption"
-                color={isMuted ? 'brandText' : 'textSecondary'}
-                style={styles.muteLabel}
-              >
-                {t(isMuted ? 'sharing.people.muted' : 'sharing.people.mute')}
-              </Text>
-            </Column>
+            <Text variant="secondary" aria-hidden style={styles.muteLabel}>
+              {t('sharing.people.mute')}
+            </Text>
+            <Switch
+              accessibilityLabel={t('sharing.people.muteNamed', { name })}
+              isOn={isMuted}
+              isDisabled={!isOnline}
+              onChange={(isOn) => muteRequest.mutate(isOn, { onError: showErrorToast })}
+            />
           </Row>
         }
       />
+      <Text variant="secondary" style={styles.details}>
+        {details.join(' · ')}
+      </Text>
     </View>
   );
 }
 
-// The switch's touch target is taller than its track.
 const styles = StyleSheet.create({
-  muteControl: { marginTop: -spacing.small },
-  muteLabel: { marginTop: -spacing.tiny, pointerEvents: 'none' },
+  muteLabel: { marginRight: spacing.tiny },
+  // At full width, because bike names can be long.
+  details: { marginTop: -spacing.small, marginBottom: spacing.medium },
 });

@@ -83,7 +83,7 @@ export function ShareCodeCard({ bike, code }: { bike: Bike; code: string }) {
       >
         <CodeBoxes code={code} />
       </View>
-      <Row wrap justify="center" style={styles.secondaryActions}>
+      <Row wrap justify="space-evenly" style={styles.secondaryActions}>
         <Button
           variant="text"
           icon="content-copy"
@@ -141,7 +141,7 @@ const styles = StyleSheet.create({
   },
   code: { alignSelf: 'center', width: '100%', maxWidth: 300 },
   // The buttons' touch targets are taller than their labels.
-  secondaryActions: { columnGap: spacing.large, rowGap: 0, marginVertical: -spacing.small },
+  secondaryActions: { marginVertical: -spacing.small },
   explanation: { textAlign: 'center' },
   action: { flexGrow: 1 },
 });

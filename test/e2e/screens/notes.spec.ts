@@ -1,5 +1,5 @@
 import { checkScreen, expect, signIn, test } from '../support';
-import { createSharedBike, getButton, openTab } from '../support/sharing';
+import { createSharedBike, getButton, getPendingTag, openTab } from '../support/sharing';
 
 const NOTES = 'Saddle height 742 mm\nTires 30 mm: 58 front, 61 rear\nChain length 114 links';
 const HELPER_NOTES = `${NOTES}\n\nSeatpost clamp is 5 Nm, no more.\nSpare hanger is in the blue drawer.`;
@@ -32,7 +32,7 @@ test('notes tab', async ({ page, rider, secondRider }) => {
   await field.fill(NOTES);
   await page.context().setOffline(true);
   await getButton(page, 'Save notes').click();
-  await expect(page.getByText('Pending', { exact: true })).toBeVisible();
+  await expect(getPendingTag(page)).toBeVisible();
   await checkScreen(page, 'notes-pending');
 
   await page.context().setOffline(false);

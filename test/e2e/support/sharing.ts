@@ -18,6 +18,11 @@ export function getButton(scope: Page | Locator, name: string | RegExp): Locator
   return scope.getByRole('button', { name, exact: true });
 }
 
+/** The Garage, hidden beneath a bike's screen, has a tag of its own. */
+export function getPendingTag(page: Page): Locator {
+  return page.getByText('Pending', { exact: true }).filter({ visible: true });
+}
+
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }

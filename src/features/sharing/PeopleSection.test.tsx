@@ -1,0 +1,139 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import {
+  ALEX,
+  buildAccount,
+  buildBike,
+  buildMember,
+  buildSharedBike,
+  getDaysAgo,
+  SAM,
+} from '@test/factories';
+import { createErrorResponse } from '@test/InMemoryServer';
+import { advanceTime, enterText, pressControl, renderApp } from '@test/renderApp';
+
+const SAVE_NICKNAME_ROUTE = 'PUT /v1/nicknames/{targetType}/{targetId}';
+const MUTE = { mutedUserId: SAM.id, since: getDaysAgo(2), endedAt: null };
+
+async function openSettings({ bikes = [buildSharedBike()], ...account } = {}) {
+  const app = await renderApp({ bikes, account: buildAccount(account) });
+  const { server } = app;
+  server.handlers['PUT /v1/mutes/{userId}'] = ({ params }) => {
+    server.account.mutes = [{ ...MUTE, mutedUserId: params.userId }];
+  };
+  server.handlers['DELETE /v1/mutes/{userId}'] = () => {
+    server.account.mutes = [{ ...MUTE, endedAt: getDaysAgo(0) }];
+  };
+  server.handlers[SAVE_NICKNAME_ROUTE] = ({ params, body }) => {
+    server.account.nicknames = [{ ...params, ...body }];
+  };
+  server.handlers['DELETE /v1/nicknames/{targetType}/{targetId}'] = () => {
+    server.account.nicknames = [];
+  };
+  await pressControl('Settings', 'tab');
+  return app;
+}
+
+describe('list', () => {
+  test('without a shared bike, it says who will appear', async () => {
+    await openSettings({ bikes: [buildBike()] });
+
+    expect(screen.getByText(/^People you share a bike with/)).toBeOnTheScreen();
+  });
+
+  test('a person on several bikes is listed once, with those bikes', async () => {
+    const names = ['Town', 'Gravel', 'Cargo', 'Tandem'];
+    await openSettings({ bikes: names.map((name) => buildSharedBike({ id: name, name })) });
+
+    expect(screen.getByText('Sam Okafor')).toBeOnTheScreen();
+    expect(screen.getByText('Owns Town, Gravel and 2 more')).toBeOnTheScreen();
+  });
+
+  test('offline, its controls are disabled with the reason', async () => {
+    const { services } = await openSettings();
+
+    act(() => services.network.setConnected(false));
+    await advanceTime();
+
+    expect(screen.getByRole('switch', { name: 'Mute Sam Okafor' })).toBeDisabled();
+    expect(screen.getByText('Muting and nicknames need a connection.')).toBeOnTheScreen();
+  });
+});
+
+describe('two helpers with the same name', () => {
+  const otherSam = { ...buildMember(SAM, 'helper'), userId: 'user-other', joinedAt: getDaysAgo(3) };
+  const bikes = [
+    buildBike({ members: [buildMember(ALEX, 'owner'), buildMember(SAM, 'helper'), otherSam] }),
+  ];
+
+  test('are distinguished by when they joined', async () => {
+    await openSettings({ bikes });
+
+    expect(screen.getByText(/Joined 19 Nov 2026 at 12:00$/)).toBeOnTheScreen();
+    expect(screen.getByText(/Joined 5 Jan at 12:00$/)).toBeOnTheScreen();
+  });
+
+  test('are muted separately', async () => {
+    await openSettings({ bikes });
+    const [firstSwitch, secondSwitch] = screen.getAllByRole('switch', { name: 'Mute Sam Okafor' });
+
+    await userEvent.press(secondSwitch);
+    await advanceTime();
+
+    expect(firstSwitch).not.toBeChecked();
+    expect(secondSwitch).toBeChecked();
+  });
+});
+
+describe('mute', () => {
+  test('an ended mute shows alerts as on', async () => {
+    await openSettings({ mutes: [MUTE] });
+
+    await pressControl('Mute Sam Okafor', 'switch');
+
+    expect(screen.getByText('Alerts on')).toBeOnTheScreen();
+  });
+
+  test('a failed request resets the switch and says why', async () => {
+    const { server } = await openSettings();
+    server.handlers['PUT /v1/mutes/{userId}'] = () => createErrorResponse(500, 'internal');
+
+    await pressControl('Mute Sam Okafor', 'switch');
+
+    expect(screen.getByRole('switch', { name: 'Mute Sam Okafor' })).not.toBeChecked();
+    expect(screen.getByText(/server had a problem/)).toBeOnTheScreen();
+  });
+});
+
+describe('nickname', () => {
+  test('it is trimmed, and shown beside the real name', async () => {
+    await openSettings();
+    await pressControl('Nickname for Sam Okafor');
+
+    await enterText('Nickname', ' Shop ');
+    await pressControl('Save nickname');
+
+    expect(screen.getByText('Shop (Sam Okafor)')).toBeOnTheScreen();
+  });
+
+  test('clearing the field removes it', async () => {
+    await openSettings({ nicknames: [{ targetType: 'user', targetId: SAM.id, text: 'Shop' }] });
+    await pressControl('Nickname for Shop (Sam Okafor)');
+
+    await pressControl('Clear nickname');
+    await pressControl('Remove nickname');
+
+    expect(screen.getByRole('button', { name: 'Nickname for Sam Okafor' })).toBeOnTheScreen();
+  });
+
+  test('41 characters are refused', async () => {
+    const { server } = await openSettings();
+    await pressControl('Nickname for Sam Okafor');
+
+    await enterText('Nickname', 'x'.repeat(41));
+    await pressControl('Save nickname');
+
+    expect(screen.getByText('Use 40 characters or fewer')).toBeOnTheScreen();
+    expect(server.listRequests(SAVE_NICKNAME_ROUTE)).toEqual([]);
+  });
+});
