@@ -1,6 +1,7 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 
 import { radii, spacing } from '@/theme';
@@ -21,6 +22,8 @@ interface DialogProps extends DialogContentProps {
 /** The frame of `ConfirmDialog` and `NoticeDialog`. Open for as long as it is mounted. */
 export function Dialog({ title, message, actions, onDismiss, children }: DialogProps) {
   const { t } = useTranslation();
+  // The keyboard of a field beneath the dialog would cover its buttons.
+  useEffect(() => void KeyboardController.dismiss(), []);
   return (
     <Portal>
       <Modal

@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { sizes, spacing, type ColorName } from '@/theme';
 
@@ -45,9 +45,11 @@ export function ListRow({
   onPress,
   isDisabled,
 }: ListRowProps) {
+  // The width below which `trailing` wraps grows with the text, so that no word is split.
+  const flexBasis = 80 + 70 * useWindowDimensions().fontScale;
   const content = (
     <Row wrap justify="flex-end" style={styles.row}>
-      <Row gap="medium" style={styles.main}>
+      <Row gap="medium" style={[styles.main, { flexBasis }]}>
         {leading}
         <Column fill>
           {typeof title === 'string' ? (
@@ -74,5 +76,5 @@ export function ListRow({
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },
   row: { minHeight: sizes.control, alignContent: 'center', paddingVertical: spacing.medium },
-  main: { flexGrow: 1, flexBasis: 140 },
+  main: { flexGrow: 1 },
 });

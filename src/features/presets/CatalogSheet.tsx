@@ -1,12 +1,10 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChainKind, Preset } from '@/api/types';
 import { Sheet, type SheetHandle } from '@/components/Sheet';
 
-import { CatalogResults } from './CatalogResults';
-import { CatalogSearchField } from './CatalogSearchField';
-import { NewPresetButton } from './NewPresetButton';
+import { CatalogBrowser } from './CatalogBrowser';
 
 interface CatalogSheetProps {
   kind: ChainKind;
@@ -18,7 +16,6 @@ interface CatalogSheetProps {
 export function CatalogSheet({ kind, onSelect, onClose }: CatalogSheetProps) {
   const { t } = useTranslation();
   const sheetRef = useRef<SheetHandle>(null);
-  const [query, setQuery] = useState('');
 
   function selectPreset(preset: Preset) {
     sheetRef.current?.close();
@@ -33,20 +30,7 @@ export function CatalogSheet({ kind, onSelect, onClose }: CatalogSheetProps) {
       subtitle={t('presets.catalog.subtitle')}
       onClose={onClose}
     >
-      <CatalogSearchField autoFocus query={query} onChange={setQuery} />
-      <CatalogResults
-        query={query}
-        kind={kind}
-        onPresetCreated={selectPreset}
-        onPresetFound={selectPreset}
-      />
-      <NewPresetButton
-        isKindFixed
-        label={t('presets.catalog.notListed')}
-        initialName={query}
-        initialKind={kind}
-        onSaved={selectPreset}
-      />
+      <CatalogBrowser fixedKind={kind} onPresetCreated={selectPreset} onPresetFound={selectPreset} />
     </Sheet>
   );
 }

@@ -1,5 +1,3 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
@@ -13,10 +11,9 @@ export function PresetUsageList({ usages }: { usages: PresetUsage[] }) {
   return (
     <Column gap="tiny">
       {usages.map(({ bike, chains }) => (
-        <Row key={bike.id} align="flex-start">
-          <View style={styles.icon}>
-            <Icon name="link-variant" size={16} />
-          </View>
+        <Row key={bike.id}>
+          <Icon name="link-variant" size={16} />
+
           <Text variant="secondary">
             <Text variant="secondary" color="textPrimary">
               {formatName(getBikeName(bike, nicknames))}
@@ -28,7 +25,3 @@ export function PresetUsageList({ usages }: { usages: PresetUsage[] }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  icon: { paddingTop: 1 },
-});

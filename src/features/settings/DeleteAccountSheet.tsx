@@ -34,7 +34,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       title={t('settings.deletion.title')}
       subtitle={t('settings.deletion.subtitle')}
       form={form}
-      submitLabel={t('settings.deletion.action')}
+      submitLabel={t('settings.deletion.confirm')}
       isSubmitDisabled={!isConfirmed}
       onSubmit={() => manager.deleteAccount(session)}
       onClose={onClose}

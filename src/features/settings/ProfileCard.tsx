@@ -28,7 +28,7 @@ export function ProfileCard() {
         title={<Text variant="cardTitle">{displayName}</Text>}
         subtitle={
           <>
-            <Text variant="secondary">{describeLastSync(strava, now)}</Text>
+            <Text variant="secondary">{describeStravaSync(strava, now)}</Text>
             {!isOnline && <Text variant="caption">{t('settings.strava.resyncOffline')}</Text>}
           </>
         }
@@ -62,7 +62,7 @@ function ResyncButton({ isDisabled }: { isDisabled: boolean }) {
   );
 }
 
-function describeLastSync({ status, lastSyncedAt }: Account['strava'], now: Date): string {
+function describeStravaSync({ status, lastSyncedAt }: Account['strava'], now: Date): string {
   if (status === 'syncing') return t('settings.strava.syncing');
   if (lastSyncedAt === null) return t('settings.strava.neverSynced');
   const time = formatTime(lastSyncedAt);

@@ -19,7 +19,7 @@ export const presets = {
     summary_zero: '{{kind}} · not in use',
     summary_one: '{{kind}} · on {{count}} chain',
     summary_other: '{{kind}} · on {{count, number}} chains',
-    catalogHint: 'See how far known products last',
+    catalogHint: 'How far each product lasts',
     emptyTitle: 'No presets yet',
     emptyMessage:
       'A preset is a wax or lube and how far it lasts. Give one to a chain, and you’re warned before it runs out.',

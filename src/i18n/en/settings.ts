@@ -54,6 +54,7 @@ export const settings = {
     },
     word: 'DELETE',
     field: 'Type DELETE to confirm',
+    confirm: 'Delete for good',
     done: 'Your account and all its data have been deleted.',
   },
   version: 'Quietlink {{version}}',

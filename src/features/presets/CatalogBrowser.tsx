@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChainKind } from '@/api/types';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Text } from '@/components/Text';
+
+import { CatalogResults } from './CatalogResults';
+import { CatalogSearchField } from './CatalogSearchField';
+import { NewPresetButton } from './NewPresetButton';
+import type { ProductHandlers } from './ProductList';
+
+const KIND_FILTERS = ['all', 'wax', 'oil'] as const;
+
+interface CatalogBrowserProps extends ProductHandlers {
+  /** Replaces the filter, when the preset is for one chain. */
+  fixedKind?: ChainKind;
+}
+
+/** The content of both the Catalogue screen and the picker's catalogue sheet. */
+export function CatalogBrowser({ fixedKind, ...handlers }: CatalogBrowserProps) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [kind, setKind] = useState<ChainKind | 'all'>(fixedKind ?? 'all');
+  return (
+    <>
+      <CatalogSearchField autoFocus={fixedKind !== undefined} query={query} onChange={setQuery} />
+      {!fixedKind && (
+        <SegmentedControl
+          accessibilityLabel={t('presets.catalog.filter')}
+          options={KIND_FILTERS.map((value) => ({ value, label: t(`presets.kind.${value}`) }))}
+          selection={kind}
+          onSelect={setKind}
+        />
+      )}
+      <CatalogResults query={query} kind={kind} {...handlers} />
+      <NewPresetButton
+        label={t('presets.catalog.notListed')}
+        initialName={query}
+        initialKind={kind === 'all' ? undefined : kind}
+        isKindFixed={fixedKind !== undefined}
+        onSaved={handlers.onPresetCreated}
+      />
+      <Text variant="caption">{t('presets.catalog.disclaimer')}</Text>
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+
+import { expect, signIn, test } from './support';
+
+async function savePreset(page: Page) {
+  await page.getByRole('button', { name: 'Save preset' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('a 200 mi preset stores 321,869 m, also after it is saved untouched in km', async ({
+  page,
+  rider,
+}) => {
+  await rider.api.client.PATCH('/v1/me', { body: { unit: 'mi' } });
+  await signIn(page, rider.athlete);
+  await page.getByRole('tab', { name: 'Presets' }).click();
+
+  await page.getByRole('button', { name: 'New preset' }).click();
+  await expect(page.getByLabel('Name', { exact: true })).toBeFocused();
+  await page.getByLabel('Name', { exact: true }).fill('Race wax');
+  await page.getByLabel('Reapply every').fill('200');
+  await savePreset(page);
+  expect((await rider.api.getAccount()).presets).toMatchObject([{ intervalM: 321_869 }]);
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('radio', { name: 'Kilometres' }).click();
+  await page.getByRole('tab', { name: 'Presets' }).click();
+  await page.getByRole('button', { name: /^Race wax.*322/ }).click();
+  await savePreset(page);
+  expect((await rider.api.getAccount()).presets).toMatchObject([{ intervalM: 321_869 }]);
+});
+
+test('a typed distance of 622 mi states the limit in miles, and 621 mi is stored', async ({
+  page,
+  rider,
+}) => {
+  await rider.api.client.PATCH('/v1/me', { body: { unit: 'mi' } });
+  const bike = await rider.api.createBike();
+  await signIn(page, rider.athlete);
+  await page.getByRole('button', { name: /^Road Bike/ }).click();
+  await page.getByRole('button', { name: 'Add distance', exact: true }).click();
+  const sheet = page.getByRole('dialog', { name: 'Add distance' });
+
+  await sheet.getByLabel('Distance', { exact: true }).fill('622');
+  await sheet.getByRole('button', { name: 'Save distance' }).click();
+  await expect(sheet.getByText('Enter a distance up to 621 mi')).toBeVisible();
+
+  await sheet.getByLabel('Distance', { exact: true }).fill('621');
+  await sheet.getByRole('button', { name: 'Save distance' }).click();
+  await expect.poll(async () => (await rider.api.getBike(bike.id)).odometerM).toBe(999_403);
+});
+
+test('changing a preset from 300 to 250 km makes a chain at 240 km due, for its helper too', async ({
+  page,
+  secondPage,
+  rider,
+  secondRider,
+}) => {
+  const preset = await rider.api.createPreset({ intervalM: 300_000 });
+  const chain = { presetId: preset.id, distanceSinceApplyM: 240_000 };
+  await secondRider.api.joinBike(await rider.api.createBike({ chain }));
+  await signIn(secondPage, secondRider.athlete);
+  await expect(secondPage.getByText('240 / 300 km')).toBeVisible();
+  await signIn(page, rider.athlete);
+
+  await page.getByRole('tab', { name: 'Presets' }).click();
+  await page.getByRole('button', { name: /^Hot wax/ }).click();
+  await page.getByLabel('Reapply every').fill('250');
+  await savePreset(page);
+
+  await page.getByRole('tab', { name: 'Garage' }).click();
+  await expect(page.getByText('Wax due', { exact: true })).toBeVisible();
+  await expect(secondPage.getByText('Wax due', { exact: true })).toBeVisible();
+});
+
+test('a product found from the Log sheet becomes the chain’s preset', async ({ page, rider }) => {
+  await rider.api.createBike({ chain: { kind: 'oil' } });
+  await signIn(page, rider.athlete);
+  await page.getByRole('button', { name: /^Log oil/ }).click();
+
+  await page.getByRole('button', { name: 'Lube: Choose' }).click();
+  await page.getByRole('button', { name: 'Search the catalogue' }).click();
+  await page.getByLabel('Brand or product').fill('Zéfal');
+  await page.getByRole('button', { name: /^Dry Lube Zefal/ }).click();
+  await page.getByRole('button', { name: 'Save oil' }).click();
+
+  await expect(page.getByText('0 / 150 km')).toBeVisible();
+  expect((await rider.api.getAccount()).presets).toMatchObject([
+    { name: 'Zefal Dry Lube', kind: 'oil', intervalM: 150_000, catalogId: 'zefal-dry-lube' },
+  ]);
+});

@@ -1,0 +1,63 @@
+import { checkScreen, expect, setNotificationPermission, signIn, test } from '../support';
+
+test('settings', async ({ page, context, rider, secondRider }) => {
+  await rider.importBike();
+  await rider.api.joinBike(await secondRider.api.createBike({ name: 'Town Bike' }));
+  await signIn(page, rider.athlete);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await checkScreen(page, 'settings');
+
+  await page.getByText(/^Quietlink \d/).scrollIntoViewIfNeeded();
+  await checkScreen(page, 'settings-end');
+
+  await page.getByRole('button', { name: 'Export service history' }).click();
+  await checkScreen(page, 'settings-export-sheet');
+  await page.keyboard.press('Escape');
+
+  await context.setOffline(true);
+  await page.getByRole('radio', { name: 'Miles' }).click();
+  await checkScreen(page, 'settings-offline');
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await checkScreen(page, 'sign-out-dialog');
+  await page.getByRole('button', { name: 'Stay signed in' }).click();
+
+  await context.setOffline(false);
+  await page.getByRole('button', { name: 'Delete everything' }).click();
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await checkScreen(page, 'delete-account-sheet');
+
+  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await expect(page.getByText('Your account and all its data have been deleted.')).toBeVisible();
+  await checkScreen(page, 'sign-in-after-deletion');
+});
+
+test('settings with a long name, a rate limit and alerts off', async ({
+  page,
+  createRider,
+  strava,
+}) => {
+  const rider = await createRider({
+    firstName: 'Maximiliana Wilhelmina Alexandra',
+    lastName: 'Featherstonehaugh-Cholmonde',
+  });
+  await rider.importBike();
+  await strava.setFaults({ isRateLimited: true });
+  await rider.api.syncStrava();
+  await setNotificationPermission(page, 'denied');
+  await signIn(page, rider.athlete);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await checkScreen(page, 'settings-notices');
+});
+
+test('crash screen', async ({ page, pageErrors, rider }) => {
+  await page.route('**/v1/catalog', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { products: [null] } }),
+  );
+  await signIn(page, rider.athlete);
+  await page.getByRole('tab', { name: 'Presets' }).click();
+  await page.getByRole('button', { name: 'Search the catalogue' }).click();
+  await expect(page.getByRole('button', { name: 'Restart' })).toBeVisible();
+  await checkScreen(page, 'crash');
+  expect(pageErrors.splice(0)).toHaveLength(1);
+});
