@@ -46,7 +46,7 @@ export function ListRow({
   isDisabled,
 }: ListRowProps) {
   // The width below which `trailing` wraps grows with the text, so that no word is split.
-  const flexBasis = 80 + 70 * useWindowDimensions().fontScale;
+  const flexBasis = 70 + 74 * useWindowDimensions().fontScale;
   const content = (
     <Row wrap justify="flex-end" style={styles.row}>
       <Row gap="medium" style={[styles.main, { flexBasis }]}>

@@ -25,7 +25,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/theme';
 
-import { Column } from './Layout';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 const ANIMATION = { duration: 220 };
@@ -155,12 +156,22 @@ export function Sheet({
                 gap="medium"
                 style={[styles.content, { paddingBottom: footerHeight + spacing.small }]}
               >
-                <Column>
-                  <Text variant="title" role="heading">
-                    {title}
-                  </Text>
-                  {subtitle && <Text variant="secondary">{subtitle}</Text>}
-                </Column>
+                <Row>
+                  <Column fill>
+                    <Text variant="title" role="heading">
+                      {title}
+                    </Text>
+                    {subtitle && <Text variant="secondary">{subtitle}</Text>}
+                  </Column>
+                  {/* A full-height sheet leaves no backdrop to tap. */}
+                  {isFullHeight && (
+                    <IconButton
+                      icon="close"
+                      accessibilityLabel={t('common.cancel')}
+                      onPress={dismissSheet}
+                    />
+                  )}
+                </Row>
                 {children}
               </Column>
             </BottomSheetScrollView>
@@ -205,6 +216,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.controlBorder,
   },
   content: { paddingHorizontal: spacing.page },
-  footer: { backgroundColor: colors.cardBackground },
+  footer: { minHeight: spacing.small, backgroundColor: colors.cardBackground },
   footerContent: { padding: spacing.page, paddingTop: spacing.small },
 });

@@ -52,7 +52,10 @@ describe('with a DSN', () => {
 
   test.each([
     ['message', () => new Error('no bike has the code K7M4QX')],
-    ['multi-line message', () => new Error('cannot open\nquietlink://join/K7M4QX')],
+    [
+      'multi-line message',
+      () => new Error('failed\nK7M4QX is not valid on https://api.quietlink.test'),
+    ],
     ['cause', () => new Error('failed', { cause: new Error('K7M4QX') })],
     ['thrown object', () => ({ shareCode: 'K7M4QX' })],
   ])('a report holds nothing of a %s', async (_name, createError) => {

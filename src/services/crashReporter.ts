@@ -46,7 +46,7 @@ function removeUserData(event: ErrorEvent): ErrorEvent {
 
 /** A message can quote a URL, a token or a user's text. The type and stack trace locate the fault. */
 function removeErrorMessage({ type, mechanism, stacktrace }: Exception): Exception {
-  // The SDK parses a URL in a multi-line message as a frame, which has no line number.
-  const frames = stacktrace?.frames?.filter((frame) => frame.lineno !== undefined);
+  // The SDK parses a URL in a multi-line message as a frame, which has no column number.
+  const frames = stacktrace?.frames?.filter((frame) => frame.colno !== undefined);
   return { type, mechanism, stacktrace: { frames } };
 }

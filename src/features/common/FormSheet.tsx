@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { describeError } from '@/api/errors';
@@ -21,6 +21,8 @@ interface FormSheetProps<Values extends FieldValues, Output> extends Pick<
   requiresConnection?: boolean;
   isSubmitDisabled?: boolean;
   isCritical?: boolean;
+  /** A field that follows long content. It stays with the buttons, above the keyboard. */
+  footerField?: ReactNode;
 }
 
 /** A sheet with Cancel and Save, which asks before it discards edits. */
@@ -31,6 +33,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   requiresConnection,
   isSubmitDisabled,
   isCritical,
+  footerField,
   ...sheetProps
 }: FormSheetProps<Values, Output>) {
   const sheetRef = useRef<SheetHandle>(null);
@@ -62,6 +65,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   const askToDiscard = isDirty ? () => setIsConfirmingDiscard(true) : undefined;
   const footer = (
     <>
+      {footerField}
       {isBlocked && <ConnectionRequiredBanner />}
       {!isBlocked && errorMessage && <ErrorBanner message={errorMessage} />}
       <ActionPair

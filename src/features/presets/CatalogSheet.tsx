@@ -30,7 +30,11 @@ export function CatalogSheet({ kind, onSelect, onClose }: CatalogSheetProps) {
       subtitle={t('presets.catalog.subtitle')}
       onClose={onClose}
     >
-      <CatalogBrowser fixedKind={kind} onPresetCreated={selectPreset} onPresetFound={selectPreset} />
+      <CatalogBrowser
+        fixedKind={kind}
+        onPresetCreated={selectPreset}
+        onPresetFound={selectPreset}
+      />
     </Sheet>
   );
 }

@@ -48,7 +48,7 @@ export function PresetField({ kind, value, onChange, bike, ...fieldProps }: Pres
       {isOpen && (
         <PresetPickerSheet
           kind={kind}
-          choices={listPresetChoices(kind, ownPresets, bike)}
+          initialChoices={listPresetChoices(kind, ownPresets, bike)}
           selection={selection}
           onSelect={selectPreset}
           onClose={() => setIsOpen(false)}

@@ -21,7 +21,8 @@ import { useCatalog } from './useCatalog';
 
 interface PresetPickerSheetProps {
   kind: ChainKind;
-  choices: Preset[];
+  /** Read once, so that a tapped product's row stays mounted while it becomes a preset. */
+  initialChoices: Preset[];
   selection: Preset | undefined;
   onSelect: (preset: Preset) => void;
   onClose: () => void;
@@ -29,7 +30,7 @@ interface PresetPickerSheetProps {
 
 export function PresetPickerSheet({
   kind,
-  choices,
+  initialChoices,
   selection,
   onSelect,
   onClose,
@@ -38,6 +39,7 @@ export function PresetPickerSheet({
   const user = useUser();
   const { products, isLoading } = useCatalog();
   const sheetRef = useRef<SheetHandle>(null);
+  const [choices] = useState(initialChoices);
   const [isCatalogOpen, setIsCatalogOpen] = useState(false);
   const hasChoices = choices.length > 0;
   const choicesTitle = choices.every((preset) => preset.userId === user.id)

@@ -36,6 +36,16 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       form={form}
       submitLabel={t('settings.deletion.confirm')}
       isSubmitDisabled={!isConfirmed}
+      footerField={
+        <FormTextField
+          control={form.control}
+          name="confirmation"
+          label={t('settings.deletion.field')}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      }
       onSubmit={() => manager.deleteAccount(session)}
       onClose={onClose}
     >
@@ -52,14 +62,6 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
           ))}
         </Column>
       ))}
-      <FormTextField
-        control={form.control}
-        name="confirmation"
-        label={t('settings.deletion.field')}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-      />
     </FormSheet>
   );
 }

@@ -80,6 +80,7 @@ test('preset picker', async ({ page, rider }) => {
   await checkScreen(page, 'preset-picker');
 
   await page.getByRole('button', { name: 'Search the catalogue' }).click();
+  await expect(page.getByLabel('Brand or product')).toBeFocused();
   await page.getByLabel('Brand or product').fill('squirt');
   await checkScreen(page, 'preset-picker-catalog');
 

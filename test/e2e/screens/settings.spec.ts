@@ -24,9 +24,9 @@ test('settings', async ({ page, context, rider, secondRider }) => {
 
   await context.setOffline(false);
   await page.getByRole('button', { name: 'Delete everything' }).click();
-  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await checkScreen(page, 'delete-account-sheet');
 
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await page.getByRole('button', { name: 'Delete for good' }).click();
   await expect(page.getByText('Your account and all its data have been deleted.')).toBeVisible();
   await checkScreen(page, 'sign-in-after-deletion');
