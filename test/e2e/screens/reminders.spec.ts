@@ -1,7 +1,16 @@
-import { checkScreen, expect, getPastTimestamp, test, type Rider } from '../support';
-import { getReminderCard, openReminder, openReminders, pickDate } from '../support/reminders';
+import {
+  checkScreen,
+  expect,
+  getPastTimestamp,
+  getReminderCard,
+  openReminder,
+  openReminders,
+  pickDate,
+  test,
+  type Rider,
+} from '../support';
 
-const LONG_LABEL = 'Rear, sintered compound with cooling fins, for the wet months'.slice(0, 60);
+const LONG_LABEL = 'Rear, sintered compound with cooling fins, for winter riding';
 const LONG_NICKNAME = 'Alex from the Tuesday evening chain gang';
 
 async function createBikeWithReminders({ api }: Rider) {

@@ -14,3 +14,4 @@ export {
 export type { Rider } from './rider';
 export { approveConsent, openConsentPage, signIn } from './sign-in';
 export { getBikeCard, pressSyncButton } from './garage';
+export { getReminderCard, openReminder, openReminders, pickDate } from './reminders';
