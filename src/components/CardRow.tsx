@@ -3,20 +3,18 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Row } from './Layout';
 
-/** Content with buttons beside it. Where both do not fit, the buttons fill a line of their own. */
+/** Content with buttons beside it. A button that does not fit moves to the next line. */
 export function CardRow({ buttons, children }: PropsWithChildren<{ buttons: ReactNode }>) {
+  // The buttons get no row of their own: Yoga stretches a row with a growing child to full width.
   return (
     <Row wrap>
       <Column style={styles.content}>{children}</Column>
-      <Row wrap style={styles.buttons}>
-        {buttons}
-      </Row>
+      {buttons}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  // On a shared line the content takes nearly all of the free space.
+  // So large that a button with `flexGrow: 1` grows only on a line without the content.
   content: { flexGrow: 1000, maxWidth: '100%' },
-  buttons: { flexGrow: 1, maxWidth: '100%' },
 });

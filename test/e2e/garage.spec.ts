@@ -1,4 +1,11 @@
-import { expect, getBikeCard, pressSyncButton, signIn, test } from './support';
+import {
+  expect,
+  expectDeliveredTitles,
+  getBikeCard,
+  pressSyncButton,
+  signIn,
+  test,
+} from './support';
 
 test('acceptance 1: a new account’s garage is empty and offers both add actions', async ({
   page,
@@ -29,6 +36,7 @@ test('acceptance 3: a synced 15 km ride takes a chain from 260 km to due', async
 
   await expect(getBikeCard(page)).toContainText('275 / 300 km');
   await expect(getBikeCard(page)).toContainText('Wax due');
+  await expectDeliveredTitles(page, ['Wax due: Road Bike']);
 });
 
 test('a wax is logged from the garage in two taps', async ({ page, rider }) => {

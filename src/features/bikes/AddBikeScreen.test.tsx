@@ -100,6 +100,20 @@ test('a retry repeats the failed request with the same ids', async () => {
   expect(secondRequest).toEqual(firstRequest);
 });
 
+test('the form closes when a sync brings a bike whose reply was lost', async () => {
+  const { createBike } = await openAddBike();
+  const storeBike = createBike.getMockImplementation();
+  createBike.mockImplementationOnce((request) => {
+    storeBike(request);
+    throw new TypeError('Network request failed');
+  });
+  await fillRequiredFields();
+
+  await pressControl('Save bike');
+
+  expect(screen.getByTestId('bike-card')).toHaveTextContent(/^Tandem/);
+});
+
 test('offline, Save is disabled and says why', async () => {
   const { services } = await openAddBike();
   await fillRequiredFields();

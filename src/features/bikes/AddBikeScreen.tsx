@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -16,7 +16,7 @@ import { INITIAL_DISTANCE_RANGE } from '@/domain/limits';
 import { DistanceField } from '@/features/common/DistanceField';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
-import { useUnit } from '@/sync/queries';
+import { useBike, useUnit } from '@/sync/queries';
 
 import { useCreateBike } from './bikeMutations';
 import { createBikeNameSchema, createChainSetupSchema } from './bikeSchemas';
@@ -45,12 +45,11 @@ export function AddBikeScreen({ navigation }: RootScreenProps<'AddBike'>) {
     field: { ref: chainRef, value: chain, onChange: setChain },
   } = useController({ control, name: 'chain' });
 
-  function saveBike(values: z.output<typeof schema>) {
-    createBike.mutate(
-      { id: bikeId, ...values },
-      { onSuccess: ({ name }) => showToast({ message: t('bikes.add.saved', { name }) }) },
-    );
-  }
+  // Read from the cache, because a sync also brings a bike whose reply was lost.
+  const savedName = useBike(bikeId)?.name;
+  useEffect(() => {
+    if (savedName) showToast({ message: t('bikes.add.saved', { name: savedName }) });
+  }, [savedName, t]);
 
   const footer = (
     <SaveFooter
@@ -58,7 +57,7 @@ export function AddBikeScreen({ navigation }: RootScreenProps<'AddBike'>) {
       disabledReason={chain ? undefined : t('bikes.chainSetup.kindRequired')}
       failure={createBike.error && { message: describeError(createBike.error) }}
       isLoading={createBike.isPending}
-      onPress={handleSubmit(saveBike)}
+      onPress={handleSubmit((values) => createBike.mutate({ id: bikeId, ...values }))}
     />
   );
 
@@ -96,7 +95,7 @@ export function AddBikeScreen({ navigation }: RootScreenProps<'AddBike'>) {
         </Card>
         <Text variant="secondary">{t('bikes.add.linkHint')}</Text>
       </ScreenScrollView>
-      <FormExit hasInput={formState.isDirty} isSaved={createBike.isSuccess} />
+      <FormExit hasInput={formState.isDirty} isSaved={savedName !== undefined} />
     </Screen>
   );
 }

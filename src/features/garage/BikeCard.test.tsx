@@ -27,7 +27,7 @@ async function logWax() {
 test('a due chain shows its status, counter and remaining distance', async () => {
   await renderApp({ bikes: [buildBike({ chains: [dueChain] })] });
 
-  expect(getCard()).toHaveTextContent(/Chain A · Hot wax.*Wax due.*275 \/ 300 km.*25 km left/);
+  expect(getCard()).toHaveTextContent(/Wax due.*Chain A · Hot wax.*275 \/ 300 km.*25 km left/);
 });
 
 test('a chain on track shows its expected due date', async () => {

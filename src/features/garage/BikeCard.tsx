@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { Column, Row } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { NameText } from '@/components/NameText';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -15,26 +14,23 @@ import { formatDistance } from '@/domain/units';
 import { ChainStatusTag } from '@/features/chains/ChainStatusTag';
 import { joinDetails } from '@/features/chains/describeChain';
 import { useNicknames, useUnit } from '@/sync/queries';
-import { sizes } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { CardNote } from './CardNote';
-import type { CardProps } from './cardProps';
+import type { BikeCardProps } from './cardProps';
 import { FittedChainSummary } from './FittedChainSummary';
 import { NoChainSummary } from './NoChainSummary';
-
-const MIN_NAME_WIDTH = 140;
 
 /** Memoised: an unchanged bike keeps its identity across syncs, so its card does not render. */
 export const BikeCard = memo(function BikeCard({
   bike,
   isGlowing,
   onOpenSheet,
-}: CardProps & { isGlowing: boolean }) {
+}: BikeCardProps & { isGlowing: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const nicknames = useNicknames();
   const unit = useUnit();
-  const { fontScale } = useWindowDimensions();
   const chain = findFittedChain(bike);
   const preset = chain && findChainPreset(bike, chain);
   const openBike = () => navigation.navigate('Bike', { bikeId: bike.id });
@@ -49,18 +45,16 @@ export const BikeCard = memo(function BikeCard({
   return (
     <Touchable role="none" accessible={false} tabIndex={-1} onPress={openBike}>
       <Card testID="bike-card" isGlowing={isGlowing} style={styles.card}>
-        <Touchable accessibilityHint={t('garage.card.openHint')} onPress={openBike}>
-          <Row wrap style={styles.heading}>
-            <Column style={[styles.names, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
-              <NameText name={getBikeName(bike, nicknames)} />
-              <Text variant="secondary">{getSubtitle()}</Text>
-            </Column>
-            {chain ? (
-              <ChainStatusTag chain={chain} status={getChainStatus(chain, preset)} />
-            ) : (
-              <Icon name="chevron-right" />
-            )}
+        <Touchable
+          accessibilityHint={t('garage.card.openHint')}
+          onPress={openBike}
+          style={styles.heading}
+        >
+          <Row justify="space-between" style={styles.nameRow}>
+            <NameText name={getBikeName(bike, nicknames)} />
+            {chain && <ChainStatusTag chain={chain} status={getChainStatus(chain, preset)} />}
           </Row>
+          <Text variant="secondary">{getSubtitle()}</Text>
         </Touchable>
         {chain ? (
           <FittedChainSummary bike={bike} chain={chain} onOpenSheet={onOpenSheet} />
@@ -76,7 +70,8 @@ export const BikeCard = memo(function BikeCard({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingTop: 12 },
-  heading: { minHeight: sizes.touchTarget, alignContent: 'center' },
-  names: { flexGrow: 1, flexShrink: 1 },
+  card: { gap: 10 },
+  heading: { minHeight: sizes.touchTarget, marginBottom: -spacing.tiny },
+  // Beside a long name the tag moves above it, which keeps the name with its subtitle.
+  nameRow: { flexWrap: 'wrap-reverse' },
 });

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Bike } from '@/api/types';
 import { Button, type ButtonProps } from '@/components/Button';
 import { useBikeLabel } from '@/features/chains/useBikeLabel';
 import { useUnit } from '@/sync/queries';
+import { spacing } from '@/theme';
 
-import type { CardProps } from './cardProps';
+import type { BikeCardProps } from './cardProps';
 
 /** Every card has the same buttons, so screen readers also get the bike's name. */
 export function CardButton({ bike, accessibilityLabel, ...props }: ButtonProps & { bike: Bike }) {
@@ -22,7 +24,7 @@ export function CardButton({ bike, accessibilityLabel, ...props }: ButtonProps &
 }
 
 /** Renders nothing on a bike that takes its distance from Strava. */
-export function AddDistanceButton({ bike, onOpenSheet }: CardProps) {
+export function AddDistanceButton({ bike, onOpenSheet }: BikeCardProps) {
   const { t } = useTranslation();
   const unit = useUnit();
   if (bike.stravaLinkStatus !== 'none') return null;
@@ -33,6 +35,11 @@ export function AddDistanceButton({ bike, onOpenSheet }: CardProps) {
       label={t(`common.unit.${unit}`)}
       accessibilityLabel={t('bikes.distance.title')}
       onPress={() => onOpenSheet({ name: 'distance', bikeId: bike.id })}
+      style={styles.addDistance}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  addDistance: { gap: 2, paddingLeft: 6, paddingRight: spacing.small },
+});

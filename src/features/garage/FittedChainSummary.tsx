@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Chain } from '@/api/types';
+import type { ButtonProps } from '@/components/Button';
 import { CardRow } from '@/components/CardRow';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
@@ -22,9 +23,9 @@ import { useUnit } from '@/sync/queries';
 import { BikeTags } from './BikeTags';
 import { AddDistanceButton, CardButton } from './CardButton';
 import { CardNote } from './CardNote';
-import type { CardProps } from './cardProps';
+import type { BikeCardProps } from './cardProps';
 
-export function FittedChainSummary({ bike, chain, onOpenSheet }: CardProps & { chain: Chain }) {
+export function FittedChainSummary({ bike, chain, onOpenSheet }: BikeCardProps & { chain: Chain }) {
   const { t } = useTranslation();
   const now = useNow();
   const unit = useUnit();
@@ -32,15 +33,33 @@ export function FittedChainSummary({ bike, chain, onOpenSheet }: CardProps & { c
   const preset = findChainPreset(bike, chain);
   const status = getChainStatus(chain, preset);
   const isDue = status === 'due' || status === 'overdue';
-  const readyChain = isDue ? findReadyChain(bike) : undefined;
   const nextRideWarning = preset && !isDue && describeNextRideWarning(bike, chain, preset, unit);
-  const outlook = preset
+  const statusDetail = preset
     ? joinDetails(
         describeRemainingDistance(chain, preset, unit),
         describeExpectedDate(chain, preset, now),
       )
     : t('garage.card.noPreset');
 
+  function getSecondaryAction(): ButtonProps | null {
+    if (!preset) {
+      return {
+        variant: 'tinted',
+        icon: 'bell-plus-outline',
+        label: t('chains.preset.set'),
+        onPress: () => onOpenSheet({ name: 'preset', bikeId: bike.id, chainId: chain.id }),
+      };
+    }
+    const readyChain = isDue && findReadyChain(bike);
+    if (!readyChain) return null;
+    return {
+      icon: 'swap-horizontal',
+      label: t('chains.fit.named', { chain: readyChain.label }),
+      onPress: () => fitChain(readyChain),
+    };
+  }
+
+  const secondaryAction = getSecondaryAction();
   const logButton = (
     <CardButton
       bike={bike}
@@ -58,40 +77,25 @@ export function FittedChainSummary({ bike, chain, onOpenSheet }: CardProps & { c
         buttons={
           <>
             <AddDistanceButton bike={bike} onOpenSheet={onOpenSheet} />
-            {!readyChain && logButton}
+            {!secondaryAction && logButton}
           </>
         }
       >
         <ChainCounter bike={bike} chain={chain} variant="cardCounter" />
       </CardRow>
-      <ChainProgress bike={bike} chain={chain} size="medium" />
+      {preset && <ChainProgress bike={bike} chain={chain} size="medium" />}
       <Row wrap>
         <Text variant="secondary" style={styles.grow}>
-          {outlook}
+          {statusDetail}
         </Text>
         <BikeTags bike={bike} />
       </Row>
       {nextRideWarning && <CardNote icon="road-variant" text={nextRideWarning} />}
-      {readyChain && (
+      {secondaryAction && (
         <Row wrap align="stretch">
-          <CardButton
-            bike={bike}
-            icon="swap-horizontal"
-            label={t('chains.fit.named', { chain: readyChain.label })}
-            onPress={() => fitChain(readyChain)}
-            style={styles.grow}
-          />
+          <CardButton bike={bike} style={styles.grow} {...secondaryAction} />
           {logButton}
         </Row>
-      )}
-      {!preset && (
-        <CardButton
-          bike={bike}
-          variant="tinted"
-          icon="bell-plus-outline"
-          label={t('chains.preset.set')}
-          onPress={() => onOpenSheet({ name: 'preset', bikeId: bike.id, chainId: chain.id })}
-        />
       )}
     </>
   );

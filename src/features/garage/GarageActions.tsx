@@ -32,5 +32,5 @@ export function GarageActions() {
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, paddingHorizontal: spacing.small },
+  action: { flexGrow: 1, minWidth: '26%', paddingHorizontal: spacing.small },
 });

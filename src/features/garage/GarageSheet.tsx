@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { DistanceSheet } from '@/features/bikes/DistanceSheet';
 import { ChainPresetSheet } from '@/features/chains/ChainPresetSheet';
 import { FitChainSheet } from '@/features/chains/FitChainSheet';
@@ -11,6 +13,10 @@ export type SheetRequest =
 /** The sheet that a card asked for. It lives outside the list, whose rows can unmount. */
 export function GarageSheet({ request, onClose }: { request: SheetRequest; onClose: () => void }) {
   const bike = useBike(request.bikeId);
+  useEffect(() => {
+    if (!bike) onClose();
+  }, [bike, onClose]);
+
   if (!bike) return null;
   switch (request.name) {
     case 'distance':

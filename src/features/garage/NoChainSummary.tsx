@@ -8,9 +8,9 @@ import { Text } from '@/components/Text';
 
 import { BikeTags } from './BikeTags';
 import { AddDistanceButton, CardButton } from './CardButton';
-import type { CardProps } from './cardProps';
+import type { BikeCardProps } from './cardProps';
 
-export function NoChainSummary({ bike, onOpenSheet }: CardProps) {
+export function NoChainSummary({ bike, onOpenSheet }: BikeCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const action = bike.chains.some((chain) => chain.state === 'shelf')

@@ -11,12 +11,9 @@ export function needsAttention(bike: Bike, now: Date): boolean {
 /** The user's own bikes outrank shared ones. Among equals, the first in `bikes` is returned. */
 export function findMostUrgentBike(bikes: Bike[], now: Date): Bike | undefined {
   return bikes
-    .filter((bike) => needsAttention(bike, now))
-    .sort(
-      (a, b) =>
-        Number(b.role === 'owner') - Number(a.role === 'owner') ||
-        getPriority(b, now) - getPriority(a, now),
-    )[0];
+    .map((bike) => ({ bike, isOwn: bike.role === 'owner', priority: getPriority(bike, now) }))
+    .filter(({ priority }) => priority > PRIORITIES.none)
+    .sort((a, b) => Number(b.isOwn) - Number(a.isOwn) || b.priority - a.priority)[0]?.bike;
 }
 
 function getPriority(bike: Bike, now: Date): number {

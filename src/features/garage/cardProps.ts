@@ -2,7 +2,7 @@ import type { Bike } from '@/api/types';
 
 import type { SheetRequest } from './GarageSheet';
 
-export interface CardProps {
+export interface BikeCardProps {
   bike: Bike;
   onOpenSheet: (request: SheetRequest) => void;
 }

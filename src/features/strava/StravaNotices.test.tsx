@@ -27,7 +27,7 @@ test('a failed Strava sync says that it is retried', async () => {
 });
 
 test.each([
-  ['rides', 'None of your rides is counted.'],
+  ['rides', 'Your rides aren’t counted.'],
   ['private_rides', 'Rides set to “Only You” aren’t counted.'],
 ])('the missing permission %s shows its cost', async (permission, expectedCost) => {
   await renderGarage({ missingPermissions: [permission] });

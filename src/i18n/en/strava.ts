@@ -19,7 +19,7 @@ export const strava = {
     },
     rides: {
       title: 'No permission to see your Strava rides',
-      cost: 'None of your rides is counted.',
+      cost: 'Your rides aren’t counted.',
     },
     private_rides: {
       title: 'No permission to see private rides',

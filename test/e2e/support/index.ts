@@ -3,6 +3,7 @@ export { expect } from '@playwright/test';
 export { getPastTimestamp } from '../../../dev/sample-data/dates';
 export { checkScreen } from './check-screen';
 export { endRateLimitPause, environment, test } from './fixtures';
+export { getBikeCard, pressSyncButton } from './garage';
 export {
   expectDeliveredTitles,
   launchFromNotification,
@@ -13,5 +14,4 @@ export {
 } from './notifications';
 export type { Rider } from './rider';
 export { approveConsent, openConsentPage, signIn } from './sign-in';
-export { getBikeCard, pressSyncButton } from './garage';
 export { getReminderCard, openReminder, openReminders, pickDate } from './reminders';
