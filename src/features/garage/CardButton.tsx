@@ -41,5 +41,5 @@ export function AddDistanceButton({ bike, onOpenSheet }: BikeCardProps) {
 }
 
 const styles = StyleSheet.create({
-  addDistance: { gap: 2, paddingLeft: 6, paddingRight: spacing.small },
+  addDistance: { flexGrow: 1, gap: 2, paddingLeft: 6, paddingRight: spacing.small },
 });
