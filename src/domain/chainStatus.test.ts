@@ -45,3 +45,10 @@ test('the suggested chain is the Ready one with the least total distance', () =>
 
   expect(findReadyChain(buildBike({ chains }))?.id).toBe('newer');
 });
+
+test('a worn-out chain is never suggested', () => {
+  const latestWear = { wearPercent: 0.5, at: getDaysAgo(1), totalDistanceM: 0 };
+  const bike = buildBike({ chains: [buildChain({ state: 'shelf', latestWear })] });
+
+  expect(findReadyChain(bike)).toBeUndefined();
+});

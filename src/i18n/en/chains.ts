@@ -144,7 +144,7 @@ export const chains = {
     retire: {
       title: 'Retire chain',
       effect: 'It can no longer be fitted. Its history stays, under Retired on the Chains tab.',
-      save: 'Retire chain',
+      save: 'Retire',
       saved: 'Retired {{chain}}',
     },
     leavesNoneFitted: 'This leaves the bike with no chain fitted.',

@@ -1,0 +1,36 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import type { Account, Bike, Chain } from '@/api/types';
+
+import { buildChain } from './factories';
+import { pressControl, renderApp } from './renderApp';
+
+export async function renderChainsTab(bike: Bike, account?: Account) {
+  const app = await renderApp({ bikes: [bike], account });
+  await pressControl(/^Road Bike/);
+  return {
+    ...app,
+    listSentEvents: () =>
+      app.server.listRequests('POST /v1/bikes/{bikeId}/events').map(({ body }) => body),
+  };
+}
+
+/** `buildShelfChain('B')` is a Ready "Chain B" with the id `chain-b`. */
+export function buildShelfChain(suffix: string, overrides: Partial<Chain> = {}): Chain {
+  return buildChain({
+    id: `chain-${suffix.toLowerCase()}`,
+    label: `Chain ${suffix}`,
+    state: 'shelf',
+    ...overrides,
+  });
+}
+
+/** Queries inside the card or sheet with this label. */
+export function getRegion(label: string) {
+  return within(screen.getByLabelText(label));
+}
+
+export async function pickDate(date: Date) {
+  await pressControl('When, date: Today');
+  fireEvent(screen.getByTestId('date-picker'), 'change', date);
+}
