@@ -33,14 +33,19 @@ export function SegmentedControl<Value extends string | number>({
   isProportional,
 }: SegmentedControlProps<Value>) {
   const isMultiple = Array.isArray(selection);
+  const selectedFlags = options.map(({ value }) =>
+    isMultiple ? selection.includes(value) : selection === value,
+  );
   return (
     <View
       role={isMultiple ? 'group' : 'radiogroup'}
       aria-label={accessibilityLabel}
       style={styles[variant]}
     >
-      {options.map(({ value, label, icon }) => {
-        const isSelected = isMultiple ? selection.includes(value) : selection === value;
+      {options.map(({ value, label, icon }, index) => {
+        const isSelected = selectedFlags[index];
+        const hasDivider =
+          variant === 'segments' && index > 0 && !isSelected && !selectedFlags[index - 1];
         const color = isSelected ? 'brandText' : 'textPrimary';
         return (
           <Touchable
@@ -56,6 +61,7 @@ export function SegmentedControl<Value extends string | number>({
               isSelected && styles.selected,
             ]}
           >
+            {hasDivider && <View style={styles.divider} />}
             {icon && <Icon name={icon} size={17} color={color} />}
             <Text color={color} style={styles.label}>
               {label}
@@ -93,6 +99,14 @@ const styles = StyleSheet.create({
     margin: -1,
     paddingHorizontal: spacing.tiny,
     borderColor: 'transparent',
+  },
+  divider: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 1,
+    backgroundColor: colors.divider,
   },
   proportional: { flexBasis: 'auto' },
   chip: { maxWidth: '100%', paddingHorizontal: 10, borderColor: colors.controlBorder },

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -8,10 +8,8 @@ export interface Stat {
   value: string;
 }
 
-const MIN_COLUMN_WIDTH = 76;
-
+/** Columns are sized by their text, so one that does not fit moves to the next line whole. */
 export function StatRow({ stats }: { stats: Stat[] }) {
-  const { fontScale } = useWindowDimensions();
   return (
     <Row wrap align="flex-end">
       {stats.map(({ label, value }) => (
@@ -20,7 +18,7 @@ export function StatRow({ stats }: { stats: Stat[] }) {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.stat, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}
+          style={styles.stat}
         >
           <Text variant="caption">{label}</Text>
           <Text variant="figure">{value}</Text>
@@ -31,5 +29,5 @@ export function StatRow({ stats }: { stats: Stat[] }) {
 }
 
 const styles = StyleSheet.create({
-  stat: { flexGrow: 1, gap: 2 },
+  stat: { flexGrow: 1, maxWidth: '100%', gap: 2 },
 });

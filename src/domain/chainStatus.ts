@@ -36,6 +36,11 @@ export function listShelfChains(bike: Bike): Chain[] {
   ];
 }
 
+/** A chain with nothing to keep is deleted instead. */
+export function canRetireChain(chain: Chain): boolean {
+  return chain.hasHistory || chain.totalDistanceM > 0;
+}
+
 export function isQuickLinkNearLimit(chain: Chain): boolean {
   return chain.quickLinkSplits >= QUICK_LINK_WARNING_SPLITS;
 }

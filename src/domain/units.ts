@@ -30,6 +30,12 @@ export function formatDistance(distanceM: number, unit: DistanceUnit): string {
   return t(`common.distance.${unit}`, { value: formatDistanceValue(distanceM, unit) });
 }
 
+/** Keeps one decimal at any size, for a list whose rows must add up: "101.5 km". */
+export function formatPreciseDistance(distanceM: number, unit: DistanceUnit): string {
+  const value = shortDistanceFormats[unit].format(convertFromMetres(distanceM, unit));
+  return t(`common.distance.${unit}`, { value });
+}
+
 /** A form field's initial text: no grouping, and too few decimals to look like a group. */
 export function formatDistanceInput(distanceM: number, unit: DistanceUnit): string {
   return String(Number(convertFromMetres(distanceM, unit).toFixed(1)));

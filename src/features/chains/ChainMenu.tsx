@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
-import { listShelfChains } from '@/domain/chainStatus';
+import { canRetireChain, listShelfChains } from '@/domain/chainStatus';
 import { useOfflineReason } from '@/features/common/ConnectionBanner';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
 
@@ -60,7 +60,7 @@ export function ChainMenu({ bike, chain, onAction, onClose }: ChainSheetProps & 
       label: t('chains.event.retire.title'),
       description: t('chains.detail.keepsHistory'),
       icon: EVENT_ICONS.retire,
-      isHidden: isHelper || !chain.hasHistory,
+      isHidden: isHelper || !canRetireChain(chain),
     },
     {
       action: 'delete',

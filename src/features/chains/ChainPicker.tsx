@@ -75,6 +75,7 @@ function ChainList({ bike, chains, selectedChains, isMultiple, onSelect }: Chain
   const { t } = useTranslation();
   const unit = useUnit();
   const [isExpanded, setIsExpanded] = useState(false);
+  const hasBothKinds = new Set(chains.map(({ kind }) => kind)).size > 1;
 
   function selectChain(chain: Chain) {
     onSelect(chain);
@@ -105,7 +106,7 @@ function ChainList({ bike, chains, selectedChains, isMultiple, onSelect }: Chain
                   role={isMultiple ? 'checkbox' : 'radio'}
                   label={formatOptionLabel(chain)}
                   description={joinDetails(
-                    t(`chains.kind.${chain.kind}`),
+                    hasBothKinds && t(`chains.kind.${chain.kind}`),
                     describeCounter(chain, preset, unit),
                   )}
                   trailing={<ChainStatusTag chain={chain} status={getChainStatus(chain, preset)} />}

@@ -31,7 +31,7 @@ test.each([
 
 test.each([
   [{ distanceSinceApplyM: 219_999 }, null],
-  [{ distanceSinceApplyM: 220_000 }, 'Your next long ride (80 km) would pass the interval'],
+  [{ distanceSinceApplyM: 220_000 }, 'Next long ride (80 km) would pass the interval'],
   [{ distanceSinceApplyM: 300_000 }, null],
   [{ distanceSinceApplyM: 250_000, state: 'shelf' }, null],
 ])('after an 80 km day, the next-ride warning of %j is %s', (fields, expected) => {

@@ -18,7 +18,7 @@ export const chains = {
     over: '{{distance}} over',
     dueAround: 'due around {{date}}',
     dueToday: 'could be due today',
-    nextRide: 'Your next long ride ({{distance}}) would pass the interval',
+    nextRide: 'Next long ride ({{distance}}) would pass the interval',
     applied: { wax: 'waxed {{date}}', oil: 'oiled {{date}}' },
     appliedToday: { wax: 'waxed today', oil: 'oiled today' },
   },
@@ -105,7 +105,7 @@ export const chains = {
   stats: {
     pace: 'Your pace',
     sharedPace: 'Riding pace',
-    perDay: '{{distance}}/day',
+    perDay: '{{rate, number(maximumSignificantDigits: 2)}} {{unit}}/day',
     sinceDegrease: 'Since degrease',
     splits: 'Quick link splits',
     total: 'Chain total',

@@ -5,7 +5,7 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListCard, ListRow } from '@/components/List';
 import { Text } from '@/components/Text';
-import { findChainPreset, isQuickLinkNearLimit } from '@/domain/chainStatus';
+import { canRetireChain, findChainPreset, isQuickLinkNearLimit } from '@/domain/chainStatus';
 import { formatDistance } from '@/domain/units';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
 import { useUnit } from '@/sync/queries';
@@ -36,7 +36,7 @@ export function ChainSettingsCard(props: ChainActionProps) {
         trailing={chevron}
         onPress={() => onAction('set_preset', chain)}
       />
-      {isOwner && chain.hasHistory && (
+      {isOwner && canRetireChain(chain) && (
         <ListRow
           leading={<IconTile icon={EVENT_ICONS.retire} tone="neutral" />}
           title={t('chains.event.retire.title')}

@@ -9,7 +9,7 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useNow } from '@/components/useNow';
 import { formatDay, formatTime } from '@/domain/dates';
-import { formatDistance } from '@/domain/units';
+import { formatPreciseDistance } from '@/domain/units';
 import { sumRideDistances } from '@/domain/weeklyDistances';
 import { useUnit } from '@/sync/queries';
 import { spacing } from '@/theme';
@@ -74,7 +74,7 @@ function RideList({ rides, counterM }: CounterRides) {
             label={t('chains.rides.showMore', { count: hiddenRides.length })}
             onPress={() => setRowCount(rowCount + PAGE_SIZE)}
           />
-          <Text variant="figure">{formatDistance(sumRideDistances(hiddenRides), unit)}</Text>
+          <Text variant="figure">{formatPreciseDistance(sumRideDistances(hiddenRides), unit)}</Text>
         </Row>
       )}
       {initialDistanceM > 0 && (
@@ -93,7 +93,7 @@ interface DistanceRowProps {
 }
 
 function DistanceRow({ label, detail, distanceM }: DistanceRowProps) {
-  const distance = formatDistance(distanceM, useUnit());
+  const distance = formatPreciseDistance(distanceM, useUnit());
   return (
     <Row
       justify="space-between"

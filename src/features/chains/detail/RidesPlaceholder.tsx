@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { describeError } from '@/api/errors';
 import { ErrorBanner } from '@/components/Banner';
@@ -37,7 +37,9 @@ export function RidesPlaceholder({ query, skeletonHeight }: RidesPlaceholderProp
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.skeleton, { height: skeletonHeight }]}
-    />
+    >
+      <ActivityIndicator aria-hidden color={colors.brand} />
+    </View>
   );
 }
 
@@ -51,5 +53,9 @@ export function RidesNotice({ icon, message }: { icon: IconName; message: string
 }
 
 const styles = StyleSheet.create({
-  skeleton: { borderRadius: radii.control, backgroundColor: colors.insetBackground },
+  skeleton: {
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.insetBackground,
+  },
 });

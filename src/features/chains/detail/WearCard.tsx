@@ -50,7 +50,7 @@ export function WearCard({ bike, chain, onAction }: ChainActionProps) {
         <Tag label={t(`chains.wear.status.${status}`)} {...APPEARANCES[status]} />
       </ChainCardHeading>
       <Row wrap justify="space-between">
-        <Text variant="counter">
+        <Text variant="headline" color={latestWear ? 'textPrimary' : 'textSecondary'}>
           {latestWear
             ? t('chains.wear.value', { percent: latestWear.wearPercent })
             : t('chains.wear.noValue')}
@@ -71,14 +71,15 @@ export function WearCard({ bike, chain, onAction }: ChainActionProps) {
         tone={APPEARANCES[status].tone}
         accessibilityLabel={t('chains.wear.progress')}
       />
-      <Text variant="secondary">
-        {latestWear
-          ? t('chains.wear.measured', {
-              date: formatShortDate(latestWear.at, now),
-              distance: formatDistance(latestWear.totalDistanceM, unit),
-            })
-          : t('chains.wear.unmeasured')}
-      </Text>
+      {latestWear && (
+        <Text variant="secondary">
+          {t('chains.wear.measured', {
+            date: formatShortDate(latestWear.at, now),
+            distance: formatDistance(latestWear.totalDistanceM, unit),
+          })}
+        </Text>
+      )}
+      {!latestWear && isInUse && <Text variant="secondary">{t('chains.wear.unmeasured')}</Text>}
       <FadingDivider />
       <StatRow stats={stats} />
     </Card>

@@ -24,7 +24,7 @@ import { RidesNotice, RidesPlaceholder } from './RidesPlaceholder';
 
 const MAX_BAR_HEIGHT = 112;
 const VALUE_LABEL_HEIGHT = 20;
-const VALUE_LABEL_WIDTH = 40;
+const VALUE_LABEL_WIDTH = 56;
 const CHART_HEIGHT = MAX_BAR_HEIGHT + VALUE_LABEL_HEIGHT;
 const AXIS_HEIGHT = 26;
 const BAR_GAP = 9;
@@ -84,14 +84,22 @@ function WeeklyBars({ distancesM, width }: { distancesM: number[]; width: number
   const maxDistanceM = Math.max(...distancesM);
   const lastIndex = distancesM.length - 1;
   const labelledIndexes = [distancesM.lastIndexOf(maxDistanceM), lastIndex];
-  const barWidth = (width - BAR_GAP) / distancesM.length - BAR_GAP;
+  const barWidth = (width + BAR_GAP) / distancesM.length - BAR_GAP;
   const bars = distancesM.map((distanceM, index): barDataItem => ({
     // In points. A week without rides keeps a stub, so that it still reads as a week.
     value: Math.max((distanceM / maxDistanceM) * MAX_BAR_HEIGHT, 2),
     frontColor: index === lastIndex ? colors.brand : colors.brandMuted,
     topLabelComponent: () =>
       labelledIndexes.includes(index) && (
-        <Text variant="caption" allowFontScaling={false} style={styles.valueLabel}>
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={1.25}
+          style={[
+            styles.valueLabel,
+            index === 0 && styles.firstLabel,
+            index === lastIndex && styles.lastLabel,
+          ]}
+        >
           {Math.round(convertFromMetres(distanceM, unit))}
         </Text>
       ),
@@ -106,7 +114,7 @@ function WeeklyBars({ distancesM, width }: { distancesM: number[]; width: number
       barBorderTopLeftRadius={4}
       barBorderTopRightRadius={4}
       spacing={BAR_GAP}
-      initialSpacing={BAR_GAP}
+      initialSpacing={0}
       endSpacing={0}
       topLabelContainerStyle={styles.valueLabelContainer}
       hideAxesAndRules
@@ -122,12 +130,14 @@ function WeeklyBars({ distancesM, width }: { distancesM: number[]; width: number
 }
 
 const styles = StyleSheet.create({
-  // One gap wider on each side, which leaves room for the labels of the outer bars.
-  chart: { height: CHART_HEIGHT, marginHorizontal: -BAR_GAP, pointerEvents: 'none' },
+  chart: { height: CHART_HEIGHT, pointerEvents: 'none' },
   valueLabelContainer: {
     top: -VALUE_LABEL_HEIGHT,
     height: VALUE_LABEL_HEIGHT,
     justifyContent: 'flex-start',
   },
   valueLabel: { width: VALUE_LABEL_WIDTH, maxWidth: VALUE_LABEL_WIDTH, textAlign: 'center' },
+  // The chart clips at its edges, so the labels of the outer bars extend inwards.
+  firstLabel: { alignSelf: 'flex-start', textAlign: 'left' },
+  lastLabel: { alignSelf: 'flex-end', textAlign: 'right' },
 });
