@@ -9,10 +9,10 @@ import {
   closeSheetWith,
   getChainCard,
   openChainsTab,
-  pickPastDate,
   pressButton,
 } from './support/chains';
 import { listDeliveredNotifications, listScheduledNotifications } from './support/notifications';
+import { pickDate } from './support/reminders';
 
 /** A Strava bike with Chain A fitted and Chain B on the shelf, both on a 300 km preset. */
 async function importRotation(rider: Rider, fittedChain: NewChain = {}, shelfChain: NewChain = {}) {
@@ -81,7 +81,7 @@ test('a late ride counts for the chain that was fitted before a backdated swap',
   const bike = await importRotation(rider);
   await openChainsTab(page, rider);
   await chooseChainAction(page, 'Chain B', /^Fit on an earlier date/);
-  await pickPastDate(page, 2);
+  await pickDate(page, 'When', getPastTimestamp(2));
   await closeSheetWith(page, 'Fit chain');
 
   await rider.addRide(bike, { distanceM: 40_000, startAt: getPastTimestamp(1) });

@@ -3,6 +3,7 @@ import { buildBike, buildChain, buildPreset, NOW } from '@test/factories';
 import {
   describeExpectedDate,
   describeNextRideWarning,
+  describePace,
   describeRemainingDistance,
 } from './describeChain';
 
@@ -38,4 +39,12 @@ test.each([
   const bike = buildBike({ maxRecentDailyDistanceM: 80_000 });
 
   expect(describeNextRideWarning(bike, buildChain(fields), preset, 'km')).toBe(expected);
+});
+
+test.each([
+  [0, '0 km/day'],
+  [3_428.57, '3.4 km/day'],
+  [29_678.57, '30 km/day'],
+])('a rate of %d m a day reads %s', (rateMPerDay, expected) => {
+  expect(describePace(buildChain({ rateMPerDay }), 'km')).toBe(expected);
 });

@@ -3,7 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { Bike, Chain, DistanceUnit, Preset } from '@/api/types';
 import { getChainStatus, getExpectedDueDate, getNextRideDistance } from '@/domain/chainStatus';
 import { formatShortDate } from '@/domain/dates';
-import { formatDistance, formatDistanceValue } from '@/domain/units';
+import { convertFromMetres, formatDistance, formatDistanceValue } from '@/domain/units';
 import { t } from '@/i18n';
 
 /** "Hot wax · waxed 29 Dec", from the parts that are present. */
@@ -65,6 +65,13 @@ export function describeNextRideWarning(
   return t('chains.counter.nextRide', {
     distance: formatDistance(bike.maxRecentDailyDistanceM, unit),
   });
+}
+
+/** "28 km/day", with a decimal only below 10. */
+export function describePace(chain: Chain, unit: DistanceUnit): string {
+  const exactRate = convertFromMetres(chain.rateMPerDay, unit);
+  const rate = Number(exactRate.toFixed(exactRate < 10 ? 1 : 0));
+  return t('chains.stats.perDay', { rate, unit: t(`common.unit.${unit}`) });
 }
 
 /** "waxed 29 Dec"; null before the first logged application. */

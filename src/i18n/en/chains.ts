@@ -105,7 +105,7 @@ export const chains = {
   stats: {
     pace: 'Your pace',
     sharedPace: 'Riding pace',
-    perDay: '{{rate, number(maximumSignificantDigits: 2)}} {{unit}}/day',
+    perDay: '{{rate, number}} {{unit}}/day',
     sinceDegrease: 'Since degrease',
     splits: 'Quick link splits',
     total: 'Chain total',

@@ -1,6 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getPastTimestamp } from '../../../dev/sample-data/dates';
 import type { Rider } from './rider';
 import { signIn } from './sign-in';
 
@@ -35,9 +34,4 @@ export async function closeSheetWith(page: Page, name: string | RegExp): Promise
 export async function chooseChainAction(page: Page, label: string, action: RegExp): Promise<void> {
   await pressButton(page, `More for ${label}`);
   await closeSheetWith(page, action);
-}
-
-export async function pickPastDate(page: Page, daysAgo: number): Promise<void> {
-  await pressButton(page, /^When, date/);
-  await page.getByLabel('Pick a date').fill(getPastTimestamp(daysAgo).slice(0, 10));
 }

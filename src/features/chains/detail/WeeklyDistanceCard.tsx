@@ -23,7 +23,7 @@ import { useBikeRides } from './rideQueries';
 import { RidesNotice, RidesPlaceholder } from './RidesPlaceholder';
 
 const MAX_BAR_HEIGHT = 112;
-const VALUE_LABEL_HEIGHT = 20;
+const VALUE_LABEL_HEIGHT = 22;
 const VALUE_LABEL_WIDTH = 56;
 const CHART_HEIGHT = MAX_BAR_HEIGHT + VALUE_LABEL_HEIGHT;
 const AXIS_HEIGHT = 26;
@@ -134,9 +134,15 @@ const styles = StyleSheet.create({
   valueLabelContainer: {
     top: -VALUE_LABEL_HEIGHT,
     height: VALUE_LABEL_HEIGHT,
-    justifyContent: 'flex-start',
+    paddingBottom: 2,
+    justifyContent: 'flex-end',
   },
-  valueLabel: { width: VALUE_LABEL_WIDTH, maxWidth: VALUE_LABEL_WIDTH, textAlign: 'center' },
+  valueLabel: {
+    flexShrink: 0,
+    width: VALUE_LABEL_WIDTH,
+    maxWidth: VALUE_LABEL_WIDTH,
+    textAlign: 'center',
+  },
   // The chart clips at its edges, so the labels of the outer bars extend inwards.
   firstLabel: { alignSelf: 'flex-start', textAlign: 'left' },
   lastLabel: { alignSelf: 'flex-end', textAlign: 'right' },

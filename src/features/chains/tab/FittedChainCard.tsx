@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useNow } from '@/components/useNow';
 import { findChainPreset, findReadyChain, getChainStatus } from '@/domain/chainStatus';
-import { convertFromMetres, formatDistance } from '@/domain/units';
+import { formatDistance } from '@/domain/units';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
 import { useUnit } from '@/sync/queries';
 import { sizes, spacing, toneColors } from '@/theme';
@@ -25,6 +25,7 @@ import { CHAIN_STATUS_APPEARANCES, ChainStatusTag } from '../ChainStatusTag';
 import {
   describeExpectedDate,
   describeLastApplication,
+  describePace,
   describeRemainingDistance,
   joinDetails,
 } from '../describeChain';
@@ -112,10 +113,7 @@ function FittedChainStats({ bike, chain }: ChainProps) {
   const unit = useUnit();
   const paceStat = {
     label: t(bike.role === 'owner' ? 'chains.stats.pace' : 'chains.stats.sharedPace'),
-    value: t('chains.stats.perDay', {
-      rate: convertFromMetres(chain.rateMPerDay, unit),
-      unit: t(`common.unit.${unit}`),
-    }),
+    value: describePace(chain, unit),
   };
   const degreaseStat = {
     label: t('chains.stats.sinceDegrease'),
