@@ -32,6 +32,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Moves below the title when both do not fit. With `onPress`, it must not be a control. */
   trailing?: ReactNode;
+  /** For long text: `trailing` moves below it before the text wraps. */
+  isContentSized?: boolean;
   onPress?: () => void;
   isDisabled?: boolean;
 }
@@ -42,6 +44,7 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  isContentSized,
   onPress,
   isDisabled,
 }: ListRowProps) {
@@ -49,9 +52,9 @@ export function ListRow({
   const flexBasis = 70 + 74 * useWindowDimensions().fontScale;
   const content = (
     <Row wrap justify="flex-end" style={styles.row}>
-      <Row gap="medium" style={[styles.main, { flexBasis }]}>
+      <Row gap="medium" style={[styles.main, !isContentSized && { flexBasis }]}>
         {leading}
-        <Column fill>
+        <Column fill={!isContentSized} style={isContentSized && styles.contentSizedText}>
           {typeof title === 'string' ? (
             <Text variant="bodyMedium" color={titleColor}>
               {title}
@@ -76,5 +79,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },
   row: { minHeight: sizes.control, alignContent: 'center', paddingVertical: spacing.medium },
-  main: { flexGrow: 1 },
+  main: { flexGrow: 1, maxWidth: '100%' },
+  contentSizedText: { flexShrink: 1 },
 });

@@ -1,5 +1,4 @@
-import { expect, signIn, test } from './support';
-import { listDeliveredNotifications } from './support/notifications';
+import { expect, listDeliveredNotifications, signIn, test } from './support';
 import { createSharedBike, getButton, openTab } from './support/sharing';
 
 async function toggleMute(page, name) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Bike, Flag } from '@/api/types';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
-import { Column, Row } from '@/components/Layout';
+import { Column } from '@/components/Layout';
 import { ListCard, ListRow } from '@/components/List';
 import { Text } from '@/components/Text';
 import { useNow } from '@/components/useNow';
@@ -53,15 +53,16 @@ function FlagCard({ flag }: { flag: Flag }) {
   return (
     <ListCard tone="critical">
       <ListRow
+        isContentSized
         leading={<IconTile icon="flag-outline" tone="critical" />}
         title={flag.text}
         subtitle={
-          <Row wrap gap="tiny">
+          <Column gap="tiny" align="flex-start">
             <Text variant="secondary">
               {t('flags.byline', { name, day: formatDay(flag.at, now) })}
             </Text>
             {isPending && <PendingTag />}
-          </Row>
+          </Column>
         }
         trailing={
           <Button

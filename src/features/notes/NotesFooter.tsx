@@ -14,11 +14,19 @@ interface NotesFooterProps {
   text: string;
   isDirty: boolean;
   isPending: boolean;
+  isRefused: boolean;
   onSave: () => void;
   onCancel: () => void;
 }
 
-export function NotesFooter({ text, isDirty, isPending, onSave, onCancel }: NotesFooterProps) {
+export function NotesFooter({
+  text,
+  isDirty,
+  isPending,
+  isRefused,
+  onSave,
+  onCancel,
+}: NotesFooterProps) {
   const { t } = useTranslation();
   // The keyboard covers the tab bar, and on iOS a multiline field has no key that closes it.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -40,7 +48,7 @@ export function NotesFooter({ text, isDirty, isPending, onSave, onCancel }: Note
     if (isDirty) {
       return (
         <Text variant="secondary" color="statusDue">
-          {t('notes.unsaved')}
+          {t(isRefused ? 'notes.refused' : 'notes.unsaved')}
         </Text>
       );
     }

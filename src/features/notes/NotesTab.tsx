@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { describeErrorCode } from '@/api/errors';
-import { ErrorBanner } from '@/components/Banner';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { fieldStyles } from '@/components/Field';
 import { Screen, ScreenScrollView } from '@/components/Screen';
@@ -43,6 +41,7 @@ export function NotesTab() {
       text={editor.text}
       isDirty={editor.isDirty}
       isPending={editor.isPending}
+      isRefused={editor.isRefused}
       onSave={() => saveText(editor.text)}
       onCancel={() => setIsConfirmingDiscard(true)}
     />
@@ -52,16 +51,10 @@ export function NotesTab() {
     <Screen>
       <ScreenScrollView refresh={refresh} footer={footer}>
         <ConnectionBanner />
-        {editor.refusalCode && (
-          <ErrorBanner
-            message={t('notes.refused')}
-            detail={describeErrorCode(editor.refusalCode)}
-          />
-        )}
         <NotesChangeNotice
           bike={bike}
           hasDraft={editor.isDirty}
-          isEditRefused={editor.refusalCode !== null}
+          isEditRefused={editor.isRefused}
           onRestore={saveText}
         />
         <TextInput

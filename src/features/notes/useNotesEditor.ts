@@ -13,8 +13,8 @@ export function useNotesEditor(bike: Bike) {
   const [draft, setDraft] = useDraft(bike.id);
   const writes = usePendingWrites(bike.id).filter((write) => write.type === 'edit_notes');
   const refusedWrites = writes.filter((write) => write.errorCode !== null);
-  const refusedWrite = refusedWrites.at(-1);
-  const baseText = refusedWrite?.text ?? bike.notes;
+  const isRefused = refusedWrites.length > 0;
+  const baseText = refusedWrites.at(-1)?.text ?? bike.notes;
   const text = draft ?? baseText;
 
   async function discardEdits(): Promise<void> {
@@ -32,9 +32,9 @@ export function useNotesEditor(bike: Bike) {
   return {
     text,
     isLoaded: draft !== undefined,
-    isDirty: text !== bike.notes || refusedWrite !== undefined,
+    isDirty: text !== bike.notes || isRefused,
     isPending: writes.length > refusedWrites.length,
-    refusalCode: refusedWrite?.errorCode ?? null,
+    isRefused,
     changeText: (newText: string) => setDraft(newText === baseText ? null : newText),
     saveText,
     discardEdits,

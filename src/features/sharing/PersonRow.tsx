@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/List';
 import { NameText } from '@/components/NameText';
 import { Switch } from '@/components/Switch';
@@ -55,15 +55,17 @@ export function PersonRow({ person, isNameAmbiguous, onEditNickname }: PersonRow
               isDisabled={!isOnline}
               onPress={onEditNickname}
             />
-            <Text variant="secondary" aria-hidden style={styles.muteLabel}>
-              {t('sharing.people.mute')}
-            </Text>
-            <Switch
-              accessibilityLabel={t('sharing.people.muteNamed', { name })}
-              isOn={isMuted}
-              isDisabled={!isOnline}
-              onChange={(isOn) => muteRequest.mutate(isOn, { onError: showErrorToast })}
-            />
+            <Column align="center" style={styles.muteControl}>
+              <Switch
+                accessibilityLabel={t('sharing.people.muteNamed', { name })}
+                isOn={isMuted}
+                isDisabled={!isOnline}
+                onChange={(isOn) => muteRequest.mutate(isOn, { onError: showErrorToast })}
+              />
+              <Text variant="caption" aria-hidden style={styles.muteLabel}>
+                {t('sharing.people.mute')}
+              </Text>
+            </Column>
           </Row>
         }
       />
@@ -75,7 +77,9 @@ export function PersonRow({ person, isNameAmbiguous, onEditNickname }: PersonRow
 }
 
 const styles = StyleSheet.create({
-  muteLabel: { marginRight: spacing.tiny },
+  // The switch's touch target is taller than its track.
+  muteControl: { marginTop: -spacing.small },
+  muteLabel: { marginTop: -spacing.tiny, pointerEvents: 'none' },
   // At full width, because bike names can be long.
   details: { marginTop: -spacing.small, marginBottom: spacing.medium },
 });
