@@ -4,7 +4,8 @@ import type { AppServices } from '@/services/appServices';
 
 const REDIRECT_FAILURES = ['access_denied', 'athlete_limit', 'strava_unavailable'] as const;
 
-export type SignInFailure = (typeof REDIRECT_FAILURES)[number] | 'unreachable' | 'unexpected';
+export type SignInFailure =
+  (typeof REDIRECT_FAILURES)[number] | 'other_athlete' | 'unreachable' | 'unexpected';
 
 class AuthorizationError extends Error {
   constructor(readonly failure: SignInFailure) {

@@ -74,3 +74,13 @@ test('a denied consent is reported', async () => {
 
   expect(screen.getByText(/Access wasn’t given on Strava/)).toBeOnTheScreen();
 });
+
+test('reconnecting as another athlete keeps the current account', async () => {
+  const { server } = await renderGarage({ status: 'reconnect_required' });
+  server.handlers['POST /v1/sessions'] = () => ({ token: 'other-token', userId: 'other-user' });
+
+  await pressControl('Reconnect');
+
+  expect(screen.getByText(/different Strava account/)).toBeOnTheScreen();
+  expect(server.requests.map(({ token }) => token)).not.toContain('other-token');
+});

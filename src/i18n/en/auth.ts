@@ -15,6 +15,8 @@ export const auth = {
     access_denied: 'Strava access is needed to sign in',
     athlete_limit: 'Strava isn’t letting more riders connect to Quietlink yet.',
     strava_unavailable: 'Strava isn’t answering right now.',
+    other_athlete:
+      'That is a different Strava account. Log in to Strava as yourself and try again.',
     unreachable: 'Can’t reach Quietlink. Check your connection.',
     unexpected: 'Sign-in didn’t finish.',
   },
