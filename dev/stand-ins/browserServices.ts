@@ -1,5 +1,5 @@
 import { maybeCompleteAuthSession } from 'expo-web-browser';
-import { BackHandler, TextInput } from 'react-native';
+import { BackHandler, Dimensions, TextInput } from 'react-native';
 
 import type { AppServices } from '@/services/appServices';
 
@@ -9,6 +9,8 @@ import { browserLinks } from './browserLinks';
 import { browserCamera, BrowserQrScanner } from './BrowserQrScanner';
 import { createRecordingPushChannel } from './recordingPushChannel';
 import { browserSharing } from './browserSharing';
+
+const DEFAULT_FONT_SIZE_PX = 16;
 
 /** Replaces the services that a browser cannot provide. */
 export function createBrowserServices(deviceServices: AppServices): AppServices {
@@ -33,6 +35,11 @@ export function prepareBrowser(): void {
   maybeCompleteAuthSession();
   // react-native-web lacks this function, and the bottom sheet's input calls it on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  // The root font size stands in for the system font scale, for the large-text screenshots.
+  Dimensions.addEventListener('change', (dimensions) => {
+    const { fontSize } = getComputedStyle(document.documentElement);
+    dimensions.window.fontScale = parseFloat(fontSize) / DEFAULT_FONT_SIZE_PX;
+  });
   // Escape stands in for Android's back button; the newest listener has priority.
   const backListeners: (() => unknown)[] = [];
   window.addEventListener('keyup', (event) => {

@@ -35,10 +35,20 @@ async function saveScreenshots(page: Page, pathPrefix: string): Promise<void> {
   await page.screenshot({ path: `${pathPrefix}-320.png` });
 
   await page.setViewportSize(DEFAULT_VIEWPORT);
+  await setFontScale(page, 2);
   const largeTextStyle = await page.evaluateHandle(enlargeText);
   await waitUntilStable(page);
   await page.screenshot({ path: `${pathPrefix}-large-text.png` });
   await largeTextStyle.evaluate((style) => style.remove());
+  await setFontScale(page, 1);
+}
+
+/** Sets the `fontScale` that layouts read. The dev entry derives it from the root font size. */
+async function setFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate((percent) => {
+    document.documentElement.style.fontSize = `${percent}%`;
+    window.visualViewport?.dispatchEvent(new Event('resize'));
+  }, fontScale * 100);
   await waitUntilStable(page);
 }
 
