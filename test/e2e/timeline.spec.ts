@@ -6,6 +6,7 @@ import {
   getEntry,
   openTimeline,
   requestRemoval,
+  scrollUntilVisible,
   swipeEntry,
 } from './support/timeline';
 
@@ -102,12 +103,8 @@ test('scrolling loads older pages, and only the rows near the screen are mounted
   }
   await signIn(page, rider.athlete);
   await openTimeline(page);
-  await getEntry(page, 'Rode 105 km').hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(getEntry(page, 'Rode 1 km')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  await scrollUntilVisible(getEntry(page, 'Rode 1 km'));
 
   await expect(getEntry(page, 'Rode 90 km')).toHaveCount(0);
 });

@@ -95,8 +95,8 @@ function EntryContent({ event, status, bike, unit, nicknames }: EntryContentProp
     <Row gap="medium" align="flex-start" style={styles.content}>
       <IconTile icon={icon} tone={isRemoved ? 'neutral' : tone} />
       <Column fill>
-        <Row wrap justify="space-between" align="flex-start" style={styles.line}>
-          <Row wrap style={[styles.line, styles.title]}>
+        <Row wrap gap="tiny" justify="space-between" align="flex-start">
+          <Row wrap gap="tiny" style={styles.title}>
             <Text variant="bodyMedium" style={isRemoved && styles.removedTitle}>
               {formatEventTitle(event, bike, unit)}
             </Text>
@@ -148,8 +148,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 0,
   },
   content: { paddingVertical: spacing.medium },
-  line: { rowGap: 0 },
-  title: { flexGrow: 1, flexBasis: '55%' },
+  title: { flexGrow: 1, flexBasis: '55%', paddingRight: spacing.tiny, paddingBottom: 2 },
   removedTitle: { color: colors.textSecondary, textDecorationLine: 'line-through' },
   odometer: { marginTop: 2, fontVariant: ['tabular-nums'] },
   note: {

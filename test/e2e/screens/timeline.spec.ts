@@ -1,14 +1,16 @@
-import { checkScreen, expect, getPastTimestamp, signIn, test } from '../support';
+import type { Route } from '@playwright/test';
+
+import { checkScreen, expect, getPastTimestamp, signIn, test, type Rider } from '../support';
 import {
   confirmRemoval,
   getEntry,
   openTimeline,
   requestRemoval,
+  scrollUntilVisible,
   swipeEntry,
 } from '../support/timeline';
 
-test('timeline with every kind of entry', async ({ page, context, rider, secondRider }) => {
-  const { api } = rider;
+async function createHistory({ api }: Rider, secondRider: Rider) {
   const { id: presetId } = await api.createPreset();
   const bike = await api.createBike({
     odometerM: 8_137_000,
@@ -43,7 +45,15 @@ test('timeline with every kind of entry', async ({ page, context, rider, secondR
   await secondRider.api.resolveFlag(bike.id, flag.id, getPastTimestamp(6, 20));
   await secondRider.api.raiseFlag(bike.id, 'Rear brake rubs on climbs');
   await api.logEvent(bike.id, { kind: 'wax', chainId, presetId, quickLinkSplit: true });
+}
 
+test('timeline entries: synced, swiped and pending', async ({
+  page,
+  context,
+  rider,
+  secondRider,
+}) => {
+  await createHistory(rider, secondRider);
   await signIn(page, rider.athlete);
   await openTimeline(page);
   await checkScreen(page, 'timeline');
@@ -59,6 +69,15 @@ test('timeline with every kind of entry', async ({ page, context, rider, secondR
   await expect(page.getByText('Flag resolved')).toBeHidden();
   await checkScreen(page, 'timeline-pending');
 
+  await swipeEntry(getEntry(page, 'Degreased Winter chain'));
+  await checkScreen(page, 'timeline-end');
+});
+
+test('timeline entry sheet and removal dialogs', async ({ page, rider, secondRider }) => {
+  await createHistory(rider, secondRider);
+  await signIn(page, rider.athlete);
+  await openTimeline(page);
+
   await getEntry(page, 'Waxed Chain A').first().click();
   await checkScreen(page, 'timeline-entry-sheet');
   await page.getByRole('button', { name: 'Remove entry' }).click();
@@ -69,11 +88,6 @@ test('timeline with every kind of entry', async ({ page, context, rider, secondR
   await requestRemoval(getEntry(page, 'Waxed Chain A').last());
   await expect(page.getByText('Remove the later entry first')).toBeVisible();
   await checkScreen(page, 'timeline-blocked-dialog');
-  await page.getByRole('button', { name: 'Cancel' }).click();
-
-  await getEntry(page, 'Fitted Winter chain').scrollIntoViewIfNeeded();
-  await swipeEntry(getEntry(page, 'Degreased Winter chain'));
-  await checkScreen(page, 'timeline-end');
 });
 
 test('empty timeline, long names and a refused write', async ({
@@ -116,4 +130,26 @@ test('empty timeline, long names and a refused write', async ({
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Review' })).toBeVisible();
   await checkScreen(page, 'garage-refused-banner');
+});
+
+test('older entries: loading, failed and offline', async ({ page, context, rider }) => {
+  const bike = await rider.api.createBike();
+  for (let ageDays = 1; ageDays <= 51; ageDays += 1) {
+    const at = getPastTimestamp(ageDays);
+    await rider.api.logEvent(bike.id, { kind: 'ride', distanceM: ageDays * 1000, at });
+  }
+  const pageRequest = new Promise<Route>((resolve) => page.route('**/events?before=*', resolve));
+  await signIn(page, rider.athlete);
+  await openTimeline(page);
+
+  await scrollUntilVisible(page.getByRole('progressbar', { name: 'Loading' }));
+  await checkScreen(page, 'timeline-older-loading');
+
+  await (await pageRequest).abort();
+  await scrollUntilVisible(page.getByRole('button', { name: 'Try again' }));
+  await checkScreen(page, 'timeline-older-failed');
+
+  await context.setOffline(true);
+  await scrollUntilVisible(page.getByText('Older entries need a connection'));
+  await checkScreen(page, 'timeline-older-offline');
 });

@@ -32,3 +32,13 @@ export async function confirmRemoval(page: Page): Promise<void> {
   await dialog.getByRole('button', { name: 'Remove' }).click();
   await expect(dialog).toBeHidden();
 }
+
+/** Scrolls down until `target` is on screen; a virtualised row is not mounted before that. */
+export async function scrollUntilVisible(target: Locator): Promise<void> {
+  const page = target.page();
+  await page.getByTestId('timeline').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(target).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
