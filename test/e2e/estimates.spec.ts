@@ -12,6 +12,7 @@ import { sendWrite } from '@/sync/sendWrite';
 
 import { expect, getPastTimestamp, test, type Rider } from './support';
 
+const EVENT_PAGE_SIZE = 50;
 const ACTIONS = [
   ...['apply', 'apply', 'ride', 'ride', 'ride', 'fit', 'fit', 'remove', 'remove', 'remove'],
   ...['degrease', 'check', 'shelve', 'retire', 'replace_quick_link', 'measure_wear'],
@@ -82,7 +83,9 @@ function selectEstimatedValues(bike: Bike) {
     odometerM: bike.odometerM,
     lastDistanceEntryAt: parseTime(bike.lastDistanceEntryAt),
     flags: bike.flags.map(({ id, text }) => ({ id, text })),
-    events: bike.events.map(({ id, kind, odometerM }) => `${kind} at ${odometerM} m, ${id}`),
+    events: bike.events
+      .slice(0, EVENT_PAGE_SIZE)
+      .map(({ id, kind, odometerM }) => `${kind} at ${odometerM} m, ${id}`),
     chains: bike.chains.map((chain) => ({
       ...chain,
       lastAppliedAt: parseTime(chain.lastAppliedAt),

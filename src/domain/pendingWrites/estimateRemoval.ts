@@ -14,7 +14,8 @@ import {
 /** Reverts `event`. The events after it must have been reverted first; `removeEvent` does both. */
 export function estimateRemoval(bike: Bike, event: ServiceEvent): Bike {
   const { chainId, prevCounters } = event;
-  const earlierEvents = bike.events.filter((other) => compareNewestFirst(other, event) > 0);
+  const earlierIndex = bike.events.findIndex((other) => compareNewestFirst(other, event) > 0);
+  const earlierEvents = earlierIndex === -1 ? [] : bike.events.slice(earlierIndex);
   const earlierChainEvents = earlierEvents.filter((other) => other.chainId === chainId);
   switch (event.kind) {
     case 'check':
