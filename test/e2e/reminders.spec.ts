@@ -14,13 +14,10 @@ import {
   test,
   type Rider,
 } from './support';
+import { openTab } from './support/sharing';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
-}
-
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
 }
 
 /** Presses a button that queues a write, and waits for the server's response to it. */

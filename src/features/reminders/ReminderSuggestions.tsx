@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { ReminderType } from '@/api/types';
 import { Icon } from '@/components/Icon';
@@ -8,7 +8,6 @@ import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Layout';
 import { ListCard } from '@/components/List';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/Toast';
 import { Touchable } from '@/components/Touchable';
 import { DEFAULT_REMINDER_LIMITS } from '@/domain/reminderDefaults';
 import { REMINDER_ICONS } from '@/features/common/icons';
@@ -45,7 +44,8 @@ function SuggestionRow({ bikeId, type }: { bikeId: string; type: ReminderType })
 
   async function addReminder() {
     await saveReminder({ type, ...DEFAULT_REMINDER_LIMITS[type] });
-    showToast({ message: t('reminders.suggestions.added', { name }) });
+    // A toast would cover the new card.
+    AccessibilityInfo.announceForAccessibility(t('reminders.suggestions.added', { name }));
   }
 
   return (

@@ -110,6 +110,17 @@ describe('Done', () => {
     expect(screen.getByTestId('reminder-card')).toHaveTextContent(/Pending/);
   });
 
+  test('at 01:44 on 6 July in Berlin is listed under 6 July on the timeline', async () => {
+    jest.setSystemTime(new Date('2027-07-05T23:44:00Z'));
+    await renderReminders(bike);
+    await pressControl('Done: Brake pads');
+
+    jest.setSystemTime(new Date('2027-07-20T10:00:00Z'));
+    await pressControl('Timeline', 'tab');
+
+    expect(screen.getByText('Tue 6 July')).toBeOnTheScreen();
+  });
+
   test('takes a date and a note', async () => {
     const { listSentEvents } = await renderReminders(bike);
     await pressControl('Tick off with a date or note: Brake pads');

@@ -1,12 +1,14 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Reminder } from '@/api/types';
-import { ScreenScrollView } from '@/components/Screen';
+import { ScreenList } from '@/components/Screen';
 import { useNow } from '@/components/useNow';
 import { sortRemindersByUrgency } from '@/domain/reminderStatus';
 import { useCurrentBike } from '@/features/bikes/CurrentBikeContext';
 import { ConnectionBanner } from '@/features/common/ConnectionBanner';
 import { useRefresh } from '@/sync/mutations';
+import { spacing } from '@/theme';
 
 import { AddReminderSection } from './AddReminderSection';
 import { CheckSheet } from './CheckSheet';
@@ -27,14 +29,18 @@ export function RemindersTab() {
   const isOwner = bike.role === 'owner';
   const sheetProps = { bike, onClose: () => setSheet(null) };
 
+  /** A reminder that was deleted while its sheet is open keeps its last values. */
+  function findSyncedReminder(reminder: Reminder): Reminder {
+    return bike.reminders.find(({ id }) => id === reminder.id) ?? reminder;
+  }
+
   return (
     <>
-      <ScreenScrollView refresh={refresh}>
-        <ConnectionBanner />
-        {bike.reminders.length === 0 && <EmptyReminders bike={bike} />}
-        {sortRemindersByUrgency(bike.reminders, now).map((reminder) => (
+      <ScreenList
+        refresh={refresh}
+        data={sortRemindersByUrgency(bike.reminders, now)}
+        renderItem={({ item: reminder }) => (
           <ReminderCard
-            key={reminder.id}
             bike={bike}
             reminder={reminder}
             now={now}
@@ -42,17 +48,37 @@ export function RemindersTab() {
             onCheck={() => checkReminder(reminder)}
             onCheckWithDetails={() => setSheet({ name: 'check', reminder })}
           />
-        ))}
-        {isOwner && (
-          <AddReminderSection bike={bike} onOpenEditor={() => setSheet({ name: 'add' })} />
         )}
-      </ScreenScrollView>
+        ListHeaderComponent={ListHeader}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={<EmptyReminders bike={bike} />}
+        ListFooterComponent={
+          isOwner ? (
+            <AddReminderSection bike={bike} onOpenEditor={() => setSheet({ name: 'add' })} />
+          ) : null
+        }
+      />
       {sheet?.name === 'add' && <ReminderEditorSheet {...sheetProps} />}
       {sheet?.name === 'edit' && <ReminderEditorSheet reminder={sheet.reminder} {...sheetProps} />}
       {sheet?.name === 'details' && (
-        <ReminderDetailsSheet reminder={sheet.reminder} {...sheetProps} />
+        <ReminderDetailsSheet reminder={findSyncedReminder(sheet.reminder)} {...sheetProps} />
       )}
       {sheet?.name === 'check' && <CheckSheet reminder={sheet.reminder} {...sheetProps} />}
     </>
   );
 }
+
+/** The empty view makes the header's gap follow a banner, and only a banner. */
+function ListHeader() {
+  return (
+    <>
+      <ConnectionBanner />
+      <View />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin cancels the list's own gap, which also follows an empty header.
+  header: { gap: spacing.medium, marginBottom: -spacing.medium },
+});
