@@ -81,6 +81,15 @@ test.each([
   );
 });
 
+test('a notification shown at once first cancels the scheduled one with its id', async () => {
+  await notifications.scheduleNotification(NOTIFICATION);
+
+  expect(nativeScheduler.cancelScheduledNotificationAsync).toHaveBeenCalledWith('key');
+  expect(getCallOrder(nativeScheduler.cancelScheduledNotificationAsync)).toBeLessThan(
+    getCallOrder(nativeScheduler.scheduleNotificationAsync),
+  );
+});
+
 test('Android’s channel is created before scheduling', async () => {
   Platform.OS = 'android';
 

@@ -72,10 +72,19 @@ export const notifications: NotificationService = {
 
   async scheduleNotification({ id, channel, title, body, target, fireAtMs }) {
     await createChannel(channel);
+    const isImmediate = fireAtMs === null || fireAtMs - Date.now() < MIN_TRIGGER_DELAY_MS;
+    // On Android, an immediate notification does not replace a pending alarm with the same id.
+    if (isImmediate) await Notifications.cancelScheduledNotificationAsync(id);
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, data: target, sound: true },
-      trigger: createTrigger(channel, fireAtMs),
+      trigger: isImmediate
+        ? { channelId: channel }
+        : {
+            type: Notifications.SchedulableTriggerInputTypes.DATE,
+            date: fireAtMs,
+            channelId: channel,
+          },
     });
   },
 
@@ -115,12 +124,4 @@ async function createChannel(channel: NotificationChannel): Promise<void> {
     description: t(`alerts.channels.${channel}.description`),
     importance: Notifications.AndroidImportance.HIGH,
   });
-}
-
-function createTrigger(
-  channelId: NotificationChannel,
-  fireAtMs: number | null,
-): Notifications.NotificationTriggerInput {
-  if (fireAtMs === null || fireAtMs - Date.now() < MIN_TRIGGER_DELAY_MS) return { channelId };
-  return { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAtMs, channelId };
 }
