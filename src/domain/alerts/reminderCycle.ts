@@ -26,19 +26,19 @@ export function getReminderCycle(
   // A degrease reminder follows the fitted chain, and has a cycle for each chain.
   const chain = findReminderChain(bike, reminder.type);
   const status = getReminderStatus(reminder, context.now);
-  const name = formatReminderName(reminder.type, reminder.label);
   const dueDay = getReminderDueDay(reminder);
+
+  function formatTitle(headlineKey: 'forecastHeadline' | 'dueHeadline'): string {
+    const name = formatReminderName(reminder.type, reminder.label);
+    return formatAlertTitle(t(`alerts.reminder.${headlineKey}`, { reminder: name }), bike, context);
+  }
 
   const forecast: AlertCandidate = {
     stage: 'reminder_forecast',
     isReached: false,
     scheduledAt: getForecastTime(bike, reminder, context),
     getText: () => ({
-      title: formatAlertTitle(
-        t('alerts.reminder.forecastHeadline', { reminder: name }),
-        bike,
-        context,
-      ),
+      title: formatTitle('forecastHeadline'),
       body: t('alerts.reminder.forecastBody', {
         distance: formatDistance(reminder.distanceM ?? 0, context.account.user.unit),
       }),
@@ -49,7 +49,7 @@ export function getReminderCycle(
     isReached: status.isDue,
     scheduledAt: dueDay && setHours(dueDay, QUIET_END_HOUR),
     getText: () => ({
-      title: formatAlertTitle(t('alerts.reminder.dueHeadline', { reminder: name }), bike, context),
+      title: formatTitle('dueHeadline'),
       body: formatDueBody(status, context),
     }),
   };

@@ -27,6 +27,7 @@ export interface AlertCandidate {
   isReached: boolean;
   /** When it fires with the app closed; null when that cannot be predicted. */
   scheduledAt: Date | null;
+  /** Translating is most of a plan's cost, so only the alerts in the schedule get a text. */
   getText: () => AlertText;
 }
 
