@@ -32,6 +32,7 @@ export interface TrackedChain {
 export function getChainCycle(tracked: TrackedChain, context: AlertContext): AlertCycle {
   const { bike, chain, preset } = tracked;
   const { nextRideForecastAt, forecastAt } = getForecastTimes(tracked, context);
+  const dueDistanceM = getDueDistance(preset);
 
   function createForecast(stage: ChainAlertStage, scheduledAt: Date | null): AlertCandidate {
     return {
@@ -54,8 +55,9 @@ export function getChainCycle(tracked: TrackedChain, context: AlertContext): Ale
     candidates: [
       createForecast('next_ride_forecast', nextRideForecastAt),
       createForecast('forecast', forecastAt),
-      createThreshold('next_ride', getNextRideDistance(bike, preset)),
-      createThreshold('due', getDueDistance(preset)),
+      // A stage is reached no later than the one above it.
+      createThreshold('next_ride', Math.min(getNextRideDistance(bike, preset), dueDistanceM)),
+      createThreshold('due', dueDistanceM),
       createThreshold('overdue', preset.intervalM),
     ],
   };

@@ -1,6 +1,7 @@
 import { buildRiddenBike, createPlanner, getDaysAhead } from '@test/alertPlanner';
 import {
   buildAccount,
+  buildChain,
   buildEvent,
   buildFlag,
   buildReminder,
@@ -20,12 +21,13 @@ function buildSamsBike(distanceKm, bike = {}) {
   );
 }
 
-function buildRideEvent(at) {
+function buildRideEvent(at, event = {}) {
   return buildEvent({
     kind: 'ride',
     at,
     distanceM: 75_000,
     prevCounters: { fittedChainId: 'chain-a' },
+    ...event,
   });
 }
 
@@ -47,6 +49,78 @@ describe('during a mute', () => {
 
   test('the viewer’s own chain still alerts', () => {
     expect(createPlanner()(buildRiddenBike(275), MUTED).shownStages).toEqual(['due']);
+  });
+});
+
+describe('a muted helper’s entry on the viewer’s bike', () => {
+  const samsRide = buildRideEvent(getDaysAgo(7), { id: 'sams-ride', actorId: SAM.id });
+
+  /** `events` are newest first. */
+  function buildUnlinkedBike(distanceKm, events, bike = {}) {
+    return buildRiddenBike(
+      distanceKm,
+      {},
+      { stravaLinkStatus: 'none', lastDistanceEntryAt: events[0].at, events, ...bike },
+    );
+  }
+
+  /** Sam fitted Chain A, now at 275 km, when the linked bike's odometer was at 1,000 km. */
+  function buildRefittedBike(odometerKm) {
+    const fitEvent = buildEvent({
+      kind: 'fit',
+      actorId: SAM.id,
+      odometerM: 1_000_000,
+      prevCounters: { fittedChainId: 'chain-b' },
+    });
+    const bike = buildRiddenBike(275, {}, { odometerM: odometerKm * 1000, events: [fitEvent] });
+    return { ...bike, chains: [...bike.chains, buildChain({ id: 'chain-b', state: 'shelf' })] };
+  }
+
+  test('a distance that crosses a threshold is silent', () => {
+    expect(createPlanner()(buildUnlinkedBike(275, [samsRide]), MUTED).shownStages).toEqual([]);
+  });
+
+  test('a distance that becomes the longest recent day is silent', () => {
+    const bike = buildUnlinkedBike(305, [samsRide], { maxRecentDailyDistanceM: 75_000 });
+
+    expect(createPlanner()(bike, MUTED).shownStages).toEqual([]);
+  });
+
+  test('a distance backdated to before the viewer’s own is silent', () => {
+    const events = [buildRideEvent(getDaysAgo(3)), { ...samsRide, createdAt: getDaysAgo(1) }];
+
+    expect(createPlanner()(buildUnlinkedBike(275, events), MUTED).shownStages).toEqual([]);
+  });
+
+  test('a distance is not replayed on a phone that was offline for the whole mute', () => {
+    expect(createPlanner()(buildUnlinkedBike(275, [samsRide]), UNMUTED).shownStages).toEqual([]);
+  });
+
+  test('the viewer’s own later crossing alerts', () => {
+    const bike = buildUnlinkedBike(275, [buildRideEvent(getDaysAgo(6)), samsRide]);
+
+    expect(createPlanner()(bike, MUTED).shownStages).toEqual(['due']);
+  });
+
+  test('the viewer’s own earlier crossing alerts when both arrive in one sync', () => {
+    const bike = buildUnlinkedBike(350, [samsRide, buildRideEvent(getDaysAgo(8))]);
+
+    expect(createPlanner()(bike, MUTED).shownStages).toEqual(['overdue']);
+  });
+
+  test('a time limit reached afterwards alerts', () => {
+    const reminders = [buildReminder({ lastDoneAt: getDaysAgo(90) })];
+    const bike = buildUnlinkedBike(100, [samsRide], { reminders });
+
+    expect(createPlanner()(bike, MUTED).shownStages).toEqual(['reminder_due']);
+  });
+
+  test('fitting a chain that is already due is silent', () => {
+    expect(createPlanner()(buildRefittedBike(1000), MUTED).shownStages).toEqual([]);
+  });
+
+  test('a fitted chain alerts once Strava rides make it due', () => {
+    expect(createPlanner()(buildRefittedBike(1275), MUTED).shownStages).toEqual(['due']);
   });
 });
 

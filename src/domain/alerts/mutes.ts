@@ -1,7 +1,8 @@
+import { compareDesc } from 'date-fns/compareDesc';
 import { isAfter } from 'date-fns/isAfter';
 import { isWithinInterval } from 'date-fns/isWithinInterval';
 
-import type { Bike, Flag, Mute } from '@/api/types';
+import type { Bike, Mute, ServiceEvent } from '@/api/types';
 
 import { estimateRemoval } from '../pendingWrites/estimateRemoval';
 import { listCycles, listReachedKeys } from './bikeCycles';
@@ -13,12 +14,10 @@ export function findLatestMute(mutes: Mute[], userId: string): Mute | undefined 
   return mutes.filter(({ mutedUserId }) => mutedUserId === userId).at(-1);
 }
 
-/** Lists the keys of the flags that a mute of their author or of the bike's owner covers. */
-export function listMutedFlagKeys(bike: Bike, context: AlertContext): string[] {
-  const flags = bike.flags.filter((flag) =>
-    context.account.mutes.some((mute) => coversFlag(mute, flag, bike)),
-  );
-  return listReachedKeys(flags.map((flag) => getFlagCycle(bike, flag, context)));
+/** Lists the keys of the alerts that a muted person's actions caused. */
+export function listMutedActionKeys(bike: Bike, context: AlertContext): string[] {
+  if (context.account.mutes.length === 0) return [];
+  return [...listMutedFlagKeys(bike, context), ...listMutedThresholdKeys(bike, context)];
 }
 
 /**
@@ -31,7 +30,53 @@ export function listKeysReachedAt(instant: Date, bike: Bike, context: AlertConte
   return listReachedKeys(listCycles({ ...earlierBike, flags: [] }, { ...context, now: instant }));
 }
 
-function coversFlag({ mutedUserId, since, endedAt }: Mute, flag: Flag, bike: Bike): boolean {
-  if (mutedUserId !== flag.raisedBy && mutedUserId !== bike.ownerId) return false;
-  return endedAt === null || isWithinInterval(flag.receivedAt, { start: since, end: endedAt });
+/** A mute of a flag's author covers it, and so does a mute of the bike's owner. */
+function listMutedFlagKeys(bike: Bike, context: AlertContext): string[] {
+  const { mutes } = context.account;
+  const flags = bike.flags.filter(
+    ({ raisedBy, receivedAt }) =>
+      isMuted(mutes, raisedBy, receivedAt) || isMuted(mutes, bike.ownerId, receivedAt),
+  );
+  return listReachedKeys(flags.map((flag) => getFlagCycle(bike, flag, context)));
+}
+
+/** Lists the keys of the thresholds that are reached only because of a muted person's entries. */
+function listMutedThresholdKeys(bike: Bike, context: AlertContext): string[] {
+  const events = listLatestMutedEvents(bike, context.account.mutes);
+  if (!events[0]) return [];
+  const revertedBike = events.reduce(estimateRemoval, bike);
+  // The reverted distance can also be part of the longest recent day.
+  const revertedDistanceM = bike.odometerM - revertedBike.odometerM;
+  const earlierBike = {
+    ...revertedBike,
+    maxRecentDailyDistanceM: Math.max(0, bike.maxRecentDailyDistanceM - revertedDistanceM),
+  };
+  // A time limit reached after the entries was not caused by them.
+  const entryContext = { ...context, now: new Date(events[0].createdAt) };
+  const earlierKeys = listReachedKeys(listCycles(earlierBike, entryContext));
+  return listReachedKeys(listCycles(bike, entryContext)).filter(
+    (key) => !earlierKeys.includes(key),
+  );
+}
+
+/** Lists the distances and fits saved by muted people since anyone else's, newest first. */
+function listLatestMutedEvents(bike: Bike, mutes: Mute[]): ServiceEvent[] {
+  const precedesStravaRide = ({ odometerM }: ServiceEvent) =>
+    bike.stravaLinkStatus !== 'none' && odometerM < bike.odometerM;
+  const events = bike.events
+    .filter(({ kind }) => kind === 'ride' || kind === 'fit')
+    .sort((a, b) => compareDesc(a.createdAt, b.createdAt));
+  const endIndex = events.findIndex(
+    (event) => !isMuted(mutes, event.actorId, event.createdAt) || precedesStravaRide(event),
+  );
+  return endIndex === -1 ? events : events.slice(0, endIndex);
+}
+
+/** True while `userId` is muted, and afterwards for an `instant` during that mute. */
+function isMuted(mutes: Mute[], userId: string | null, instant: string): boolean {
+  return mutes.some(
+    ({ mutedUserId, since, endedAt }) =>
+      mutedUserId === userId &&
+      (endedAt === null || isWithinInterval(instant, { start: since, end: endedAt })),
+  );
 }

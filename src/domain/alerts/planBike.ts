@@ -1,7 +1,7 @@
 import type { Bike } from '@/api/types';
 
 import { listCycles, listReachedKeys } from './bikeCycles';
-import { findLatestMute, listKeysReachedAt, listMutedFlagKeys } from './mutes';
+import { findLatestMute, listKeysReachedAt, listMutedActionKeys } from './mutes';
 import { planCycle, settleRecord, type CyclePlan } from './planCycle';
 import type { AlertContext, AlertCycle, BikeRecord, CycleRecord } from './types';
 
@@ -28,9 +28,9 @@ export function planBike(
 
   function listSuppressedKeys(): string[] {
     if (isSilenced || !stored) return listReachedKeys(cycles);
-    const flagKeys = listMutedFlagKeys(bike, context);
-    if (muteEndedAt === null || muteEndedAt === stored.muteEndedAt) return flagKeys;
-    return [...flagKeys, ...listKeysReachedAt(new Date(muteEndedAt), bike, context)];
+    const actionKeys = listMutedActionKeys(bike, context);
+    if (muteEndedAt === null || muteEndedAt === stored.muteEndedAt) return actionKeys;
+    return [...actionKeys, ...listKeysReachedAt(new Date(muteEndedAt), bike, context)];
   }
 
   const suppressedKeys = new Set(listSuppressedKeys());

@@ -22,7 +22,10 @@ export interface CyclePlan {
   retainedKeys: string[];
 }
 
-/** `suppressedKeys` names reached thresholds that are recorded as delivered without being shown. */
+/**
+ * Shows the highest reached stage, unless every newly reached one is in `suppressedKeys`. The others
+ * are recorded as delivered.
+ */
 export function planCycle(
   cycle: AlertCycle,
   stored: CycleRecord | undefined,
@@ -34,10 +37,10 @@ export function planCycle(
   const pending = cycle.candidates.filter((candidate) => !delivered.includes(candidate));
 
   const highestReached = cycle.candidates.filter(({ isReached }) => isReached).at(-1);
-  const shown = pending.find(
-    (candidate) => candidate === highestReached && !suppressedKeys.has(getKey(candidate)),
-  );
-  const skipped = pending.filter((candidate) => candidate.isReached && candidate !== shown);
+  const newlyReached = pending.filter(({ isReached }) => isReached);
+  const isSuppressed = newlyReached.every((candidate) => suppressedKeys.has(getKey(candidate)));
+  const shown = newlyReached.find((candidate) => candidate === highestReached && !isSuppressed);
+  const skipped = newlyReached.filter((candidate) => candidate !== shown);
 
   const alerts = pending.flatMap((candidate): PlannedAlert[] => {
     const key = getKey(candidate);
