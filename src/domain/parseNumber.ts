@@ -1,7 +1,7 @@
 export type ParsedNumber = { value: number } | { problem: 'notANumber' | 'ambiguousNumber' };
 
 // "1,000" and "1.000" are one thousand or one, depending on the writer's locale.
-const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+export const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
 // One group separator throughout, then an optional decimal separator that differs from it.
 const GROUPED = /^([1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
@@ -11,7 +11,7 @@ export function parseNumber(text: string): ParsedNumber {
   const normalizedText = text.normalize('NFKC').trim();
   const sign = /^[-−–]/.test(normalizedText) ? -1 : 1;
   const magnitude = normalizedText.replace(/^[-−–+]\s*/, '');
-  if (AMBIGUOUS.test(magnitude)) return { problem: 'ambiguousNumber' };
+  if (AMBIGUOUS_NUMBER.test(magnitude)) return { problem: 'ambiguousNumber' };
 
   const parts = splitAtDecimalSeparator(magnitude);
   if (!parts) return { problem: 'notANumber' };
