@@ -151,7 +151,10 @@ test('the listed ids cover scheduled and presented notifications', async () => {
     { request: buildRequest('presented') },
   ]);
 
-  expect(await notifications.listNotificationIds()).toEqual(['scheduled', 'presented']);
+  expect(await notifications.listNotificationIds()).toEqual({
+    scheduledIds: ['scheduled'],
+    presentedIds: ['presented'],
+  });
 });
 
 test('removing a notification cancels and dismisses it', async () => {

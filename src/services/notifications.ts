@@ -28,12 +28,17 @@ export interface LocalNotification {
   fireAtMs: number | null;
 }
 
+export interface NotificationIds {
+  scheduledIds: string[];
+  /** Delivered, and still in the notification centre. */
+  presentedIds: string[];
+}
+
 export interface NotificationService {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openSystemSettings(): Promise<void>;
-  /** Those that are scheduled, and those still in the notification centre. */
-  listNotificationIds(): Promise<string[]>;
+  listNotificationIds(): Promise<NotificationIds>;
   /** Replaces a scheduled notification with the same id. */
   scheduleNotification(notification: LocalNotification): Promise<void>;
   /** Cancels it, or dismisses it from the notification centre. */
@@ -66,8 +71,10 @@ export const notifications: NotificationService = {
   async listNotificationIds() {
     const scheduled = await Notifications.getAllScheduledNotificationsAsync();
     const presented = await Notifications.getPresentedNotificationsAsync();
-    const requests = [...scheduled, ...presented.map(({ request }) => request)];
-    return requests.map(({ identifier }) => identifier);
+    return {
+      scheduledIds: scheduled.map(({ identifier }) => identifier),
+      presentedIds: presented.map(({ request }) => request.identifier),
+    };
   },
 
   async scheduleNotification({ id, channel, title, body, target, fireAtMs }) {

@@ -76,7 +76,7 @@ class AlertCoordinator {
       isAppActive: this.services.appState.isActive(),
       useQuietHours: true,
     });
-    // The keys are stored last: a crash in between repeats an alert instead of losing it.
+    // The keys are stored last, so a crash in between cannot lose an alert.
     await this.scheduler.applyPlan(plan);
     if (JSON.stringify(plan.records) !== JSON.stringify(records))
       await engine.cache.writeValue(RECORDS_KEY, plan.records);

@@ -4,6 +4,7 @@ import { InMemoryServer } from '@test/InMemoryServer';
 import { startSession } from '@test/startSession';
 
 import { syncAndScheduleAlerts } from './syncAndScheduleAlerts';
+import { UserCache } from './UserCache';
 
 const RATE = { rateMPerDay: 10_000 };
 
@@ -59,6 +60,17 @@ test('an alert whose scheduling was interrupted is delivered by the next run', a
   await runTask();
 
   expect(notifications.listDelivered()).toMatchObject([{ title: 'Wax due: Road Bike' }]);
+});
+
+test('an alert that was shown before its key could be stored is not repeated', async () => {
+  const { server, notifications, runTask } = await createClosedPhone();
+  server.storeBike(buildRiddenBike(275, RATE));
+  jest.spyOn(UserCache.prototype, 'writeValue').mockRejectedValueOnce(new Error('interrupted'));
+  await expect(runTask()).rejects.toThrow('interrupted');
+
+  await runTask();
+
+  expect(notifications.listDelivered()).toHaveLength(1);
 });
 
 test('an alert found at night waits until 08:00', async () => {

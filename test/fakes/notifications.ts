@@ -26,7 +26,10 @@ export class FakeNotifications implements NotificationService {
 
   openSystemSettings = jest.fn(async () => {});
 
-  listNotificationIds = jest.fn(async () => [...this.scheduled.keys(), ...this.presented.keys()]);
+  listNotificationIds = jest.fn(async () => {
+    this.deliverDueNotifications();
+    return { scheduledIds: [...this.scheduled.keys()], presentedIds: [...this.presented.keys()] };
+  });
 
   scheduleNotification = jest.fn(async (notification: LocalNotification) => {
     this.deliverDueNotifications();

@@ -1,5 +1,6 @@
 import type {
   LocalNotification,
+  NotificationIds,
   NotificationPermission,
   NotificationService,
   NotificationTarget,
@@ -41,11 +42,12 @@ export class BrowserNotifications implements NotificationService {
       this.setPermission('granted');
   }
 
-  async listNotificationIds(): Promise<string[]> {
+  async listNotificationIds(): Promise<NotificationIds> {
     const { scheduled, delivered } = this.state;
-    return [...scheduled, ...delivered.filter(({ isDismissed }) => !isDismissed)].map(
-      ({ id }) => id,
-    );
+    return {
+      scheduledIds: scheduled.map(({ id }) => id),
+      presentedIds: delivered.filter(({ isDismissed }) => !isDismissed).map(({ id }) => id),
+    };
   }
 
   async scheduleNotification(notification: LocalNotification): Promise<void> {
