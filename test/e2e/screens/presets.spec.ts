@@ -46,6 +46,10 @@ test('catalogue', async ({ page, context, rider }) => {
 
   await page.getByLabel('Brand or product').fill('silca');
   await page.getByRole('button', { name: /^Hot Wax X/ }).click();
+  // The toast covers the catalogue's row.
+  const toast = page.getByText('Silca Hot Wax X saved as a preset');
+  await expect(toast).toBeVisible();
+  await expect(toast).toBeHidden();
   await page.getByRole('button', { name: 'Search the catalogue' }).click();
   await page.getByLabel('Brand or product').fill('silca');
   await checkScreen(page, 'catalog-search');
