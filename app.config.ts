@@ -6,5 +6,7 @@ export default function createConfig({ config }: ConfigContext): ConfigContext['
   if (URL.parse(apiUrl)?.protocol !== 'https:') {
     throw new Error(`EXPO_PUBLIC_API_URL must be an https URL, got "${apiUrl}"`);
   }
-  return config;
+  // Sentry's plugin uploads source maps, and would fail a build that has no token.
+  if (!process.env.SENTRY_AUTH_TOKEN) return config;
+  return { ...config, plugins: [...(config.plugins ?? []), '@sentry/react-native/expo'] };
 }
