@@ -34,6 +34,6 @@ impl BackgroundTasks {
         if timeout(JOB_SHUTDOWN_TIMEOUT, self.worker).await.is_err() {
             tracing::warn!("abandoning the Strava jobs in progress");
         }
-        self.state.strava.wait_for_token_refreshes().await;
+        self.state.strava.wait_for_token_tasks().await;
     }
 }

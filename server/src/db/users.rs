@@ -5,7 +5,7 @@ use super::bike_write::{list_push_messages, send_push_messages};
 use crate::{
     http::error::{ApiError, ApiResult, ErrorCode},
     state::AppState,
-    strava::{oauth::Tokens, tokens::load_tokens},
+    strava::tokens::{load_tokens, spawn_grant_revocation},
 };
 
 const MAX_BIKES_PER_ACCOUNT: i64 = 500;
@@ -101,12 +101,6 @@ pub async fn delete_user(state: &AppState, user_id: Uuid) -> sqlx::Result<()> {
     }
     send_push_messages(state, &messages).await;
     Ok(())
-}
-
-/// Runs in its own task, so that no response waits for Strava.
-pub fn spawn_grant_revocation(state: &AppState, tokens: Tokens) {
-    let strava = state.strava.clone();
-    tokio::spawn(async move { strava.oauth.revoke_grant(&tokens).await });
 }
 
 /// Marks every bike whose payload can name the user as changed, and returns their ids. Rows are

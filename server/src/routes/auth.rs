@@ -21,7 +21,7 @@ use crate::{
     strava::{
         connection::connect_athlete,
         error::{StravaError, StravaResult, mentions_athlete_limit},
-        scopes::{SIGN_IN_SCOPE, parse_scopes},
+        scopes::SIGN_IN_SCOPE,
     },
 };
 
@@ -135,7 +135,7 @@ async fn process_callback(
         (None, Some(code)) if Utc::now() < sign_in.expires_at => code,
         _ => return Err("strava_unavailable"),
     };
-    let redirect_scope = callback.scope.as_deref().unwrap_or(SIGN_IN_SCOPE);
+    let redirect_scope = callback.scope.as_deref();
     issue_code(state, strava_code, redirect_scope, &sign_in.code_challenge)
         .await
         .inspect_err(|error| tracing::error!(%error, "sign-in failed"))
@@ -148,13 +148,12 @@ async fn process_callback(
 async fn issue_code(
     state: &AppState,
     strava_code: &str,
-    redirect_scope: &str,
+    redirect_scope: Option<&str>,
     code_challenge: &str,
 ) -> StravaResult<String> {
-    let grant = state.strava.oauth.exchange_code(strava_code).await?;
-    let redirect_scopes = parse_scopes(redirect_scope);
-    let scopes = grant.scopes.as_ref().unwrap_or(&redirect_scopes);
-    let user_id = connect_athlete(state, &grant, scopes).await?;
+    let oauth = &state.strava.oauth;
+    let grant = oauth.exchange_code(strava_code, redirect_scope).await?;
+    let user_id = connect_athlete(state, &grant).await?;
 
     let code = BASE64_URL_SAFE_NO_PAD.encode(rand::random::<[u8; 32]>());
     sqlx::query!(

@@ -19,11 +19,7 @@ use crate::{
 };
 
 /// Creates or updates the athlete's user, stores the grant and returns the user's id.
-pub async fn connect_athlete(
-    state: &AppState,
-    grant: &Grant,
-    scopes: &[String],
-) -> anyhow::Result<Uuid> {
+pub async fn connect_athlete(state: &AppState, grant: &Grant) -> anyhow::Result<Uuid> {
     let previous = load_previous_connection(&state.pool, grant.athlete_id).await?;
     let unit = match &previous {
         Some(previous) => previous.unit,
@@ -45,7 +41,7 @@ pub async fn connect_athlete(
     .fetch_one(&mut *transaction)
     .await?;
     let changed_bike_ids = match &previous {
-        Some(previous) => update_bikes(&mut transaction, previous, grant, scopes).await?,
+        Some(previous) => update_bikes(&mut transaction, previous, grant).await?,
         None => Vec::new(),
     };
     sqlx::query!(
@@ -56,11 +52,12 @@ pub async fn connect_athlete(
         ",
         user_id,
         encrypt_tokens(state, user_id, &grant.tokens)?,
-        scopes,
+        &grant.scopes,
     )
     .execute(&mut *transaction)
     .await?;
-    if previous.is_some_and(|previous| previous.is_disconnected || previous.scopes != scopes) {
+    if previous.is_some_and(|previous| previous.is_disconnected || previous.scopes != grant.scopes)
+    {
         queue_listings(&mut transaction, &[user_id], ListingTrigger::Refresh).await?;
     }
     commit_and_push(state, transaction, &changed_bike_ids, user_id).await?;
@@ -167,7 +164,6 @@ async fn update_bikes(
     connection: &mut PgConnection,
     previous: &PreviousConnection,
     grant: &Grant,
-    scopes: &[String],
 ) -> sqlx::Result<Vec<Uuid>> {
     let changed_bike_ids = if previous.display_name != grant.display_name {
         increment_related_bike_revisions(connection, previous.user_id).await?
@@ -177,7 +173,9 @@ async fn update_bikes(
         Vec::new()
     };
     // The gear's distance at import held the private rides that could not be listed until now.
-    if has_permission(scopes, PrivateRides) && !has_permission(&previous.scopes, PrivateRides) {
+    if has_permission(&grant.scopes, PrivateRides)
+        && !has_permission(&previous.scopes, PrivateRides)
+    {
         sqlx::query!(
             "update bikes set strava_needs_initial_listing = true where id = any($1)",
             &lock_linked_bikes(connection, previous.user_id).await?,

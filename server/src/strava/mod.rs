@@ -30,7 +30,7 @@ pub struct StravaClient {
     pub oauth: OAuthClient,
     pub cipher: Cipher,
     http: reqwest::Client,
-    refresh_tasks: TaskTracker,
+    token_tasks: TaskTracker,
 }
 
 impl StravaClient {
@@ -44,13 +44,14 @@ impl StravaClient {
             oauth: OAuthClient::new(config, http.clone()),
             cipher: Cipher::new(&config.token_encryption_key),
             http,
-            refresh_tasks: TaskTracker::new(),
+            token_tasks: TaskTracker::new(),
         })
     }
 
-    /// Called before the process exits, because an interrupted refresh loses a rotated token.
-    pub async fn wait_for_token_refreshes(&self) {
-        self.refresh_tasks.close();
-        self.refresh_tasks.wait().await;
+    /// Called before the process exits: an interrupted refresh loses a rotated token, and an
+    /// interrupted revocation is never repeated.
+    pub async fn wait_for_token_tasks(&self) {
+        self.token_tasks.close();
+        self.token_tasks.wait().await;
     }
 }

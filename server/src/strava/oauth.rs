@@ -22,11 +22,11 @@ use url::Url;
 use super::{
     error::{StravaError, StravaResult},
     resources::Athlete,
-    scopes::parse_scopes,
+    scopes::{SIGN_IN_SCOPE, parse_scopes},
 };
 use crate::config::{Config, append_path};
 
-/// Account deletion waits for up to three requests with this timeout.
+/// A shutdown waits for up to three requests with this timeout.
 const REVOKE_TIMEOUT: Duration = Duration::from_secs(3);
 const EXPIRY_MARGIN: TimeDelta = TimeDelta::minutes(5);
 
@@ -50,8 +50,7 @@ pub struct Grant {
     pub athlete_id: i64,
     pub display_name: String,
     pub tokens: Tokens,
-    /// `None` when the token response names no scope; the redirect's `scope` then applies.
-    pub scopes: Option<Vec<String>>,
+    pub scopes: Vec<String>,
 }
 
 #[derive(Debug, Serialize, Deserialize)]
@@ -128,7 +127,13 @@ impl OAuthClient {
         url
     }
 
-    pub async fn exchange_code(&self, code: &str) -> StravaResult<Grant> {
+    /// The granted scopes come from the token response, else from the redirect's `scope` parameter,
+    /// else they are the requested ones.
+    pub async fn exchange_code(
+        &self,
+        code: &str,
+        redirect_scope: Option<&str>,
+    ) -> StravaResult<Grant> {
         let response = self
             .client
             .exchange_code(AuthorizationCode::new(code.to_owned()))
@@ -140,9 +145,10 @@ impl OAuthClient {
             athlete_id: athlete.id,
             display_name: athlete.get_display_name(),
             tokens: read_tokens(&response)?,
-            scopes: response
-                .scopes()
-                .map(|scopes| scopes.iter().flat_map(|text| parse_scopes(text)).collect()),
+            scopes: match response.scopes() {
+                Some(scopes) => scopes.iter().flat_map(|text| parse_scopes(text)).collect(),
+                None => parse_scopes(redirect_scope.unwrap_or(SIGN_IN_SCOPE)),
+            },
         })
     }
 

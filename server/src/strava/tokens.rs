@@ -44,6 +44,13 @@ pub async fn load_tokens(state: &AppState, user_id: Uuid) -> anyhow::Result<Opti
     .transpose()
 }
 
+/// Runs in its own task, so that no response waits for Strava.
+pub fn spawn_grant_revocation(state: &AppState, tokens: Tokens) {
+    let strava = state.strava.clone();
+    let revocation = async move { strava.oauth.revoke_grant(&tokens).await };
+    state.strava.token_tasks.spawn(revocation);
+}
+
 /// Disconnects the athlete if Strava refuses the refresh token. A refresh uses no read quota.
 pub(super) async fn check_access(state: &AppState, user_id: Uuid) -> StravaResult<()> {
     if let Some(tokens) = load_tokens(state, user_id).await? {
@@ -60,7 +67,7 @@ pub(super) async fn refresh_tokens(
     stale_tokens: Tokens,
 ) -> StravaResult<Tokens> {
     let refresh = refresh_and_store_tokens(state.clone(), user_id, stale_tokens);
-    let task = state.strava.refresh_tasks.spawn(refresh);
+    let task = state.strava.token_tasks.spawn(refresh);
     task.await.context("the token refresh task failed")?
 }
 

@@ -18,13 +18,10 @@ use super::{
     render_page,
 };
 use crate::{
-    db::users::{delete_user, spawn_grant_revocation},
+    db::users::delete_user,
     http::error::{ApiError, ApiResult},
     state::AppState,
-    strava::{
-        connection::connect_athlete,
-        scopes::{SIGN_IN_SCOPE, parse_scopes},
-    },
+    strava::{connection::connect_athlete, scopes::SIGN_IN_SCOPE, tokens::spawn_grant_revocation},
 };
 
 const CALLBACK_PATH: &str = "/delete-account/callback";
@@ -125,8 +122,7 @@ async fn finish_sign_in(
         .filter(|session| session.has_csrf_token(&callback.state))
         .ok_or(ErrorPage::Expired)?;
     let code = callback.code.ok_or(ErrorPage::Denied)?;
-    let redirect_scope = callback.scope.as_deref().unwrap_or(SIGN_IN_SCOPE);
-    let Some(user_id) = identify_user(&state, &code, redirect_scope).await? else {
+    let Some(user_id) = identify_user(&state, &code, callback.scope.as_deref()).await? else {
         return Ok(render_page(NoAccountPage));
     };
     let cookies = DeletionSession::new(Some(user_id)).to_cookies(&state)?;
@@ -138,9 +134,13 @@ async fn finish_sign_in(
 async fn identify_user(
     state: &AppState,
     code: &str,
-    redirect_scope: &str,
+    redirect_scope: Option<&str>,
 ) -> ApiResult<Option<Uuid>> {
-    let grant = state.strava.oauth.exchange_code(code).await?;
+    let grant = state
+        .strava
+        .oauth
+        .exchange_code(code, redirect_scope)
+        .await?;
     let user = sqlx::query!(
         r#"
         select users.id, encrypted_tokens is not null as "is_connected!"
@@ -153,9 +153,7 @@ async fn identify_user(
     .fetch_optional(&state.pool)
     .await?;
     if user.as_ref().is_some_and(|user| user.is_connected) {
-        let redirect_scopes = parse_scopes(redirect_scope);
-        let scopes = grant.scopes.as_ref().unwrap_or(&redirect_scopes);
-        connect_athlete(state, &grant, scopes).await?;
+        connect_athlete(state, &grant).await?;
     } else {
         spawn_grant_revocation(state, grant.tokens);
     }

@@ -4,8 +4,10 @@ use std::{
     io::{BufRead, BufReader, read_to_string},
     process::{Child, Command, Stdio},
     thread::{self, JoinHandle},
+    time::Duration,
 };
 
+use chrono::Utc;
 use serde_json::{Value, json};
 use sqlx::{ConnectOptions, PgPool};
 use url::Url;
@@ -140,4 +142,21 @@ async fn worker_continues_after_database_connections_are_terminated(pool: PgPool
 
     wait_until(async || rider.get_chain_distance(bike).await == 40_000).await;
     server.terminate();
+}
+
+#[sqlx::test]
+async fn shutdown_finishes_grant_revocation(pool: PgPool) {
+    let (app, rider) = start_with_rider(pool).await;
+    let server = ServerProcess::spawn(&app);
+    let delayed_failure = ResponseTemplate::new(503).set_delay(Duration::from_millis(500));
+    let _override = app.strava.override_path("/oauth/revoke", delayed_failure);
+    let session_keys = &app.api.state.session_keys;
+    let deletion = reqwest::Client::new()
+        .delete(format!("{}/v1/me", server.base_url))
+        .bearer_auth(session_keys.issue_token(rider.user.id, Utc::now()).unwrap());
+    deletion.send().await.unwrap().error_for_status().unwrap();
+
+    server.terminate();
+
+    assert_eq!(app.strava.count_requests("/oauth/deauthorize").await, 1);
 }
