@@ -11,6 +11,7 @@ const FIRST_RETRY_DELAY: TimeDelta = TimeDelta::seconds(30);
 const MAX_RETRY_DELAY: TimeDelta = TimeDelta::hours(1);
 /// About a day of retries. A listing is retried without limit.
 const MAX_WEBHOOK_JOB_FAILURES: i32 = 30;
+const MAX_ACTIVITY_JOBS_PER_ATHLETE: i64 = 20;
 
 #[derive(Debug, Clone, Copy, PartialEq, sqlx::Type)]
 #[sqlx(type_name = "strava_job_kind", rename_all = "snake_case")]
@@ -72,20 +73,38 @@ pub async fn queue_listings(
     Ok(())
 }
 
+/// Beyond `MAX_ACTIVITY_JOBS_PER_ATHLETE`, one listing of the full history covers the activity. A
+/// bulk upload or a flood of forged events therefore cannot fill the queue.
 pub async fn queue_activity(pool: &PgPool, athlete_id: i64, activity_id: i64) -> sqlx::Result<()> {
-    sqlx::query!(
-        "
-        insert into strava_jobs (user_id, kind, activity_id)
-        select user_id, 'activity', $2
+    let mut connection = pool.acquire().await?;
+    let athlete = sqlx::query!(
+        r#"
+        select users.id as user_id,
+            (select count(*) from strava_jobs where user_id = users.id and kind = 'activity')
+                as "job_count!"
         from syncable_athletes join users on users.id = user_id
         where strava_athlete_id = $1
+        "#,
+        athlete_id,
+    )
+    .fetch_optional(&mut *connection)
+    .await?;
+    let Some(athlete) = athlete else {
+        return Ok(());
+    };
+    if athlete.job_count >= MAX_ACTIVITY_JOBS_PER_ATHLETE {
+        return queue_listings(&mut connection, &[athlete.user_id], ListingTrigger::Resync).await;
+    }
+    sqlx::query!(
+        "
+        insert into strava_jobs (user_id, kind, activity_id) values ($1, 'activity', $2)
         on conflict (user_id, kind, activity_id) do update
         set request_count = strava_jobs.request_count + 1, run_at = least(strava_jobs.run_at, now())
         ",
-        athlete_id,
+        athlete.user_id,
         activity_id,
     )
-    .execute(pool)
+    .execute(&mut *connection)
     .await?;
     Ok(())
 }

@@ -148,3 +148,31 @@ async fn not_found_response_that_names_no_activity_deletes_nothing(pool: PgPool)
 
     assert_eq!(rider.get_chain_distance(bike).await, 40_000);
 }
+
+/// Uploads 1 km rides, and posts their events without running any job.
+async fn announce_rides(rider: &Rider, ride_count: i64) {
+    for hour_count in 1..=ride_count {
+        let ride_id = rider.upload_ride(1000, get_time_hours_ago(hour_count));
+        let response = rider.post_webhook_event(WEBHOOK_SECRET, json!({ "object_id": ride_id }));
+        response.await.assert_status_ok();
+    }
+}
+
+#[sqlx::test]
+async fn events_beyond_twenty_share_one_listing_job(pool: PgPool) {
+    let (app, rider, _) = start_with_bike(pool).await;
+
+    announce_rides(&rider, 30).await;
+
+    assert_eq!(app.count_rows("strava_jobs").await, 21);
+}
+
+#[sqlx::test]
+async fn events_beyond_twenty_are_still_counted(pool: PgPool) {
+    let (app, rider, bike) = start_with_bike(pool).await;
+    announce_rides(&rider, 30).await;
+
+    app.run_jobs().await;
+
+    assert_eq!(rider.get_chain_distance(bike).await, 30_000);
+}
