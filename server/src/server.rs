@@ -3,10 +3,10 @@
 use std::{net::SocketAddr, sync::Arc};
 
 use anyhow::Context;
-use axum::Router;
+use axum::{Router, serve::ListenerExt};
 use sqlx::PgPool;
 use tokio::{
-    net::TcpListener,
+    net::{TcpListener, TcpStream},
     signal::unix::{SignalKind, signal},
 };
 use tracing_subscriber::{EnvFilter, prelude::*};
@@ -52,7 +52,7 @@ pub async fn run_server(
 
     tracing::info!(address = %listener.local_addr()?, "server listening");
     axum::serve(
-        listener,
+        listener.tap_io(disable_nagle_algorithm),
         router.into_make_service_with_connect_info::<SocketAddr>(),
     )
     .with_graceful_shutdown(async move {
@@ -65,4 +65,11 @@ pub async fn run_server(
     push_sockets.drain_sockets().await;
     background_tasks.shutdown().await;
     Ok(())
+}
+
+/// A compressed response takes several writes, and the last would wait for a delayed ACK.
+fn disable_nagle_algorithm(stream: &mut TcpStream) {
+    if let Err(error) = stream.set_nodelay(true) {
+        tracing::debug!(%error, "cannot set TCP_NODELAY");
+    }
 }

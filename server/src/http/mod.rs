@@ -17,7 +17,7 @@ use axum::{
 use tower::ServiceBuilder;
 use tower_http::{
     catch_panic::CatchPanicLayer,
-    compression::CompressionLayer,
+    compression::{CompressionLayer, CompressionLevel, predicate::SizeAbove},
     trace::{DefaultOnFailure, TraceLayer},
 };
 use tracing::{Level, Span};
@@ -27,6 +27,9 @@ use error::{ApiError, ApiResult, ErrorCode};
 use rate_limit::{AddressLimiter, limit_by_address};
 
 const MAX_BODY_BYTES: usize = 256 * 1024;
+/// A smaller body fits in one packet, so compressing it saves no time.
+const MIN_COMPRESSED_BODY_BYTES: u64 = 1400;
+const GZIP_LEVEL: CompressionLevel = CompressionLevel::Precise(2);
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 
 pub fn build_router(state: AppState) -> Router {
@@ -48,11 +51,14 @@ pub fn add_middleware(router: Router, request_timeout: Duration) -> Router {
     let trace_layer = TraceLayer::new_for_http()
         .make_span_with(create_request_span)
         .on_failure(DefaultOnFailure::new().level(Level::WARN));
+    let compression_layer = CompressionLayer::new()
+        .quality(GZIP_LEVEL)
+        .compress_when(SizeAbove::new(MIN_COMPRESSED_BODY_BYTES));
     router.layer(
         ServiceBuilder::new()
             .layer(middleware::from_fn(crash_reports::attach_route))
             .layer(trace_layer)
-            .layer(CompressionLayer::new())
+            .layer(compression_layer)
             .layer(CatchPanicLayer::custom(|_| {
                 ApiError::internal().into_response()
             }))

@@ -31,3 +31,18 @@ async fn database_connection_failure_is_unavailable(pool: PgPool) {
 
     assert_error(&user.post("/v1/sync", json!({})).await, 503, "unavailable");
 }
+
+#[tokio::test]
+async fn only_body_larger_than_one_packet_is_compressed() {
+    for (body_bytes, is_compression_expected) in [(1000, false), (2000, true)] {
+        let router = Router::new().route("/", get(async move || "a".repeat(body_bytes)));
+        let server = TestServer::new(add_middleware(router, Duration::MAX));
+
+        let response = server.get("/").add_header("accept-encoding", "gzip").await;
+
+        assert_eq!(
+            response.contains_header("content-encoding"),
+            is_compression_expected
+        );
+    }
+}
