@@ -42,7 +42,7 @@ export async function signInToApi(apiUrl: string, athleteId: string): Promise<Ap
   return new ApiSession(createApiClient(apiUrl, { Authorization: `Bearer ${token}` }));
 }
 
-function createApiClient(baseUrl: string, headers: Record<string, string> = {}) {
+export function createApiClient(baseUrl: string, headers: Record<string, string> = {}) {
   const client = createClient<paths>({ baseUrl, headers });
   client.use(throwOnErrorStatus);
   return client;

@@ -2,7 +2,8 @@ import { STRAVA_CLIENT } from '../fake-strava/state';
 import { SERVER_DIRECTORY, type Environment } from './environment';
 import { waitForUrl, type Command } from './processes';
 
-const WEBHOOK_SECRET = 'development-only-webhook-secret-0123456789';
+export const SESSION_SECRET = 'development-only-session-secret-0123456789';
+export const WEBHOOK_SECRET = 'development-only-webhook-secret-0123456789';
 
 export function getServerCommand(environment: Environment): Command {
   const { host, databaseUrl, appPort, apiPort, appUrl, apiUrl, stravaUrl } = environment;
@@ -20,7 +21,7 @@ export function getServerCommand(environment: Environment): Command {
       DATABASE_URL: databaseUrl,
       BIND_ADDRESS: `${host}:${apiPort}`,
       PUBLIC_URL: apiUrl,
-      SESSION_SECRET: 'development-only-session-secret-0123456789',
+      SESSION_SECRET,
       TOKEN_ENCRYPTION_KEY: Buffer.alloc(32, 'development-only').toString('base64'),
       APP_REDIRECT_URIS: redirectUris.join(','),
       STRAVA_CLIENT_ID: STRAVA_CLIENT.id,

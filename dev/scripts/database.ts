@@ -15,10 +15,10 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   });
 }
 
-export async function withClient(
+export async function withClient<Result>(
   databaseUrl: string,
-  operation: (client: Client) => Promise<unknown>,
-): Promise<void> {
+  operation: (client: Client) => Promise<Result>,
+): Promise<Result> {
   const client = new Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -32,7 +32,7 @@ export async function withClient(
     );
   });
   try {
-    await operation(client);
+    return await operation(client);
   } finally {
     await client.end();
   }

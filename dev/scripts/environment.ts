@@ -17,7 +17,8 @@ export const EXPO_OFFLINE_VARIABLES = {
 const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/quietlink_dev';
 const DEFAULT_BASE_PORT = 8081;
 const PORTS_PER_ENVIRONMENT = 3;
-const MAX_BASE_PORT = 65_536 - 2 * PORTS_PER_ENVIRONMENT;
+const BENCH_PORT_COUNT = 4;
+const MAX_BASE_PORT = 65_536 - 2 * PORTS_PER_ENVIRONMENT - BENCH_PORT_COUNT;
 
 export interface Environment {
   host: string;
@@ -39,6 +40,11 @@ export function getE2eEnvironment(): Environment {
   const databaseUrl = getDatabaseUrl();
   databaseUrl.pathname += '_e2e';
   return createEnvironment(LOOPBACK_HOST, getBasePort() + PORTS_PER_ENVIRONMENT, databaseUrl);
+}
+
+/** The benchmarks' ports follow those of the two environments. */
+export function getFirstBenchPort(): number {
+  return getBasePort() + 2 * PORTS_PER_ENVIRONMENT;
 }
 
 function createEnvironment(host: string, appPort: number, databaseUrl: URL): Environment {
