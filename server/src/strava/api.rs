@@ -9,13 +9,18 @@ use serde::de::DeserializeOwned;
 use uuid::Uuid;
 
 use super::{
+    connection::load_scopes,
     error::{StravaError, StravaResult},
     oauth::Tokens,
     quota::{record_rate_limit, record_success, require_quota},
     resources::{Activity, Athlete, Gear},
+    scopes::has_permission,
     tokens::{load_tokens, refresh_tokens},
 };
-use crate::{config::append_path, http::validation::GearId, state::AppState};
+use crate::{
+    config::append_path, http::validation::GearId, models::StravaPermission::BikeList,
+    state::AppState,
+};
 
 const PAGE_SIZE: i64 = 200;
 /// Bounds the quota that one listing can use.
@@ -32,24 +37,26 @@ pub async fn fetch_athlete(state: &AppState, tokens: &Tokens) -> StravaResult<At
 /// The athlete's bikes, without retired ones.
 pub async fn fetch_bikes(state: &AppState, user_id: Uuid) -> StravaResult<Vec<Gear>> {
     let athlete: Athlete = fetch_json(state, user_id, || build_request(state, "/athlete")).await?;
-    athlete.bikes.ok_or(StravaError::PermissionMissing)
+    if athlete.bikes.is_none()
+        && !has_permission(&load_scopes(&state.pool, user_id).await?, BikeList)
+    {
+        return Err(StravaError::PermissionMissing);
+    }
+    Ok(athlete.bikes.unwrap_or_default())
 }
 
-pub async fn fetch_gear(
-    state: &AppState,
-    user_id: Uuid,
-    gear_id: &GearId,
-) -> StravaResult<Option<Gear>> {
-    fetch_optional_json(state, user_id, &format!("/gear/{}", gear_id.0)).await
+pub async fn fetch_gear(state: &AppState, user_id: Uuid, gear_id: &GearId) -> StravaResult<Gear> {
+    let path = format!("/gear/{}", gear_id.0);
+    fetch_json(state, user_id, || build_request(state, &path)).await
 }
 
-/// Returns `None` for an activity that was deleted or is not visible with the granted scopes.
 pub async fn fetch_activity(
     state: &AppState,
     user_id: Uuid,
     activity_id: i64,
-) -> StravaResult<Option<Activity>> {
-    fetch_optional_json(state, user_id, &format!("/activities/{activity_id}")).await
+) -> StravaResult<Activity> {
+    let path = format!("/activities/{activity_id}");
+    fetch_json(state, user_id, || build_request(state, &path)).await
 }
 
 /// Returns every activity that started after `after`, or fails: there is no partial result.
@@ -85,17 +92,6 @@ pub async fn fetch_activities(
 fn build_request(state: &AppState, path: &str) -> RequestBuilder {
     let url = append_path(&state.config.strava_api_url, path);
     state.strava.http.get(url)
-}
-
-async fn fetch_optional_json<T: DeserializeOwned>(
-    state: &AppState,
-    user_id: Uuid,
-    path: &str,
-) -> StravaResult<Option<T>> {
-    match fetch_json(state, user_id, || build_request(state, path)).await {
-        Err(StravaError::NotFound) => Ok(None),
-        result => result.map(Some),
-    }
 }
 
 /// Sends a request with the user's stored tokens. A 401 is followed by one refresh, whose answer

@@ -5,10 +5,7 @@ use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::{
-    api::fetch_athlete,
-    jobs::{ListingTrigger, queue_listings},
-    oauth::Grant,
-    scopes::has_permission,
+    api::fetch_athlete, jobs::queue_immediate_listing, oauth::Grant, scopes::has_permission,
     tokens::encrypt_tokens,
 };
 use crate::{
@@ -58,7 +55,7 @@ pub async fn connect_athlete(state: &AppState, grant: &Grant) -> anyhow::Result<
     .await?;
     if previous.is_some_and(|previous| previous.is_disconnected || previous.scopes != grant.scopes)
     {
-        queue_listings(&mut transaction, &[user_id], ListingTrigger::Refresh).await?;
+        queue_immediate_listing(&mut transaction, user_id).await?;
     }
     commit_and_push(state, transaction, &changed_bike_ids, user_id).await?;
     Ok(user_id)
@@ -89,6 +86,15 @@ pub(super) async fn disconnect_athlete(
         .execute(&mut *transaction)
         .await?;
     commit_and_push(state, transaction, &bike_ids, user_id).await
+}
+
+pub(super) async fn load_scopes(pool: &PgPool, user_id: Uuid) -> sqlx::Result<Vec<String>> {
+    sqlx::query_scalar!(
+        "select scopes from strava_connections where user_id = $1",
+        user_id,
+    )
+    .fetch_one(pool)
+    .await
 }
 
 /// Records that Strava refuses to return the athlete's activities, whatever the grant said.

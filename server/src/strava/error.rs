@@ -19,7 +19,10 @@ pub enum StravaError {
     PermissionMissing,
     #[error("the application has reached Strava's limit of connected athletes")]
     AthleteLimit,
-    #[error("Strava has no such resource")]
+    #[error("the activity was deleted or is not visible with the granted scopes")]
+    ActivityGone,
+    /// Also the answer of a proxy or of a wrong `STRAVA_API_URL`, so it proves no deletion.
+    #[error("Strava answered 404")]
     NotFound,
     #[error("the request to Strava failed: {0:#}")]
     Unavailable(anyhow::Error),
@@ -42,8 +45,8 @@ struct FaultDetail {
 }
 
 impl StravaError {
-    /// Classifies a failed response. `AccessWithdrawn` and `NotFound` lead to deletions, so they
-    /// require Strava's envelope to name the resource: a proxy's HTML page never gives them.
+    /// Classifies a failed response. `AccessWithdrawn` and `ActivityGone` lead to deletions, so
+    /// they require Strava's envelope to name the resource: a proxy's HTML page never gives them.
     pub fn from_response(status: StatusCode, body: &[u8]) -> Self {
         let fault: Fault = serde_json::from_slice(body).unwrap_or_default();
         let detail = fault.errors.into_iter().next().unwrap_or_default();
@@ -59,7 +62,8 @@ impl StravaError {
             {
                 Self::AthleteLimit
             }
-            (StatusCode::NOT_FOUND, "Activity" | "Gear") => Self::NotFound,
+            (StatusCode::NOT_FOUND, "Activity") => Self::ActivityGone,
+            (StatusCode::NOT_FOUND, _) => Self::NotFound,
             _ => Self::Unavailable(anyhow!(
                 "status {}, resource {:?}, field {:?}, code {:?}",
                 status.as_u16(),

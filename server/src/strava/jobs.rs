@@ -26,7 +26,7 @@ pub enum JobKind {
 
 #[derive(Debug, Clone, Copy, PartialEq)]
 pub enum ListingTrigger {
-    /// The latest listing is old.
+    /// No user asked, so the listing waits while the quota is low.
     Poll,
     /// A user asked for recent rides.
     Refresh,
@@ -71,6 +71,21 @@ pub async fn queue_listings(
     .execute(connection)
     .await?;
     Ok(())
+}
+
+/// Queues a listing that the minimum interval does not defer. It follows a new link or grant, whose
+/// rides the previous listing could not store.
+pub(super) async fn queue_immediate_listing(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "update strava_connections set last_listing_started_at = null where user_id = $1",
+        user_id,
+    )
+    .execute(&mut *connection)
+    .await?;
+    queue_listings(connection, &[user_id], ListingTrigger::Refresh).await
 }
 
 /// Beyond `MAX_ACTIVITY_JOBS_PER_ATHLETE`, one listing of the full history covers the activity. A
@@ -199,6 +214,17 @@ pub(super) async fn complete_job(pool: &PgPool, job: &Job) -> sqlx::Result<()> {
         "delete from strava_jobs where id = $1 and request_count = $2",
         job.id,
         job.request_count,
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
+/// Makes the athlete's failed jobs runnable, because Strava answers again.
+pub(super) async fn clear_retry_delays(pool: &PgPool, user_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "update strava_jobs set run_at = now() where user_id = $1 and run_at > now()",
+        user_id,
     )
     .execute(pool)
     .await?;

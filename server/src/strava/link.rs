@@ -5,11 +5,8 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{
-    api::fetch_gear,
-    connection::lock_linked_bikes,
-    jobs::{ListingTrigger, queue_listings},
-    resources::Gear,
-    sync::LISTING_WINDOW,
+    api::fetch_gear, connection::lock_linked_bikes, error::StravaError,
+    jobs::queue_immediate_listing, resources::Gear, sync::LISTING_WINDOW,
 };
 use crate::{
     db::{
@@ -36,9 +33,13 @@ pub enum LinkMode {
 
 /// Reads the gear from Strava, so no transaction should be open.
 pub async fn require_gear(state: &AppState, user_id: Uuid, gear_id: &GearId) -> ApiResult<Gear> {
-    fetch_gear(state, user_id, gear_id).await?.ok_or_else(|| {
-        ApiError::invalid_input(format!("stravaGearId {} is unknown to Strava", gear_id.0))
-    })
+    match fetch_gear(state, user_id, gear_id).await {
+        Err(StravaError::NotFound) => Err(ApiError::invalid_input(format!(
+            "stravaGearId {} is unknown to Strava",
+            gear_id.0
+        ))),
+        result => Ok(result?),
+    }
 }
 
 /// Links the locked bike and queues its initial listing.
@@ -76,7 +77,7 @@ pub async fn link_bike(
         ),
         error => error.into(),
     })?;
-    Ok(queue_listings(connection, &[access.owner_id], ListingTrigger::Refresh).await?)
+    Ok(queue_immediate_listing(connection, access.owner_id).await?)
 }
 
 /// Unlinks the bikes of every athlete who has not reconnected within `RECONNECT_PERIOD`.

@@ -12,6 +12,7 @@ pub mod resources;
 pub mod scopes;
 pub mod status;
 mod sync;
+mod token_response;
 pub mod tokens;
 pub mod worker;
 

@@ -3,16 +3,12 @@
 use std::time::Duration;
 
 use anyhow::anyhow;
-use chrono::{DateTime, TimeDelta, Utc, serde::ts_seconds_option};
+use chrono::{DateTime, TimeDelta, Utc};
 use oauth2::{
     AccessToken, AsyncHttpClient, AuthType, AuthUrl, AuthorizationCode, ClientId, ClientSecret,
-    CsrfToken, EndpointNotSet, EndpointSet, ExtraTokenFields, HttpRequest, HttpResponse,
-    RedirectUrl, RefreshToken, RequestTokenError, Scope, StandardRevocableToken,
-    StandardTokenResponse, TokenResponse, TokenUrl,
-    basic::{
-        BasicErrorResponse, BasicRevocationErrorResponse, BasicTokenIntrospectionResponse,
-        BasicTokenType,
-    },
+    CsrfToken, EndpointNotSet, EndpointSet, HttpRequest, HttpResponse, RedirectUrl, RefreshToken,
+    RequestTokenError, Scope, StandardRevocableToken, TokenUrl,
+    basic::{BasicErrorResponse, BasicRevocationErrorResponse, BasicTokenIntrospectionResponse},
 };
 use oauth2_reqwest::ReqwestClient;
 use secrecy::{ExposeSecret, SecretString};
@@ -21,8 +17,8 @@ use url::Url;
 
 use super::{
     error::{StravaError, StravaResult},
-    resources::Athlete,
     scopes::{SIGN_IN_SCOPE, parse_scopes},
+    token_response::StravaTokenResponse,
 };
 use crate::config::{Config, append_path};
 
@@ -52,19 +48,6 @@ pub struct Grant {
     pub tokens: Tokens,
     pub scopes: Vec<String>,
 }
-
-#[derive(Debug, Serialize, Deserialize)]
-struct StravaTokenFields {
-    #[serde(default, with = "ts_seconds_option")]
-    expires_at: Option<DateTime<Utc>>,
-    /// Absent from the response to a refresh.
-    #[serde(skip_serializing)]
-    athlete: Option<Athlete>,
-}
-
-impl ExtraTokenFields for StravaTokenFields {}
-
-type StravaTokenResponse = StandardTokenResponse<StravaTokenFields, BasicTokenType>;
 
 /// A client with the authorization and token endpoints set.
 type TokenClient = oauth2::Client<
@@ -139,16 +122,18 @@ impl OAuthClient {
             .exchange_code(AuthorizationCode::new(code.to_owned()))
             .request_async(&|request| send_token_request(self.http.clone(), request))
             .await?;
-        let athlete = response.extra_fields().athlete.as_ref();
-        let athlete = athlete.ok_or_else(|| create_missing_field_error("athlete"))?;
+        let tokens = Tokens {
+            expires_at: response.get_expiry(),
+            access_token: response.access_token,
+            refresh_token: require_field(response.refresh_token, "refresh_token")?,
+        };
+        let athlete = require_field(response.athlete, "athlete")?;
+        let scope = response.scope.as_deref().or(redirect_scope);
         Ok(Grant {
             athlete_id: athlete.id,
             display_name: athlete.get_display_name(),
-            tokens: read_tokens(&response)?,
-            scopes: match response.scopes() {
-                Some(scopes) => scopes.iter().flat_map(|text| parse_scopes(text)).collect(),
-                None => parse_scopes(redirect_scope.unwrap_or(SIGN_IN_SCOPE)),
-            },
+            tokens,
+            scopes: parse_scopes(scope.unwrap_or(SIGN_IN_SCOPE)),
         })
     }
 
@@ -159,7 +144,13 @@ impl OAuthClient {
             .exchange_refresh_token(&tokens.refresh_token)
             .request_async(&|request| send_token_request(self.http.clone(), request))
             .await?;
-        read_tokens(&response)
+        Ok(Tokens {
+            expires_at: response.get_expiry(),
+            access_token: response.access_token,
+            refresh_token: response
+                .refresh_token
+                .unwrap_or_else(|| tokens.refresh_token.clone()),
+        })
     }
 
     /// Ends the application's access to the athlete. A failure is only logged, because it must not
@@ -227,19 +218,8 @@ async fn send_token_request(
     Ok(response)
 }
 
-fn read_tokens(response: &StravaTokenResponse) -> StravaResult<Tokens> {
-    let refresh_token = response.refresh_token().cloned();
-    let expires_at = response.extra_fields().expires_at;
-    Ok(Tokens {
-        access_token: response.access_token().clone(),
-        refresh_token: refresh_token.ok_or_else(|| create_missing_field_error("refresh_token"))?,
-        expires_at: expires_at
-            .unwrap_or_else(|| Utc::now() + response.expires_in().unwrap_or_default()),
-    })
-}
-
-fn create_missing_field_error(field: &str) -> StravaError {
-    StravaError::Unavailable(anyhow!("the token response has no {field}"))
+fn require_field<T>(value: Option<T>, name: &str) -> StravaResult<T> {
+    value.ok_or_else(|| StravaError::Unavailable(anyhow!("the token response has no {name}")))
 }
 
 impl From<RequestTokenError<StravaError, BasicErrorResponse>> for StravaError {

@@ -8,7 +8,8 @@ use uuid::Uuid;
 use super::{
     api::{fetch_activities, fetch_activity},
     connection::lock_linked_bikes,
-    error::StravaResult,
+    error::{StravaError, StravaResult},
+    jobs::{ListingTrigger, queue_listings},
     resources::Activity,
 };
 use crate::{
@@ -32,7 +33,16 @@ pub(super) async fn sync_activity(
     user_id: Uuid,
     activity_id: i64,
 ) -> StravaResult<()> {
-    let activity = fetch_activity(state, user_id, activity_id).await?;
+    let activity = match fetch_activity(state, user_id, activity_id).await {
+        Ok(activity) => Some(activity),
+        Err(StravaError::ActivityGone) => None,
+        // A complete listing shows whether the activity is gone.
+        Err(StravaError::NotFound) => {
+            let mut connection = state.pool.acquire().await?;
+            return Ok(queue_listings(&mut connection, &[user_id], ListingTrigger::Poll).await?);
+        }
+        Err(error) => return Err(error),
+    };
     let activities = activity.as_slice();
 
     let mut transaction = state.pool.begin().await?;

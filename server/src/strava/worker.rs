@@ -12,7 +12,10 @@ use tokio_util::sync::CancellationToken;
 use super::{
     connection::remove_activity_scopes,
     error::{StravaError, StravaResult},
-    jobs::{Job, JobKind, claim_job, complete_job, release_lease, renew_lease, schedule_retry},
+    jobs::{
+        Job, JobKind, claim_job, clear_retry_delays, complete_job, release_lease, renew_lease,
+        schedule_retry,
+    },
     sync::{sync_activity, sync_listing},
     tokens::check_access,
 };
@@ -81,7 +84,11 @@ async fn hold_lease(pool: &PgPool, job: &Job) -> anyhow::Result<()> {
 
 async fn record_result(pool: &PgPool, job: &Job, result: StravaResult<()>) -> sqlx::Result<()> {
     match result {
-        Ok(()) | Err(StravaError::AccessWithdrawn) => complete_job(pool, job).await,
+        Ok(()) => {
+            clear_retry_delays(pool, job.user_id).await?;
+            complete_job(pool, job).await
+        }
+        Err(StravaError::AccessWithdrawn) => complete_job(pool, job).await,
         Err(StravaError::PermissionMissing) => {
             remove_activity_scopes(pool, job.user_id).await?;
             complete_job(pool, job).await

@@ -160,6 +160,20 @@ async fn failed_job_retry_delay_doubles_up_to_1_hour(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn successful_listing_ends_retry_delay_of_webhook_job(pool: PgPool) {
+    let (app, rider, _) = start_with_bike(pool).await;
+    let ride_id = rider.upload_ride(40_000, get_time_hours_ago(2));
+    let path = format!("/api/activities/{ride_id}");
+    let outage = app.strava.override_path(&path, ResponseTemplate::new(503));
+    rider.deliver_activity_event("create", ride_id).await;
+    drop(outage);
+
+    rider.sync_strava().await;
+
+    assert_eq!(rider.get_strava_state().await["status"], "ok");
+}
+
+#[sqlx::test]
 async fn webhook_job_is_dropped_after_30_retries(pool: PgPool) {
     let (app, rider, _) = start_with_bike(pool).await;
     let response = ResponseTemplate::new(500);

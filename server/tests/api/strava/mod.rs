@@ -4,6 +4,8 @@ mod import;
 mod initial_values;
 mod link;
 mod maintenance;
+mod minimal_responses;
+mod minimum_interval;
 mod process;
 mod read_budget;
 mod reconciliation;

@@ -85,6 +85,21 @@ async fn ride_uploaded_three_weeks_late_counts_once(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn ride_from_two_devices_counts_twice_until_one_copy_is_deleted(pool: PgPool) {
+    let (_app, rider, bike) = start_with_bike(pool).await;
+    let start_at = get_time_hours_ago(3);
+    rider.upload_ride(40_000, start_at);
+    let copy_id = rider.upload_ride(40_200, start_at);
+    rider.sync_strava().await;
+    assert_eq!(rider.get_chain_distance(bike).await, 80_200);
+
+    rider.delete_activity(copy_id);
+    rider.sync_strava().await;
+
+    assert_eq!(rider.get_chain_distance(bike).await, 40_000);
+}
+
+#[sqlx::test]
 async fn repeated_listing_changes_no_revision_and_sends_no_push(pool: PgPool) {
     let (app, rider, bike) = start_with_bike(pool).await;
     rider.upload_ride(40_000, get_time_days_ago(1));

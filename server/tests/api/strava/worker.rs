@@ -50,21 +50,6 @@ async fn repeated_requests_share_one_job_that_keeps_full_history(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn request_inside_minimum_interval_is_deferred(pool: PgPool) {
-    let variables = [("STRAVA_MIN_SYNC_INTERVAL_SECONDS", "60")];
-    let app = StravaApp::start_with_variables(pool, &variables).await;
-    let rider = app.sign_in_athlete(ATHLETE_ID).await;
-    rider.import_bike(ROAD_GEAR_ID, 0).await;
-
-    rider.request_sync(json!({})).await;
-    assert_eq!(app.run_jobs().await, 0);
-    assert_eq!(rider.get_strava_state().await["status"], "syncing");
-
-    app.advance_time(TimeDelta::seconds(60)).await;
-    assert_eq!(app.run_jobs().await, 1);
-}
-
-#[sqlx::test]
 async fn helper_request_lists_only_recent_rides_of_owner(pool: PgPool) {
     let (app, rider, bike) = start_with_bike(pool).await;
     let helper = app.sign_in_athlete(OTHER_ATHLETE_ID).await;
