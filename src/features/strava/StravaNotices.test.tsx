@@ -20,6 +20,12 @@ test('a rate limit shows when the next try is', async () => {
   expect(screen.getByText(/Next try at 12:15/)).toBeOnTheScreen();
 });
 
+test('a next try after midnight is shown as tomorrow', async () => {
+  await renderGarage({ status: 'rate_limited', retryAt: '2027-01-09T03:00:00Z' });
+
+  expect(screen.getByText(/Next try tomorrow at 04:00/)).toBeOnTheScreen();
+});
+
 test('a failed Strava sync says that it is retried', async () => {
   await renderGarage({ status: 'unavailable' });
 

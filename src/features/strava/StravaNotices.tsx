@@ -1,9 +1,11 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { useNow } from '@/components/useNow';
 import { formatTime } from '@/domain/dates';
+import { t } from '@/i18n';
 import { useStravaState } from '@/sync/queries';
 
 import { useAccessRequest, type AccessProblem } from './useAccessRequest';
@@ -38,14 +40,17 @@ interface RetryBannerProps {
 
 function RetryBanner({ status, retryAt }: RetryBannerProps) {
   const { t } = useTranslation();
-  const now = useNow();
-  const detail =
-    retryAt !== null && new Date(retryAt) > now
-      ? t('strava.catchUpAt', { time: formatTime(retryAt) })
-      : t('strava.catchUp');
+  const detail = describeRetry(retryAt, useNow());
   return (
     <Banner icon="timer-sand" tone="due" message={t(`strava.status.${status}`)} detail={detail} />
   );
+}
+
+/** `retryAt` is at most 24 hours ahead. */
+function describeRetry(retryAt: string | null, now: Date): string {
+  if (retryAt === null || new Date(retryAt) <= now) return t('strava.catchUp');
+  const time = formatTime(retryAt);
+  return t(isSameDay(retryAt, now) ? 'strava.catchUpAt' : 'strava.catchUpTomorrowAt', { time });
 }
 
 function AccessBanner({ problem }: { problem: AccessProblem }) {

@@ -5,6 +5,7 @@ export const strava = {
   },
   catchUp: 'New rides will be counted by themselves.',
   catchUpAt: 'Next try at {{time}}. No ride is lost.',
+  catchUpTomorrowAt: 'Next try tomorrow at {{time}}. No ride is lost.',
   reconnect: 'Reconnect',
   askAgain: 'Ask again',
   accessDenied: 'Access wasn’t given on Strava, so nothing has changed.',
