@@ -92,6 +92,7 @@ function selectEstimatedValues(bike: Bike) {
       lastDegreasedAt: parseTime(chain.lastDegreasedAt),
       latestWear: { ...chain.latestWear, at: parseTime(chain.latestWear?.at) },
       rateMPerDay: undefined,
+      applicationCount: undefined,
       averageApplicationGapM: undefined,
       hasHistory: undefined,
     })),

@@ -39,6 +39,16 @@ struct RideList {
     rides: Vec<Ride>,
 }
 
+/// The parts that add up to a chain's `distanceSinceApplyM`.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct CounterRides {
+    /// Newest first.
+    rides: Vec<Ride>,
+    /// The counter's initial value; 0 once it has been reset.
+    initial_distance_m: i64,
+}
+
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct Ride {
@@ -83,13 +93,13 @@ async fn list_bike_rides(
     get,
     path = "/v1/bikes/{bikeId}/chains/{chainId}/rides",
     params(("bikeId" = Uuid, Path), ("chainId" = Uuid, Path)),
-    responses((status = OK, body = RideList)),
+    responses((status = OK, body = CounterRides)),
 )]
 async fn list_chain_rides(
     State(state): State<AppState>,
     user: CurrentUser,
     Path((bike_id, chain_id)): Path<(Uuid, Uuid)>,
-) -> ApiResult<Json<RideList>> {
+) -> ApiResult<Json<CounterRides>> {
     let mut transaction = state
         .pool
         .begin_with("begin isolation level repeatable read, read only")
@@ -99,7 +109,8 @@ async fn list_chain_rides(
     let records = load_bike_records(&mut transaction, bike_id).await?;
     transaction.commit().await?;
 
-    let rides = compute_counters(&records, Utc::now())
+    let mut counters = compute_counters(&records, Utc::now());
+    let rides: Vec<Ride> = counters
         .rides_since_apply
         .remove(&chain_id)
         .ok_or_else(|| ApiError::not_found("chain", chain_id))?
@@ -110,5 +121,9 @@ async fn list_chain_rides(
             distance_m: ride.distance_m,
         })
         .collect();
-    Ok(Json(RideList { rides }))
+    let ridden_m: i64 = rides.iter().map(|ride| ride.distance_m).sum();
+    Ok(Json(CounterRides {
+        rides,
+        initial_distance_m: counters.chains[&chain_id].distance_since_apply_m - ridden_m,
+    }))
 }

@@ -54,3 +54,25 @@ async fn chain_rides_are_those_in_current_counter(pool: PgPool) {
     let rides = &read_success(response)["rides"];
     assert_eq!(list_field(rides, "distanceM"), json!([30_000, 20_000]));
 }
+
+#[sqlx::test]
+async fn chain_rides_include_initial_distance_until_first_application(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let (owner, bike) = app.create_owner_and_bike().await;
+    let fields = json!({ "distanceSinceApplyM": 120_000 });
+    let chain_id = owner.create_chain(bike, fields).await;
+    let path = bike.build_path(&format!("/chains/{chain_id}/rides"));
+    owner
+        .log_event(bike, json!({ "kind": "fit", "chainId": chain_id }))
+        .await;
+    owner.log_ride(bike, 30_000, Utc::now()).await;
+
+    let before_wax = read_success(owner.get(&path).await);
+    owner
+        .log_event(bike, json!({ "kind": "wax", "chainId": chain_id }))
+        .await;
+    let after_wax = read_success(owner.get(&path).await);
+
+    assert_eq!(before_wax["initialDistanceM"], 120_000);
+    assert_eq!(after_wax["initialDistanceM"], 0);
+}

@@ -1,3 +1,5 @@
+use std::collections::HashMap;
+
 use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
@@ -17,8 +19,8 @@ pub struct ChainReplay {
     total: DistanceCounter,
     preset_id: Option<Uuid>,
     quick_link_splits: i32,
-    application_count: i32,
-    application_gaps_m: Vec<i64>,
+    /// The distance before each wax, and before each oil.
+    application_gaps_m: HashMap<ChainKind, Vec<i64>>,
     latest_wear: Option<WearMeasurement>,
     is_retired: bool,
     has_history: bool,
@@ -35,8 +37,7 @@ impl ChainReplay {
             total: DistanceCounter::new(chain.initial_total_distance_m),
             preset_id: chain.initial_preset_id,
             quick_link_splits: chain.initial_quick_link_splits,
-            application_count: 0,
-            application_gaps_m: Vec::new(),
+            application_gaps_m: HashMap::new(),
             latest_wear: None,
             is_retired: false,
             has_history: false,
@@ -57,7 +58,8 @@ impl ChainReplay {
     pub fn apply_event(&mut self, event: &EventRecord) -> PrevCounters {
         let prev_counters = self.get_prev_counters(event.kind);
         match event.kind {
-            EventKind::Wax | EventKind::Oil => self.apply_lubricant(event),
+            EventKind::Wax => self.apply_lubricant(ChainKind::Wax, event),
+            EventKind::Oil => self.apply_lubricant(ChainKind::Oil, event),
             EventKind::Degrease => self.since_degrease.reset(event.at),
             EventKind::ReplaceQuickLink => self.quick_link_splits = 0,
             EventKind::MeasureWear => self.record_wear(event),
@@ -79,7 +81,7 @@ impl ChainReplay {
             (false, true) => ChainState::Retired,
             (false, false) => ChainState::Shelf,
         };
-        let gap_sum_m: i64 = self.application_gaps_m.iter().sum();
+        let gaps_m = self.application_gaps_m.get(&self.kind);
         ChainCounters {
             kind: self.kind,
             state,
@@ -95,8 +97,8 @@ impl ChainReplay {
             },
             last_applied_at: self.since_apply.last_reset_at,
             last_degreased_at: self.since_degrease.last_reset_at,
-            application_count: self.application_count,
-            average_application_gap_m: gap_sum_m.checked_div(self.application_gaps_m.len() as i64),
+            application_count: gaps_m.map_or(0, |gaps_m| gaps_m.len() as i32),
+            average_application_gap_m: gaps_m.and_then(|gaps_m| compute_average_gap(gaps_m)),
             latest_wear: self.latest_wear,
             has_history: self.has_history,
         }
@@ -130,16 +132,13 @@ impl ChainReplay {
         }
     }
 
-    fn apply_lubricant(&mut self, event: &EventRecord) {
-        self.application_count += 1;
-        // A first or repeated application with nothing ridden before it ends no cycle.
-        if self.since_apply.distance_m > 0 {
-            self.application_gaps_m.push(self.since_apply.distance_m);
-        }
+    fn apply_lubricant(&mut self, kind: ChainKind, event: &EventRecord) {
+        let gaps_m = self.application_gaps_m.entry(kind).or_default();
+        gaps_m.push(self.since_apply.distance_m);
         self.since_apply.reset(event.at);
         self.rides_since_apply.clear();
         self.quick_link_splits += i32::from(event.quick_link_split);
-        if event.names_preset && event.kind.to_chain_kind() == Some(self.kind) {
+        if event.names_preset && kind == self.kind {
             self.preset_id = event.preset_id;
         }
     }
@@ -167,4 +166,10 @@ impl ChainReplay {
             self.since_degrease.reset(event.at);
         }
     }
+}
+
+/// Skips gaps of 0: an application with nothing ridden before it ends no cycle.
+fn compute_average_gap(gaps_m: &[i64]) -> Option<i64> {
+    let cycle_count = gaps_m.iter().filter(|gap_m| **gap_m > 0).count();
+    gaps_m.iter().sum::<i64>().checked_div(cycle_count as i64)
 }

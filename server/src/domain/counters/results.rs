@@ -43,6 +43,7 @@ pub struct ChainCounters {
     /// The latest degrease, or the change to oil if that is later.
     #[schema(required)]
     pub last_degreased_at: Option<DateTime<Utc>>,
+    /// Counts only applications of the chain's current kind, as does the average gap.
     pub application_count: i32,
     #[schema(required)]
     pub average_application_gap_m: Option<i64>,

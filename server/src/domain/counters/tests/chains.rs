@@ -96,6 +96,21 @@ fn average_gap_skips_applications_without_distance() {
 }
 
 #[test]
+fn applications_of_previous_kind_are_not_counted() {
+    let mut bike = build_bike(ChainKind::Oil);
+    bike.add_ride(150 * KM, get_time(1, 8));
+    bike.add_chain_event(Oil, CHAIN_A, get_time(1, 20));
+    bike.add_chain_event(ChangeKind, CHAIN_A, get_time(2, 20))
+        .chain_kind = Some(ChainKind::Wax);
+    bike.add_ride(290 * KM, get_time(3, 8));
+    bike.add_chain_event(Wax, CHAIN_A, get_time(3, 20));
+
+    let chain = bike.compute_chain(CHAIN_A);
+    assert_eq!(chain.application_count, 1);
+    assert_eq!(chain.average_application_gap_m, Some(290 * KM));
+}
+
+#[test]
 fn oil_and_degrease_reset_separate_counters() {
     let mut bike = build_bike(ChainKind::Oil);
     bike.add_ride(100 * KM, get_time(1, 8));
