@@ -1,23 +1,23 @@
-import { buildBike, buildChain, buildEvent, getDaysAgo } from '@test/factories';
+import { buildBike, buildChain, buildEvent } from '@test/factories';
 
 import { getApplicationDefaults } from './chainApplications';
 
-const waxedChain = buildChain({ lastAppliedAt: getDaysAgo(30) });
+const riddenChain = buildChain({ totalDistanceM: 280_000 });
 const otherChainWax = buildEvent({ chainId: 'chain-b', quickLinkSplit: true });
 
 test('the quick-link tick comes from the chain’s own last application', () => {
   const bike = buildBike({ events: [otherChainWax, buildEvent({ quickLinkSplit: false })] });
 
-  expect(getApplicationDefaults(bike, waxedChain).quickLinkSplit).toBe(false);
+  expect(getApplicationDefaults(bike, riddenChain).quickLinkSplit).toBe(false);
 });
 
-test('the tick comes from the bike’s last application when the chain’s is not cached', () => {
+test('the tick comes from the bike’s last application when the chain has none', () => {
   const bike = buildBike({ events: [otherChainWax] });
 
-  expect(getApplicationDefaults(bike, waxedChain).quickLinkSplit).toBe(true);
+  expect(getApplicationDefaults(bike, riddenChain).quickLinkSplit).toBe(true);
 });
 
-test('a chain’s first application starts unticked', () => {
+test('a chain that has never been ridden starts unticked', () => {
   const bike = buildBike({ events: [otherChainWax] });
 
   expect(getApplicationDefaults(bike, buildChain()).quickLinkSplit).toBe(false);

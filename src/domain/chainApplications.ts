@@ -19,8 +19,9 @@ export function getApplicationDefaults(
 ): Pick<Application, 'presetId' | 'quickLinkSplit'> {
   const applications = bike.events.filter((event) => event.kind === chain.kind);
   const ownApplication = applications.find((event) => event.chainId === chain.id);
-  // When its own is older than the cached events, the bike's latest is the best estimate.
-  const lastApplication = chain.lastAppliedAt ? (ownApplication ?? applications[0]) : undefined;
+  // Without one, the bike's latest is the best estimate, unless the chain has never been ridden.
+  const lastApplication =
+    ownApplication ?? (chain.totalDistanceM > 0 ? applications[0] : undefined);
   return { presetId: chain.presetId, quickLinkSplit: lastApplication?.quickLinkSplit ?? false };
 }
 

@@ -1,8 +1,9 @@
 import { buildBike, buildChain, buildPreset, getDaysAgo, NOW } from '@test/factories';
 
-import { findReadyChain, getChainStatus, getExpectedDueDate } from './chainStatus';
+import { findNextChain, findReadyChain, getChainStatus, getExpectedDueDate } from './chainStatus';
 
 const preset = buildPreset({ intervalM: 300_000 });
+const wearAtLimit = { wearPercent: 0.5, at: getDaysAgo(1), totalDistanceM: 0 };
 
 test.each([
   [269_999, 'on_track'],
@@ -47,8 +48,17 @@ test('the suggested chain is the Ready one with the least total distance', () =>
 });
 
 test('a worn-out chain is never suggested', () => {
-  const latestWear = { wearPercent: 0.5, at: getDaysAgo(1), totalDistanceM: 0 };
-  const bike = buildBike({ chains: [buildChain({ state: 'shelf', latestWear })] });
+  const bike = buildBike({ chains: [buildChain({ state: 'shelf', latestWear: wearAtLimit })] });
 
   expect(findReadyChain(bike)).toBeUndefined();
+});
+
+test('with none Ready, the next chain is the least ridden one that is not worn out', () => {
+  const chains = [
+    buildChain({ id: 'worn', state: 'shelf', latestWear: wearAtLimit }),
+    buildChain({ id: 'most-ridden', state: 'shelf', distanceSinceApplyM: 290_000 }),
+    buildChain({ id: 'least-ridden', state: 'shelf', distanceSinceApplyM: 40_000 }),
+  ];
+
+  expect(findNextChain(buildBike({ chains }))?.id).toBe('least-ridden');
 });

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Bike, Chain, Preset } from '@/api/types';
 
-import { getWearStatus } from './chainWear';
+import { isChainWornOut } from './chainWear';
 
 const DUE_PERCENT = 90;
 const QUICK_LINK_WARNING_SPLITS = 5;
@@ -20,11 +20,25 @@ export function findChainPreset(bike: Bike, chain: Chain): Preset | undefined {
   return bike.presets.find((preset) => preset.id === chain.presetId);
 }
 
-/** The Ready chain with the least total distance, which keeps wear even across a rotation. */
-export function findReadyChain(bike: Bike): Chain | undefined {
+/**
+ * The shelf chain to fit next: not worn out, least ridden since its application, then least ridden
+ * in total, which keeps wear even across a rotation.
+ */
+export function findNextChain(bike: Bike): Chain | undefined {
   return bike.chains
-    .filter((chain) => isChainReady(chain) && getWearStatus(chain) !== 'worn_out')
-    .sort((a, b) => a.totalDistanceM - b.totalDistanceM)[0];
+    .filter((chain) => chain.state === 'shelf')
+    .sort(
+      (a, b) =>
+        Number(isChainWornOut(a)) - Number(isChainWornOut(b)) ||
+        a.distanceSinceApplyM - b.distanceSinceApplyM ||
+        a.totalDistanceM - b.totalDistanceM,
+    )[0];
+}
+
+/** The next chain, if it can be fitted as it is. */
+export function findReadyChain(bike: Bike): Chain | undefined {
+  const chain = findNextChain(bike);
+  return chain && isChainReady(chain) && !isChainWornOut(chain) ? chain : undefined;
 }
 
 /** Ready chains first, each group oldest first. */

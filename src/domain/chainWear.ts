@@ -19,3 +19,7 @@ export function getWearStatus({ latestWear, wearLimitPercent }: Chain): WearStat
   const usedPercent = Math.round((latestWear.wearPercent / wearLimitPercent) * 100);
   return usedPercent >= NEAR_LIMIT_PERCENT ? 'near_limit' : 'good';
 }
+
+export function isChainWornOut(chain: Chain): boolean {
+  return getWearStatus(chain) === 'worn_out';
+}

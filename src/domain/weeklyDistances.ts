@@ -1,5 +1,4 @@
 import { addWeeks } from 'date-fns/addWeeks';
-import { isSameISOWeek } from 'date-fns/isSameISOWeek';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { Schemas } from '@/api/types';
@@ -20,10 +19,14 @@ export function getFirstWeekStart(now: Date): Date {
 
 /** The last 12 weeks, oldest first and ending with the current one. */
 export function sumWeeklyDistances(rides: Ride[], now: Date): WeeklyDistance[] {
+  const distancesByWeekStart = new Map<number, number>();
+  for (const { startAt, distanceM } of rides) {
+    const weekStart = startOfISOWeek(startAt).getTime();
+    distancesByWeekStart.set(weekStart, (distancesByWeekStart.get(weekStart) ?? 0) + distanceM);
+  }
   return Array.from({ length: WEEK_COUNT }, (_, index) => {
     const startsAt = addWeeks(getFirstWeekStart(now), index);
-    const weekRides = rides.filter((ride) => isSameISOWeek(ride.startAt, startsAt));
-    return { startsAt, distanceM: sumRideDistances(weekRides) };
+    return { startsAt, distanceM: distancesByWeekStart.get(startsAt.getTime()) ?? 0 };
   });
 }
 

@@ -1,4 +1,5 @@
 import type { Account, Bike, DistanceUnit } from '@/api/types';
+import { listPendingChainIds } from '@/domain/pendingChains';
 import { applyPendingWrites } from '@/domain/pendingWrites/applyPendingWrites';
 import type { PendingWrite } from '@/domain/pendingWrites/types';
 
@@ -15,6 +16,7 @@ export interface Snapshot {
   account: Account;
   bikesById: Record<string, Bike>;
   pendingWrites: PendingWrite[];
+  pendingChainIds: string[];
   lostBikes: LostBike[];
   syncedAt: string;
   connection: Connection;
@@ -26,13 +28,18 @@ export function createSnapshot(state: CacheState, connection: Connection): Snaps
   if (!lastSync) return null;
   const { account, syncedAt } = lastSync;
   const unit = pendingWrites.reduce(applyUnitWrite, account.user.unit);
-  const bikeEntries = [...bikes].map(
-    ([id, bike]) => [id, applyPendingWrites(bike, pendingWrites, account)] as const,
-  );
+  const bikesById: Record<string, Bike> = {};
+  const pendingChainIds: string[] = [];
+  for (const bike of bikes.values()) {
+    const estimate = applyPendingWrites(bike, pendingWrites, account);
+    bikesById[bike.id] = estimate;
+    pendingChainIds.push(...listPendingChainIds(bike, estimate));
+  }
   return {
     account: { ...account, user: { ...account.user, unit } },
-    bikesById: Object.fromEntries(bikeEntries),
+    bikesById,
     pendingWrites,
+    pendingChainIds,
     lostBikes,
     syncedAt,
     connection,

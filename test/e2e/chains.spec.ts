@@ -56,7 +56,7 @@ test('acceptance 5: a wax resets the counter and counts the split', async ({ pag
     .toMatchObject({ distanceSinceApplyM: 0, quickLinkSplits: 3 });
 });
 
-test('each chain of a rotation keeps its distance, and only the fitted one is due', async ({
+test('each chain of a rotation keeps its distance, and only the fitted one alerts', async ({
   page,
   rider,
 }) => {
@@ -72,6 +72,10 @@ test('each chain of a rotation keeps its distance, and only the fitted one is du
   await expect(getChainCard(page, 'Chain A')).toContainText(/Wax due.*290 \/ 300 km/);
   await expect(getChainCard(page, 'Chain B')).toContainText(/Used.*280 \/ 300 km/);
   await expect(page.getByText('570 km · Strava')).toBeVisible();
+  await expect
+    .poll(async () => (await listDeliveredNotifications(page)).at(-1)?.body)
+    .toMatch(/^Chain A is at 290 km/);
+  expect(await listScheduledNotifications(page)).toEqual([]);
 });
 
 test('a late ride counts for the chain that was fitted before a backdated swap', async ({

@@ -58,7 +58,8 @@ export function AddChainSheet({ bike, onClose }: { bike: Bike; onClose: () => vo
     const wearLimitPercent = findTemplateChain(bike.chains)?.wearLimitPercent;
     await createChain.mutateAsync({ id: chainId, wearLimitPercent, ...fields });
     const chain = fields.label;
-    if (shouldFit) await logEvents([{ kind: 'fit', chainId }], t('chains.fit.saved', { chain }));
+    if (shouldFit)
+      await logEvents([{ kind: 'fit', chainId }], t('chains.event.fit.saved', { chain }));
     else showToast({ message: t('chains.add.saved', { chain }) });
   }
 

@@ -1,22 +1,21 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Chain } from '@/api/types';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { PendingTag } from '@/features/common/PendingTag';
 import { spacing } from '@/theme';
 
-import type { ChainProps } from './props';
 import { useIsChainPending } from './useIsChainPending';
 
 /** A card's label, then the chain's pending mark and the status tag given as children. */
 export function ChainCardHeading({
-  bike,
   chain,
   title,
   children,
-}: PropsWithChildren<ChainProps & { title: string }>) {
-  const isPending = useIsChainPending(bike, chain);
+}: PropsWithChildren<{ chain: Chain; title: string }>) {
+  const isPending = useIsChainPending(chain);
   return (
     <Row wrap justify="space-between">
       <Text variant="sectionLabel" role="heading">

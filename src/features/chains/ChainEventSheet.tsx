@@ -14,6 +14,7 @@ import { useBikeLabel } from './useBikeLabel';
 
 export const EVENT_ICONS: Record<SimpleEventKind, IconName> = {
   degrease: REMINDER_ICONS.degrease,
+  fit: 'swap-horizontal',
   shelve: 'tray-arrow-down',
   replace_quick_link: 'link-variant',
   retire: 'archive-outline',
@@ -44,6 +45,7 @@ export function ChainEventSheet({
       subtitle={joinDetails(chain.label, bikeLabel)}
       form={form}
       submitLabel={t(`chains.event.${kind}.save`)}
+      isSubmitDisabled={kind === 'fit' && atField.value === null}
       onSubmit={saveEvent}
       onClose={onClose}
     >

@@ -29,10 +29,17 @@ export function ChainMenu({ bike, chain, onAction, onClose }: ChainSheetProps & 
       isHidden: isFitted || chain.kind !== 'oil',
     },
     {
+      action: 'swap',
+      label: t('chains.menu.swap'),
+      icon: EVENT_ICONS.fit,
+      isHidden: !isFitted || listShelfChains(bike).length === 0,
+    },
+    {
       action: 'fit',
-      label: t(isFitted ? 'chains.menu.swap' : 'chains.menu.fitEarlier'),
-      icon: 'swap-horizontal',
-      isHidden: listShelfChains(bike).length === 0,
+      label: t('chains.event.fit.title'),
+      description: t('chains.menu.backdateFit'),
+      icon: 'calendar-outline',
+      isHidden: isFitted && !bike.events.some(({ kind }) => kind === 'fit'),
     },
     {
       action: 'shelve',

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildBike, buildChain, buildSharedBike } from '@test/factories';
+import { buildBike, buildChain, buildSharedBike, getDaysAgo } from '@test/factories';
 import { advanceTime, pressControl } from '@test/renderApp';
 import { buildShelfChain, getRegion, pickDate, renderChainsTab } from '@test/renderChainsTab';
 
@@ -77,6 +77,42 @@ test('a fit can be backdated', async () => {
   expect(listSentEvents()).toMatchObject([
     { kind: 'fit', chainId: 'chain-c', at: new Date(2027, 0, 6, 20).toISOString() },
   ]);
+});
+
+test('a chain fitted in one step can be backdated afterwards', async () => {
+  const { listSentEvents } = await renderChains(buildChain(), buildShelfChain('B'));
+  await pressControl('Fit Chain B');
+  await pressControl('More for Chain B');
+  await pressControl(/Fit on an earlier date/);
+
+  await pickDate(new Date(2027, 0, 6));
+  await pressControl('Fit chain');
+
+  expect(listSentEvents()[1]).toMatchObject({
+    kind: 'fit',
+    chainId: 'chain-b',
+    at: new Date(2027, 0, 6, 20).toISOString(),
+  });
+});
+
+test('any of twelve chains can be swapped in from the fitted card', async () => {
+  await renderChains(buildChain(), ...[...'BCDEFGHIJKL'].map((suffix) => buildShelfChain(suffix)));
+  await pressControl('More for Chain A');
+  await pressControl(/Swap for another chain/);
+
+  await pressControl('Chain: Chain B');
+  await pressControl('Chain L', 'radio');
+  await pressControl('Fit chain');
+
+  expect(getRegion('Chain L').getByText('Fitted')).toBeOnTheScreen();
+});
+
+test('a worn-out chain offers a swap to a Ready one', async () => {
+  const latestWear = { wearPercent: 0.5, at: getDaysAgo(1), totalDistanceM: 0 };
+
+  await renderChains(buildChain({ latestWear }), buildShelfChain('B'));
+
+  expect(screen.getByRole('button', { name: 'Swap to Chain B' })).toBeOnTheScreen();
 });
 
 test('a due chain offers a swap to a Ready one', async () => {

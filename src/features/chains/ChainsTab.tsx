@@ -44,13 +44,8 @@ export function ChainsTab() {
           <Button variant="text" icon="plus" label={t('chains.add.title')} onPress={openAddSheet} />
         }
       />
-    </Column>
-  );
-  const footer = (
-    <Column gap="medium">
       <LogUsedChainsButton bike={bike} kind="wax" />
       <LogUsedChainsButton bike={bike} kind="oil" />
-      <RetiredChains bike={bike} onAction={startAction} />
     </Column>
   );
 
@@ -61,7 +56,7 @@ export function ChainsTab() {
         refresh={refresh}
         ListHeaderComponent={header}
         ListEmptyComponent={EmptyShelf}
-        ListFooterComponent={footer}
+        ListFooterComponent={<RetiredChains bike={bike} onAction={startAction} />}
         renderItem={({ item }) => (
           <ShelfChainCard bike={bike} chain={item} onAction={startAction} />
         )}

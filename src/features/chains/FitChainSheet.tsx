@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Bike } from '@/api/types';
 import { Banner } from '@/components/Banner';
 import { DateTimeField } from '@/components/DateTimeField';
-import { findFittedChain, findReadyChain, listShelfChains } from '@/domain/chainStatus';
+import { findFittedChain, findNextChain, listShelfChains } from '@/domain/chainStatus';
 import { FormSheet } from '@/features/common/FormSheet';
 import { useLogEvents } from '@/features/common/useLogEvents';
 
@@ -14,20 +14,11 @@ import { ChainPicker } from './ChainPicker';
 import type { ChainSheetProps } from './props';
 import { useBikeLabel } from './useBikeLabel';
 
-interface FitChainSheetProps {
-  bike: Bike;
-  /** The chain that starts selected; by default the suggested Ready one. */
-  chainId?: string;
-  onClose: () => void;
-}
-
 /** Fits a shelf chain at a chosen time. With an empty shelf, it adds a chain instead. */
-export function FitChainSheet({ bike: currentBike, chainId, onClose }: FitChainSheetProps) {
+export function FitChainSheet({ bike: currentBike, onClose }: Omit<ChainSheetProps, 'chain'>) {
   // Saving changes the shelf while the sheet is still sliding out.
   const [bike] = useState(currentBike);
-  const shelfChains = listShelfChains(bike);
-  const chain =
-    shelfChains.find(({ id }) => id === chainId) ?? findReadyChain(bike) ?? shelfChains[0];
+  const chain = findNextChain(bike);
   if (!chain) return <AddChainSheet bike={currentBike} onClose={onClose} />;
   return <FitShelfChainSheet bike={bike} chain={chain} onClose={onClose} />;
 }
@@ -43,7 +34,7 @@ function FitShelfChainSheet({ bike, chain: initialChain, onClose }: ChainSheetPr
   const isBackdated = atField.value !== null;
 
   function saveFit({ at }: { at: Date | null }) {
-    const confirmation = t('chains.fit.saved', { chain: chain.label });
+    const confirmation = t('chains.event.fit.saved', { chain: chain.label });
     return logEvents([{ kind: 'fit', chainId: chain.id, at: at?.toISOString() }], confirmation);
   }
 
@@ -52,7 +43,7 @@ function FitShelfChainSheet({ bike, chain: initialChain, onClose }: ChainSheetPr
       title={t('chains.fit.title')}
       subtitle={bikeLabel}
       form={form}
-      submitLabel={t('chains.fit.save')}
+      submitLabel={t('chains.event.fit.save')}
       onSubmit={saveFit}
       onClose={onClose}
     >

@@ -29,6 +29,7 @@ export function MeasureWearSheet({ bike, chain, onClose }: ChainSheetProps) {
     defaultValues: { wearPercent: '', at: null },
   });
   const { field: atField } = useController({ control: form.control, name: 'at' });
+  const readings = [...new Set([...GAUGE_READINGS, chain.wearLimitPercent])].sort((a, b) => a - b);
 
   function saveMeasurement({ wearPercent, at }: z.output<typeof schema>) {
     return logEvents(
@@ -52,7 +53,7 @@ export function MeasureWearSheet({ bike, chain, onClose }: ChainSheetProps) {
         label={t('chains.wear.field')}
         hint={t('chains.wear.limitHint', { percent: chain.wearLimitPercent })}
         suggestionsLabel={t('chains.wear.readings')}
-        suggestions={GAUGE_READINGS.map((percent) => ({
+        suggestions={readings.map((percent) => ({
           value: String(percent),
           label: t('chains.wear.percent', { percent }),
         }))}

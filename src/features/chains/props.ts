@@ -10,14 +10,14 @@ export interface ChainSheetProps extends ChainProps {
 }
 
 /** Events that need only a chain and a time. */
-export type SimpleEventKind = 'degrease' | 'shelve' | 'replace_quick_link' | 'retire';
+export type SimpleEventKind = 'degrease' | 'fit' | 'shelve' | 'replace_quick_link' | 'retire';
 
 export type ChainAction =
   | SimpleEventKind
   | 'show_menu'
   | 'show_details'
   | 'log'
-  | 'fit'
+  | 'swap'
   | 'set_preset'
   | 'edit'
   | 'measure_wear'

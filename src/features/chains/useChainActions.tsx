@@ -49,8 +49,8 @@ function ChainSheet({
       return <ChainMenu onAction={onAction} {...props} />;
     case 'log':
       return <LogSheet bike={bike} chainId={chain.id} onClose={onClose} />;
-    case 'fit':
-      return <FitChainSheet bike={bike} chainId={chain.id} onClose={onClose} />;
+    case 'swap':
+      return <FitChainSheet bike={bike} onClose={onClose} />;
     case 'set_preset':
       return <ChainPresetSheet {...props} />;
     case 'edit':

@@ -8,7 +8,7 @@ export function useFitChain(bike: Bike): (chain: Chain) => void {
   const { t } = useTranslation();
   const logEvents = useLogEvents(bike.id);
   return function fitChain(chain) {
-    const confirmation = t('chains.fit.saved', { chain: chain.label });
+    const confirmation = t('chains.event.fit.saved', { chain: chain.label });
     logEvents([{ kind: 'fit', chainId: chain.id }], confirmation).catch(showErrorToast);
   };
 }

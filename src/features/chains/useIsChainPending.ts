@@ -1,11 +1,7 @@
-import type { Bike, Chain } from '@/api/types';
-import { usePendingWrites } from '@/sync/queries';
+import type { Chain } from '@/api/types';
+import { useSnapshot } from '@/sync/queries';
 
-/** True while an event that changes the chain has not reached the server. */
-export function useIsChainPending(bike: Bike, chain: Chain): boolean {
-  const pendingWrites = usePendingWrites(bike.id);
-  return bike.events.some((event) => {
-    const chainId = event.kind === 'ride' ? event.prevCounters.fittedChainId : event.chainId;
-    return chainId === chain.id && pendingWrites.some((write) => write.id === event.id);
-  });
+/** True while a write that changes the chain has not reached the server. */
+export function useIsChainPending(chain: Chain): boolean {
+  return useSnapshot(({ pendingChainIds }) => pendingChainIds.includes(chain.id));
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,20 +11,20 @@ import type { BikeCardProps } from './cardProps';
 
 export function NoChainSummary({ bike, onOpenSheet }: BikeCardProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const action = bike.chains.some((chain) => chain.state === 'shelf')
-    ? { label: t('chains.fit.title'), onPress: () => onOpenSheet({ name: 'fit', bikeId: bike.id }) }
-    : {
-        label: t('garage.card.addChain'),
-        onPress: () => navigation.navigate('Bike', { bikeId: bike.id }),
-      };
+  const hasShelfChain = bike.chains.some((chain) => chain.state === 'shelf');
   return (
     <>
       <CardRow
         buttons={
           <>
             <AddDistanceButton bike={bike} onOpenSheet={onOpenSheet} />
-            <CardButton bike={bike} variant="tinted" style={styles.grow} {...action} />
+            <CardButton
+              bike={bike}
+              variant="tinted"
+              label={t(hasShelfChain ? 'chains.fit.title' : 'garage.card.addChain')}
+              onPress={() => onOpenSheet({ name: 'fit', bikeId: bike.id })}
+              style={styles.grow}
+            />
           </>
         }
       >

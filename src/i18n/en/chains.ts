@@ -58,8 +58,6 @@ export const chains = {
     action: 'Fit',
     named: 'Fit {{chain}}',
     title: 'Fit a chain',
-    save: 'Fit chain',
-    saved: 'Fitted {{chain}}',
     replaces: '{{chain}} moves to the shelf',
     counts: 'Rides from now on count for {{chain}}',
     countsBackdated: 'Rides from then until the next swap count for {{chain}}',
@@ -119,7 +117,7 @@ export const chains = {
   },
   menu: {
     details: 'Details and wear',
-    fitEarlier: 'Fit on an earlier date',
+    backdateFit: 'If it went on the bike before you logged it',
     swap: 'Swap for another chain',
   },
   event: {
@@ -128,6 +126,12 @@ export const chains = {
       effect: 'Resets the degrease counter. The oil counter stays as it is.',
       save: 'Save degrease',
       saved: 'Degreased {{chain}}',
+    },
+    fit: {
+      title: 'Fit on an earlier date',
+      effect: 'Choose when it went on the bike. Rides from then until the next swap count for it.',
+      save: 'Fit chain',
+      saved: 'Fitted {{chain}}',
     },
     shelve: {
       title: 'Move to shelf',

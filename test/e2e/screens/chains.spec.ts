@@ -63,6 +63,10 @@ test('a rotation of waxed chains', async ({ page, rider }) => {
   await pressButton(page, 'More for Chain B');
   await checkScreen(page, 'chains-menu');
   await closeSheetWith(page, /^Fit on an earlier date/);
+  await checkScreen(page, 'chains-fit-earlier');
+  await closeSheetWith(page, 'Cancel');
+
+  await chooseChainAction(page, 'Chain A', /^Swap for another chain/);
   await checkScreen(page, 'chains-fit');
   await closeSheetWith(page, 'Cancel');
 

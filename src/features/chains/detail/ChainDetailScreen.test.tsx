@@ -14,7 +14,10 @@ function serveRides(server, handler) {
   server.handlers[CHAIN_RIDES] = handler;
 }
 
-async function openDetail(chainFields = {}, ridesHandler = () => ({ rides: [ride] })) {
+async function openDetail(
+  chainFields = {},
+  ridesHandler = () => ({ rides: [ride], initialDistanceM: 0 }),
+) {
   const app = await renderChainsTab(buildBike({ chains: [buildChain(chainFields)] }));
   serveRides(app.server, ridesHandler);
   await pressControl(/^Chain A/);
@@ -31,6 +34,14 @@ test('a measurement at the limit shows "Replace chain"', async () => {
   expect(screen.getByText('Replace chain')).toBeOnTheScreen();
 });
 
+test('the chain’s own limit is one of the gauge readings', async () => {
+  await openDetail({ wearLimitPercent: 0.8 });
+
+  await pressControl('Measure');
+
+  expect(screen.getByRole('radio', { name: '0.8%' })).toBeOnTheScreen();
+});
+
 test('a new link resets the split count', async () => {
   await openDetail({ quickLinkSplits: 5 });
 
@@ -41,11 +52,21 @@ test('a new link resets the split count', async () => {
 });
 
 test('the rides and the starting value add up to the counter', async () => {
-  await openDetail({ distanceSinceApplyM: 150_500 });
+  await openDetail({ distanceSinceApplyM: 150_500 }, () => ({
+    rides: [ride],
+    initialDistanceM: 120_500,
+  }));
 
   expect(screen.getByLabelText('Yesterday · 12:00: 30 km')).toBeOnTheScreen();
   expect(screen.getByLabelText('Starting value: 120.5 km')).toBeOnTheScreen();
   expect(screen.getByLabelText('Total: 150.5 km')).toBeOnTheScreen();
+});
+
+test('a ride deleted since the last sync does not show as a starting value', async () => {
+  await openDetail({ distanceSinceApplyM: 70_000 });
+
+  expect(screen.getByLabelText('Total: 30 km')).toBeOnTheScreen();
+  expect(screen.queryByText('Starting value')).toBeNull();
 });
 
 test('a synced ride reloads the chart', async () => {

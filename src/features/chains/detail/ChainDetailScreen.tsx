@@ -72,7 +72,7 @@ function ChainDetail({ chainId }: { chainId: string }) {
             detail={isOwner ? t('chains.detail.restoreHint') : undefined}
           />
         )}
-        <WearCard bike={bike} chain={chain} onAction={startAction} />
+        <WearCard chain={chain} onAction={startAction} />
         {isOwner && !isRetired && <WeeklyDistanceCard bike={bike} />}
         {!isRetired && <ChainSettingsCard bike={bike} chain={chain} onAction={startAction} />}
         {isOwner && <CounterRidesCard bike={bike} chain={chain} />}

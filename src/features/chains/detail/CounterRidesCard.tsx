@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { Schemas } from '@/api/types';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
@@ -17,7 +18,7 @@ import { spacing } from '@/theme';
 import { joinDetails } from '../describeChain';
 import type { ChainProps } from '../props';
 import { useIsChainPending } from '../useIsChainPending';
-import { useCounterRides, type CounterRides } from './rideQueries';
+import { useCounterRides } from './rideQueries';
 import { RidesNotice, RidesPlaceholder } from './RidesPlaceholder';
 
 const INITIAL_ROW_COUNT = 10;
@@ -39,24 +40,31 @@ export function CounterRidesCard({ bike, chain }: ChainProps) {
 
 function CounterRidesContent({ bike, chain }: ChainProps) {
   const { t } = useTranslation();
-  const isPending = useIsChainPending(bike, chain);
-  const query = useCounterRides(bike, chain, isPending);
-  if (chain.distanceSinceApplyM === 0)
+  const isPending = useIsChainPending(chain);
+  const query = useCounterRides(bike, chain.id);
+  if (chain.distanceSinceApplyM === 0) {
     return <RidesNotice icon="bike" message={t('chains.rides.empty')} />;
-  if (isPending && query.data?.counterM !== chain.distanceSinceApplyM) {
+  }
+  // The server's rides do not explain a counter that an unsent write has changed.
+  const matchesCounter = query.data && sumCounter(query.data) === chain.distanceSinceApplyM;
+  if (isPending && !matchesCounter) {
     return <RidesNotice icon="cloud-upload-outline" message={t('chains.rides.pending')} />;
   }
   if (!query.data) return <RidesPlaceholder query={query} skeletonHeight={SKELETON_HEIGHT} />;
   return <RideList {...query.data} />;
 }
 
-function RideList({ rides, counterM }: CounterRides) {
+function sumCounter({ rides, initialDistanceM }: Schemas['CounterRides']): number {
+  return initialDistanceM + sumRideDistances(rides);
+}
+
+function RideList(counter: Schemas['CounterRides']) {
+  const { rides, initialDistanceM } = counter;
   const { t } = useTranslation();
   const unit = useUnit();
   const now = useNow();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const hiddenRides = rides.slice(rowCount);
-  const initialDistanceM = counterM - sumRideDistances(rides);
   return (
     <>
       {rides.slice(0, rowCount).map(({ startAt, distanceM }, index) => (
@@ -81,7 +89,7 @@ function RideList({ rides, counterM }: CounterRides) {
         <DistanceRow label={t('chains.rides.initialValue')} distanceM={initialDistanceM} />
       )}
       <Divider />
-      <DistanceRow label={t('chains.rides.total')} distanceM={counterM} />
+      <DistanceRow label={t('chains.rides.total')} distanceM={sumCounter(counter)} />
     </>
   );
 }

@@ -26,7 +26,7 @@ const APPEARANCES: Record<WearStatus, { tone: Tone; icon: IconName }> = {
   worn_out: { tone: 'critical', icon: 'alert-circle-outline' },
 };
 
-export function WearCard({ bike, chain, onAction }: ChainActionProps) {
+export function WearCard({ chain, onAction }: Omit<ChainActionProps, 'bike'>) {
   const { t } = useTranslation();
   const unit = useUnit();
   const now = useNow();
@@ -46,7 +46,7 @@ export function WearCard({ bike, chain, onAction }: ChainActionProps) {
   ];
   return (
     <Card isGlowing={isInUse && status === 'worn_out'}>
-      <ChainCardHeading bike={bike} chain={chain} title={t('chains.wear.title')}>
+      <ChainCardHeading chain={chain} title={t('chains.wear.title')}>
         <Tag label={t(`chains.wear.status.${status}`)} {...APPEARANCES[status]} />
       </ChainCardHeading>
       <Row wrap justify="space-between">

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { readBody } from '@/api/client';
-import type { Bike, Chain, Schemas } from '@/api/types';
+import type { Bike } from '@/api/types';
 import { useIsOnline } from '@/sync/queries';
 import { useSyncEngine } from '@/sync/SessionContext';
 
@@ -21,29 +21,13 @@ export function useBikeRides({ id: bikeId, revision }: Bike, sinceDate: Date) {
   });
 }
 
-export interface CounterRides {
-  rides: Schemas['Ride'][];
-  /** The counter when the rides were requested, so that the two agree while newer ones load. */
-  counterM: number;
-}
-
-/** `isPending` pauses the query: the server's rides do not explain an estimated counter. */
-export function useCounterRides({ id: bikeId, revision }: Bike, chain: Chain, isPending: boolean) {
+export function useCounterRides({ id: bikeId, revision }: Bike, chainId: string) {
   const { api } = useSyncEngine();
-  const { id: chainId, distanceSinceApplyM: counterM } = chain;
-
-  async function fetchCounterRides(): Promise<CounterRides> {
-    const params = { path: { bikeId, chainId } };
-    const { rides } = await readBody(
-      api.GET('/v1/bikes/{bikeId}/chains/{chainId}/rides', { params }),
-    );
-    return { rides, counterM };
-  }
-
+  const params = { path: { bikeId, chainId } };
   return useQuery({
-    queryKey: ['counterRides', bikeId, revision, chainId, counterM],
-    queryFn: fetchCounterRides,
-    enabled: useIsOnline() && !isPending,
+    queryKey: ['counterRides', bikeId, revision, chainId],
+    queryFn: () => readBody(api.GET('/v1/bikes/{bikeId}/chains/{chainId}/rides', { params })),
+    enabled: useIsOnline(),
     placeholderData: keepPreviousData,
   });
 }

@@ -4,7 +4,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { findChainPreset, isQuickLinkNearLimit } from '@/domain/chainStatus';
-import { getWearStatus } from '@/domain/chainWear';
+import { isChainWornOut } from '@/domain/chainWear';
 import { useUnit } from '@/sync/queries';
 import type { ColorName } from '@/theme';
 
@@ -22,7 +22,7 @@ export function ChainWarnings({ bike, chain }: ChainProps) {
       {isQuickLinkNearLimit(chain) && (
         <Warning icon="link-variant-off" message={t('chains.warnings.quickLink')} />
       )}
-      {chain.latestWear && getWearStatus(chain) === 'worn_out' && (
+      {chain.latestWear && isChainWornOut(chain) && (
         <Warning
           icon="alert-circle-outline"
           color="statusCritical"

@@ -12,6 +12,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useNow } from '@/components/useNow';
 import { findChainPreset, findReadyChain, getChainStatus } from '@/domain/chainStatus';
+import { isChainWornOut } from '@/domain/chainWear';
 import { formatDistance } from '@/domain/units';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
 import { useUnit } from '@/sync/queries';
@@ -41,13 +42,14 @@ export function FittedChainCard(props: ChainActionProps) {
   const preset = findChainPreset(bike, chain);
   const status = getChainStatus(chain, preset);
   const readyChain = findReadyChain(bike);
+  const needsSwap = status === 'due' || status === 'overdue' || isChainWornOut(chain);
   const subtitle = joinDetails(preset?.name, describeLastApplication(chain, now));
   return (
     <Card isGlowing role="group" aria-label={chain.label} style={styles.card}>
       <Column>
         <Row style={styles.header}>
           <Column fill>
-            <ChainCardHeading bike={bike} chain={chain} title={t('chains.tab.fitted')}>
+            <ChainCardHeading chain={chain} title={t('chains.tab.fitted')}>
               <ChainStatusTag chain={chain} status={status} />
             </ChainCardHeading>
           </Column>
@@ -74,9 +76,7 @@ export function FittedChainCard(props: ChainActionProps) {
       <FadingDivider />
       <FittedChainStats bike={bike} chain={chain} />
       <FittedChainButtons {...props} />
-      {readyChain && (status === 'due' || status === 'overdue') && (
-        <SwapOffer bike={bike} chain={readyChain} />
-      )}
+      {readyChain && needsSwap && <SwapOffer bike={bike} chain={readyChain} />}
     </Card>
   );
 }

@@ -19,6 +19,7 @@ export function LogUsedChainsButton({ bike, kind }: { bike: Bike; kind: ChainKin
     <>
       {usedChains.length > 0 && (
         <Button
+          isCompact
           icon={CHAIN_KIND_ICONS[kind]}
           label={t(`chains.tab.logUsed.${kind}`, { count: usedChains.length })}
           onPress={() => setSheetChainIds(usedChains.map(({ id }) => id))}

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { findReadyChain, listShelfChains } from '@/domain/chainStatus';
+import { findNextChain } from '@/domain/chainStatus';
 
 import type { ChainActionProps } from '../props';
 import { useFitChain } from '../useFitChain';
@@ -19,7 +19,7 @@ interface NoChainFittedCardProps extends Pick<ChainActionProps, 'onAction'> {
 export function NoChainFittedCard({ bike, onAction, onAddChain }: NoChainFittedCardProps) {
   const { t } = useTranslation();
   const fitChain = useFitChain(bike);
-  const suggestedChain = findReadyChain(bike) ?? listShelfChains(bike)[0];
+  const suggestedChain = findNextChain(bike);
   return (
     <Card isGlowing role="group" aria-label={t('chains.noneFitted.title')}>
       <Row gap="medium">
@@ -39,7 +39,7 @@ export function NoChainFittedCard({ bike, onAction, onAddChain }: NoChainFittedC
           />
           <Button
             label={t('chains.noneFitted.choose')}
-            onPress={() => onAction('fit', suggestedChain)}
+            onPress={() => onAction('swap', suggestedChain)}
           />
         </>
       ) : (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
+import { Column } from '@/components/Layout';
 import { ListCard, ListRow } from '@/components/List';
 import { SectionHeader } from '@/components/SectionHeader';
 import { formatDistance } from '@/domain/units';
@@ -20,7 +21,7 @@ export function RetiredChains({ bike, onAction }: Omit<ChainActionProps, 'chain'
   const count = chains.length;
   if (count === 0) return null;
   return (
-    <>
+    <Column gap="medium">
       <SectionHeader
         title={t('chains.tab.retired')}
         action={
@@ -51,6 +52,6 @@ export function RetiredChains({ bike, onAction }: Omit<ChainActionProps, 'chain'
           ))}
         </ListCard>
       )}
-    </>
+    </Column>
   );
 }

@@ -25,7 +25,7 @@ export function ShelfChainCard({ bike, chain, onAction }: ChainActionProps) {
   const { t } = useTranslation();
   const unit = useUnit();
   const fitChain = useFitChain(bike);
-  const isPending = useIsChainPending(bike, chain);
+  const isPending = useIsChainPending(chain);
   const preset = findChainPreset(bike, chain);
   return (
     <Card role="group" aria-label={chain.label} style={styles.card}>
