@@ -128,6 +128,18 @@ test('ticking off the degrease reminder degreases the fitted chain', () => {
   expect(chains[0].distanceSinceDegreaseM).toBe(0);
 });
 
+test('ticking off the degrease reminder after an unsent swap degreases the new chain', () => {
+  const chains = [OILED_CHAIN, { ...OILED_CHAIN, id: 'chain-b', state: 'shelf' }];
+
+  const bike = applyWrites(
+    buildBike({ chains, reminders: [buildReminder({ type: 'degrease' })] }),
+    buildLog('fit', 1, { chainId: 'chain-b' }),
+    buildLog('check', 0, { reminderId: 'reminder-1' }),
+  );
+
+  expect(bike.chains.map((chain) => chain.distanceSinceDegreaseM)).toEqual([400_000, 0]);
+});
+
 test('a ride keeps the degrease date that the owner entered', () => {
   const reminders = [buildReminder({ type: 'degrease', lastDoneAt: getDaysAgo(10) })];
 

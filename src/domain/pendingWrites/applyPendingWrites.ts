@@ -2,7 +2,7 @@ import type { Account, Bike, ServiceEvent } from '@/api/types';
 
 import { compareNewestFirst } from '../eventOrder';
 import { completeEstimate } from './completeEstimate';
-import { insertEvent, removeEvent } from './replayEvents';
+import { insertEvents, removeEvent } from './replayEvents';
 import { toServiceEvent } from './toServiceEvent';
 import type { PendingWrite, PendingWriteOf } from './types';
 
@@ -17,8 +17,14 @@ export function applyPendingWrites(bike: Bike, writes: PendingWrite[], account: 
   if (unsentWrites.length === 0) return bike;
 
   let estimate = bike;
+  // Inserted together, because every insertion replays the events after it.
+  let eventBatch: ServiceEvent[] = [];
   const uncountedEvents: ServiceEvent[] = [];
   for (const write of unsentWrites) {
+    if (dependsOnEarlierWrites(write)) {
+      estimate = insertEvents(estimate, eventBatch);
+      eventBatch = [];
+    }
     if (write.type === 'edit_notes') {
       estimate = editNotes(estimate, write, account);
     } else if (write.type === 'remove_event') {
@@ -26,9 +32,10 @@ export function applyPendingWrites(bike: Bike, writes: PendingWrite[], account: 
     } else if (write.type !== 'set_unit') {
       const event = toServiceEvent(write, estimate, account);
       if (precedesCachedEvents(event, bike)) uncountedEvents.push(event);
-      else estimate = insertEvent(estimate, event);
+      else eventBatch.push(event);
     }
   }
+  estimate = insertEvents(estimate, eventBatch);
   const events = [...estimate.events, ...uncountedEvents.sort(compareNewestFirst)];
   return completeEstimate({ ...estimate, events }, bike, account);
 }
@@ -36,6 +43,12 @@ export function applyPendingWrites(bike: Bike, writes: PendingWrite[], account: 
 /** True when the bike shows that the server has already applied the write. */
 export function containsWrite(bike: Bike, write: PendingWrite): boolean {
   return bike.notesEditId === write.id || bike.events.some((event) => event.id === write.id);
+}
+
+/** A removal reads the events, a resolve the open flags, and a check the fitted chain. */
+function dependsOnEarlierWrites(write: PendingWrite): boolean {
+  if (write.type === 'create_event') return write.event.kind === 'check';
+  return write.type === 'remove_event' || write.type === 'resolve_flag';
 }
 
 /** Such an event may already be in the counters, if only its reply was lost. */

@@ -15,12 +15,17 @@ interface RevertedEvent {
   stravaDistanceAfterM: number;
 }
 
-/** Strava rides between the events on either side of `event` are taken to precede it. */
-export function insertEvent(bike: Bike, event: ServiceEvent): Bike {
-  const laterEvents = bike.events.filter((other) => compareNewestFirst(other, event) < 0);
+/** Strava rides between the events on either side of a new event are taken to precede it. */
+export function insertEvents(bike: Bike, newEvents: ServiceEvent[]): Bike {
+  const oldestEvent = [...newEvents].sort(compareNewestFirst).at(-1);
+  if (!oldestEvent) return bike;
+  const laterEvents = bike.events.filter((event) => compareNewestFirst(event, oldestEvent) < 0);
   const { pastBike, revertedEvents } = revertEvents(bike, laterEvents.length);
-  const replayedBike = replayEvents(appendEvent(pastBike, event), revertedEvents);
-  return { ...replayedBike, flags: estimateEvent(bike, event).flags };
+  const mergedEvents = revertedEvents
+    .concat(newEvents.map((event) => ({ event, stravaDistanceAfterM: 0 })))
+    .sort((a, b) => compareNewestFirst(b.event, a.event));
+  const { flags } = newEvents.reduce(estimateEvent, bike);
+  return { ...replayEvents(pastBike, mergedEvents), flags };
 }
 
 /** Returns the same object when `bike.events` has no such event. */
