@@ -24,5 +24,8 @@ export const SCHEMA_V1 = `
     sequence integer primary key autoincrement, user_id text not null, id text not null unique,
     write text not null
   );
+  create table lost_bikes (
+    user_id text not null, id text not null, notice text not null, primary key (user_id, id)
+  );
   pragma user_version = 1;
 `;

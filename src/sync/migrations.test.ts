@@ -45,6 +45,17 @@ test('a refusal stored by schema version 1 is kept', async () => {
   expect(engine.snapshot?.pendingWrites).toMatchObject([{ errorCode: 'bike_linked' }]);
 });
 
+test('a new migration runs once, and keeps the queue', async () => {
+  const { database } = await createVersion1Phone();
+  const migrations = [...MIGRATIONS, 'alter table pending_writes add column attempt_count integer'];
+
+  await migrateDatabase(database, migrations);
+  await migrateDatabase(database, migrations);
+
+  const rows = await database.getAllAsync('select attempt_count from pending_writes', []);
+  expect(rows).toHaveLength(STORED_WRITES_V1.length);
+});
+
 test('a migration that fails halfway changes nothing', async () => {
   const { database } = await createVersion1Phone();
   const failingMigration = 'delete from pending_writes; select * from missing_table;';

@@ -27,8 +27,6 @@ export const MIGRATIONS: readonly string[] = [
     id text not null unique,
     write text not null
   );
-  `,
-  `
   create table lost_bikes (
     user_id text not null,
     id text not null,
