@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { Write } from '@/domain/pendingWrites/types';
+import type { PendingWrite, Write } from '@/domain/pendingWrites/types';
 import { createErrorResponse, type InMemoryServer } from '@test/InMemoryServer';
 import { buildRideWrite, restartApp, startPhone } from '@test/startPhone';
 
@@ -25,7 +25,7 @@ const writeArbitrary: fc.Arbitrary<Write> = fc.oneof(
 );
 const stepArbitrary = fc.oneof(
   writeArbitrary,
-  fc.constantFrom('sync' as const, 'restart' as const, 'toggle_network' as const),
+  fc.constantFrom('remove_latest_event', 'sync', 'restart', 'toggle_network'),
 );
 
 /** Each request consumes one fault; once `faults` is empty, requests succeed. */
@@ -41,20 +41,29 @@ function createFaultyFetch(server: InMemoryServer, faults: Fault[]) {
   };
 }
 
+function sumDistances(writes: PendingWrite[]): number {
+  const events = writes.flatMap((write) => (write.type === 'create_event' ? write.event : []));
+  return events.reduce((sumM, event) => sumM + (event.distanceM ?? 0), 0);
+}
+
 async function checkDelivery(steps: (Write | string)[], generatedFaults: Fault[]) {
   const { server, services, ...phone } = await startPhone();
   let { engine } = phone;
   const faults = [...generatedFaults];
   services.fetch = createFaultyFetch(server, faults);
-  const acceptedIds: string[] = [];
-  let expectedOdometerM = 0;
+  let expectedWrites: PendingWrite[] = [];
+  const removedIds: string[] = [];
 
   // A write's sync is not awaited, so the next step runs while its request is in progress.
   for (const step of steps) {
     if (typeof step !== 'string') {
-      const [write] = await engine.enqueueWrites([step]);
-      acceptedIds.push(write.id);
-      if (step.type === 'create_event') expectedOdometerM += step.event.distanceM ?? 0;
+      expectedWrites.push(...(await engine.enqueueWrites([step])));
+    } else if (step === 'remove_latest_event') {
+      const eventId = expectedWrites.findLast(({ type }) => type !== 'edit_notes')?.id;
+      if (!eventId) continue;
+      await engine.enqueueWrites([{ type: 'remove_event', bikeId: 'bike-1', eventId }]);
+      expectedWrites = expectedWrites.filter(({ id }) => id !== eventId);
+      removedIds.push(eventId);
     } else if (step === 'sync') {
       await engine.requestSync();
     } else if (step === 'restart') {
@@ -62,15 +71,18 @@ async function checkDelivery(steps: (Write | string)[], generatedFaults: Fault[]
     } else {
       services.network.setConnected(!(await services.network.isConnected()));
     }
-    expect(engine.snapshot?.bikesById['bike-1'].odometerM).toBe(expectedOdometerM);
+    expect(engine.snapshot?.bikesById['bike-1'].odometerM).toBe(sumDistances(expectedWrites));
   }
   faults.length = 0;
   services.network.setConnected(true);
   await engine.requestSync();
 
-  const receivedIds = server.requests.flatMap(({ body }) => body.id ?? []);
-  expect([...new Set(receivedIds)]).toEqual(acceptedIds);
-  expect(server.bikes[0].odometerM).toBe(expectedOdometerM);
+  // A removed event may or may not have been sent first.
+  const receivedIds = new Set(server.requests.flatMap(({ body }) => body.id ?? []));
+  expect([...receivedIds].filter((id) => !removedIds.includes(id))).toEqual(
+    expectedWrites.map(({ id }) => id),
+  );
+  expect(server.bikes[0].odometerM).toBe(sumDistances(expectedWrites));
   expect((await restartApp(services, engine)).snapshot?.pendingWrites).toEqual([]);
 }
 
