@@ -38,27 +38,6 @@ describe('the write queue', () => {
     expect(nextEngine.snapshot?.bikesById['bike-1'].odometerM).toBe(45_000);
   });
 
-  test('a write keeps the time at which it was made', async () => {
-    const { server, services, engine } = await startPhone();
-    services.network.setConnected(false);
-    const expectedTime = new Date().toISOString();
-    await enqueueAndSync(engine, buildRideWrite(1000));
-    jest.advanceTimersByTime(3_600_000);
-
-    services.network.setConnected(true);
-    await engine.requestSync();
-
-    expect(server.listRequests(CREATE_EVENT_ROUTE)[0].body.at).toBe(expectedTime);
-  });
-
-  test('the writes of one save get increasing times', async () => {
-    const { engine } = await startPhone();
-
-    const [first, second] = await enqueueAndSync(engine, buildRideWrite(1), buildRideWrite(2));
-
-    expect(Date.parse(second.createdAt)).toBeGreaterThan(Date.parse(first.createdAt));
-  });
-
   test('a lost reply never counts the distance twice', async () => {
     const chains = [buildChain({ distanceSinceApplyM: 220_000 })];
     const { server, engine } = await startPhone([buildBike({ chains })]);

@@ -8,6 +8,7 @@ import { Emitter } from '@/services/subscription';
 
 import {
   addWrite,
+  getNextWriteTime,
   markWriteRefused,
   removeBikes,
   removeWrite,
@@ -43,7 +44,6 @@ export class SyncEngine {
   private readonly requests = new SerialQueue();
   private readonly abortController = new AbortController();
   private queuedSync: Promise<boolean> | null = null;
-  private lastWriteTimeMs = 0;
 
   constructor(
     private readonly services: AppServices,
@@ -59,13 +59,18 @@ export class SyncEngine {
 
   /** Stores the writes in one transaction and starts sending them. Resolves once they are stored. */
   async enqueueWrites(writes: Write[]): Promise<PendingWrite[]> {
-    const pendingWrites = writes.map((write) => ({
-      ...write,
-      id: this.services.crypto.createUuid(),
-      createdAt: this.createWriteTime(),
-      errorCode: null,
-    }));
-    await this.updateCache((state) => pendingWrites.reduce(addWrite, state));
+    const nowMs = Date.now();
+    let pendingWrites: PendingWrite[] = [];
+    await this.updateCache((state) => {
+      const firstTimeMs = getNextWriteTime(state, nowMs);
+      pendingWrites = writes.map((write, index) => ({
+        ...write,
+        id: this.services.crypto.createUuid(),
+        createdAt: new Date(firstTimeMs + index).toISOString(),
+        errorCode: null,
+      }));
+      return pendingWrites.reduce(addWrite, state);
+    });
     void this.requestSync();
     return pendingWrites;
   }
@@ -217,13 +222,5 @@ export class SyncEngine {
   private publishSnapshot(): void {
     this.snapshot = createSnapshot(this.cache.state, this.connection);
     this.changes.emit();
-  }
-
-  /** Strictly increasing, so that the writes of one save keep their order on the timeline. */
-  private createWriteTime(): string {
-    const nowMs = Date.now();
-    const isSameSave = nowMs <= this.lastWriteTimeMs && this.lastWriteTimeMs - nowMs < 1000;
-    this.lastWriteTimeMs = isSameSave ? this.lastWriteTimeMs + 1 : nowMs;
-    return new Date(this.lastWriteTimeMs).toISOString();
   }
 }

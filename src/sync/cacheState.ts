@@ -28,6 +28,18 @@ export interface CacheState {
   lostBikes: LostBike[];
 }
 
+/**
+ * Returns `nowMs`, unless a synced event or an unsent write is as recent. On a phone whose clock is
+ * behind, a wax would otherwise precede a ride that is already on screen, and not reset its distance.
+ */
+export function getNextWriteTime(state: CacheState, nowMs: number): number {
+  const eventTimes = [...state.bikes.values()].flatMap(({ events }) => events[0]?.at ?? []);
+  const writeTimes = state.pendingWrites
+    .filter(({ errorCode }) => errorCode === null)
+    .map(({ createdAt }) => createdAt);
+  return Math.max(nowMs, ...[...eventTimes, ...writeTimes].map((time) => Date.parse(time) + 1));
+}
+
 export function addWrite(state: CacheState, write: PendingWrite): CacheState {
   const remainingWrites = state.pendingWrites.filter((queued) => !supersedesWrite(write, queued));
   return { ...state, pendingWrites: [...remainingWrites, write] };
