@@ -122,6 +122,16 @@ describe('a failed write', () => {
     expect(listSentDistances(server)).toEqual([1, 1, 2]);
   });
 
+  test('a write that a proxy keeps rejecting does not stop changes from arriving', async () => {
+    const { server, engine } = await startPhone();
+    mockEventHandler(server).mockImplementation(() => new Response('Forbidden', { status: 403 }));
+    server.storeBike(buildBike({ name: 'Race Bike' }));
+
+    await enqueueAndSync(engine, buildRideWrite(1000));
+
+    expect(engine.snapshot?.bikesById['bike-1'].name).toBe('Race Bike');
+  });
+
   test('a refused write is not retried and blocks nothing', async () => {
     const { server, engine } = await startPhone();
     mockEventHandler(server).mockReturnValueOnce(createErrorResponse(422, 'bike_linked'));

@@ -177,14 +177,14 @@ export class SyncEngine {
     return this.reportConnection('unreachable');
   }
 
-  /** Returns false when the server deferred a write, which then holds back those behind it. */
+  /** Returns false when a write got a retryable response; it holds back those behind it. */
   private async flushWriteQueue(): Promise<boolean> {
     for (let write = this.findNextWrite(); write; write = this.findNextWrite()) {
       try {
         await this.updateCache(await sendWrite(this.api, write));
       } catch (error) {
-        const hasServerAnswered = error instanceof RequestError && error.status !== null;
-        if (!hasServerAnswered || error.code === 'unauthorized') throw error;
+        const hasResponse = error instanceof RequestError && error.code !== 'network';
+        if (!hasResponse || error.code === 'unauthorized') throw error;
         if (error.isRetryable) return false;
         await this.recordRefusal(write, error);
       }
