@@ -10,6 +10,7 @@ jest.mock('expo-network', () => ({
 test.each([
   [{ isConnected: true }, true],
   [{ isConnected: false }, false],
+  [{ type: 'UNKNOWN', isConnected: false, isInternetReachable: true }, true],
   [{}, true],
 ])('network state %j gives isConnected %s', async (state, expected) => {
   getNetworkStateAsync.mockResolvedValue(state);

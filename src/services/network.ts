@@ -7,9 +7,12 @@ export interface NetworkService {
   onChange(listener: (isConnected: boolean) => void): Subscription;
 }
 
-/** An unknown state counts as connected, so that a request decides. */
+/**
+ * An unknown state counts as connected, so that a request decides. On Android, `isConnected` is false
+ * for a transport that expo-network has no type for, even when it reaches the internet.
+ */
 function hasConnection(state: NetworkState): boolean {
-  return state.isConnected !== false;
+  return state.isConnected !== false || state.isInternetReachable === true;
 }
 
 export const network: NetworkService = {
