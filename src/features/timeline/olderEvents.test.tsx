@@ -48,6 +48,12 @@ function listShownDistances() {
   return screen.getAllByText(/^Rode/).map((title) => parseInt(title.props.children.slice(5)));
 }
 
+async function removeEntry(title: string) {
+  await pressControl(title);
+  await pressControl('Remove entry');
+  await pressControl('Remove');
+}
+
 const createServerError = () => createErrorResponse(500, 'internal');
 
 test('older pages load one at a time until the history ends', async () => {
@@ -124,9 +130,19 @@ test('a removed older entry does not return while its page is stale', async () =
   await pressControl('Show older entries');
   listEvents.mockImplementation(createServerError);
 
-  await pressControl(/Rode 1 km/);
-  await pressControl('Remove entry');
-  await pressControl('Remove');
+  await removeEntry('Rode 1 km');
 
   expect(listShownDistances()).toEqual([3, 2]);
+});
+
+test('an older entry stays listed after its removal is refused twice', async () => {
+  const { server } = await openTimeline([3, 2, 1]);
+  await pressControl('Show older entries');
+  server.handlers['DELETE /v1/bikes/{bikeId}/events/{id}'] = () =>
+    createErrorResponse(409, 'later_event_exists');
+
+  await removeEntry('Rode 1 km');
+  await removeEntry('Rode 1 km');
+
+  expect(listShownDistances()).toEqual([3, 2, 1]);
 });

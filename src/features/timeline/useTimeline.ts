@@ -37,7 +37,10 @@ export function useTimeline(bike: Bike) {
       const queuedWrites = await engine.enqueueWrites([
         { type: 'remove_event', bikeId: bike.id, eventId: event.id },
       ]);
-      setRemovals((current) => [...current, ...queuedWrites]);
+      // A refused removal of this event has just left the queue, but was not accepted.
+      setRemovals((current) =>
+        current.filter((removal) => !isRemovalOf(removal, event)).concat(queuedWrites),
+      );
     },
 
     discardWrite(writeId: string): Promise<void> {
