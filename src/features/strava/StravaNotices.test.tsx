@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildAccount, buildBike, buildSharedBike } from '@test/factories';
-import { pressControl, renderApp } from '@test/renderApp';
+import { advanceTime, pressControl, renderApp } from '@test/renderApp';
 
 const linkedBike = buildBike({ stravaGearId: 'b1', stravaLinkStatus: 'ok' });
 const healthyState = buildAccount().strava;
@@ -70,6 +70,16 @@ test('reconnecting removes the notice', async () => {
   await pressControl('Reconnect');
 
   expect(screen.queryByText('Strava access was withdrawn')).toBeNull();
+});
+
+test('offline, Reconnect is disabled with the reason', async () => {
+  const { services } = await renderGarage({ status: 'reconnect_required' });
+
+  act(() => services.network.setConnected(false));
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: 'Reconnect' })).toBeDisabled();
+  expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();
 });
 
 test('a denied consent is reported', async () => {

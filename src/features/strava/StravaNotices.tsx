@@ -5,6 +5,7 @@ import type { Schemas } from '@/api/types';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { useNow } from '@/components/useNow';
 import { formatTime } from '@/domain/dates';
+import { useOfflineReason } from '@/features/common/ConnectionBanner';
 import { t } from '@/i18n';
 import { useStravaState } from '@/sync/queries';
 
@@ -55,9 +56,11 @@ function describeRetry(retryAt: string | null, now: Date): string {
 
 function AccessBanner({ problem }: { problem: AccessProblem }) {
   const { icon, title, cost, action, failureMessage } = useAccessRequest(problem);
+  const offlineReason = useOfflineReason();
+  const detail = offlineReason ? `${cost}\n${offlineReason}` : cost;
   return (
     <>
-      <Banner icon={icon} tone="due" message={title} detail={cost} action={action} />
+      <Banner icon={icon} tone="due" message={title} detail={detail} action={action} />
       {failureMessage && <ErrorBanner message={failureMessage} />}
     </>
   );
