@@ -2,7 +2,6 @@
 
 mod access;
 mod arrival_order;
-mod bike_roles;
 mod bikes;
 mod catalog;
 mod chains;

@@ -34,6 +34,7 @@ pub fn list_bike_routes() -> Vec<BikeRoute> {
         (Helper, "POST",   "/events", json!({ "id": "{newId}", "at": at, "kind": "fit", "chainId": "{chainId}" })),
         (Helper, "POST",   "/events", json!({ "id": "{newId}", "at": at, "kind": "shelve", "chainId": "{chainId}" })),
         (Helper, "POST",   "/events", json!({ "id": "{newId}", "at": at, "kind": "measure_wear", "chainId": "{chainId}", "wearPercent": 0.25 })),
+        (Helper, "POST",   "/events", json!({ "id": "{newId}", "at": at, "kind": "replace_quick_link", "chainId": "{chainId}" })),
         (Helper, "POST",   "/events", json!({ "id": "{newId}", "at": at, "kind": "check", "reminderId": "{reminderId}" })),
         (Helper, "POST",   "/events", json!({ "id": "{newId}", "at": at, "kind": "ride", "distanceM": 1000 })),
         (Owner,  "POST",   "/events", json!({ "id": "{newId}", "at": at, "kind": "retire", "chainId": "{chainId}" })),
