@@ -14,6 +14,7 @@ async function launchFromLink({ isSignedIn }) {
     ...createFakeServices(server),
     links: createFakeLinks('quietlink://join/K7M4QX'),
   };
+  services.camera.getPermission.mockResolvedValue('granted');
   if (isSignedIn) await startSession(services);
   await launchApp(services);
   return services;
@@ -28,6 +29,13 @@ test('a link that launches the app opens Join with its code', async () => {
   await launchFromLink({ isSignedIn: true });
 
   expect(screen.getByLabelText('Share code')).toHaveDisplayValue('K7M4QX');
+});
+
+test('a link does not start the camera', async () => {
+  await launchFromLink({ isSignedIn: true });
+
+  expect(screen.getByRole('button', { name: 'Scan a QR code' })).toBeOnTheScreen();
+  expect(screen.queryByTestId('qr-scanner')).toBeNull();
 });
 
 test('a link opens Join after sign-in, whose redirect does not replace it', async () => {

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { approveConsent, expect, openConsentPage, signIn, test } from './support';
 import { answerCameraPrompt, decodeQrCode, scanQrCode } from './support/qr-code';
-import { getButton } from './support/sharing';
+import { createSharedBike, getButton } from './support/sharing';
 
 async function openShareScreen(page, owner) {
   await signIn(page, owner.athlete);
@@ -59,6 +59,16 @@ test('the predecessor of a regenerated code matches no bike', async ({
   await secondPage.goto(`/#join/${bike.shareCode}`);
 
   await expect(secondPage.getByText('No bike matches that code')).toBeVisible();
+});
+
+test('the link of a joined bike leads to that bike', async ({ page, rider, secondRider }) => {
+  const bike = await createSharedBike(secondRider, [rider]);
+  await signIn(page, rider.athlete);
+
+  await page.goto(`/#join/${bike.shareCode}`);
+  await getButton(page, 'Open bike').click();
+
+  await expect(page.getByRole('heading', { name: 'Road Bike' })).toBeVisible();
 });
 
 test('a link opens Join after the first sign-in of a new user, and only once', async ({

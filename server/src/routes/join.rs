@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use crate::{
     db::{
-        bike_write::{commit_bike_write, lock_bike},
+        bike_write::{commit_bike_write, commit_unchanged_bike, lock_bike},
         users::{lock_user, require_bike_capacity},
     },
     domain::share_code::normalize_share_code,
@@ -61,13 +61,25 @@ async fn preview_join(
 ) -> ApiResult<Json<JoinPreview>> {
     let (transaction, bike) = begin_join(&state.pool, user.id, &request.code).await?;
     transaction.commit().await?;
+    if bike.owner_id == user.id {
+        return Err(ApiError::new(
+            ErrorCode::OwnBike,
+            "the caller owns this bike",
+        ));
+    }
+    if bike.is_member {
+        return Err(ApiError::new(
+            ErrorCode::AlreadyMember,
+            "the caller is already a member of this bike",
+        ));
+    }
     Ok(Json(JoinPreview {
         bike_name: bike.name,
         owner_name: bike.owner_name,
     }))
 }
 
-/// Makes the caller a helper on the bike that has this code.
+/// Makes the caller a helper on the bike that has this code. A member gets the bike unchanged.
 #[utoipa::path(post, path = "/v1/join", request_body = JoinRequest, responses((status = OK, body = Bike)))]
 async fn join_bike(
     State(state): State<AppState>,
@@ -75,6 +87,10 @@ async fn join_bike(
     ValidJson(request): ValidJson<JoinRequest>,
 ) -> ApiResult<Json<Bike>> {
     let (mut transaction, bike) = begin_join(&state.pool, user.id, &request.code).await?;
+    if bike.is_member {
+        let access = lock_bike(&mut transaction, bike.id, user.id).await?;
+        return commit_unchanged_bike(transaction, access).await.map(Json);
+    }
     require_bike_capacity(&mut transaction, user.id).await?;
     sqlx::query!(
         "
@@ -90,7 +106,7 @@ async fn join_bike(
     Ok(Json(commit_bike_write(&state, transaction, access).await?))
 }
 
-/// Returns a transaction that holds the row locks of the user and of a bike that they may join.
+/// Returns a transaction that holds the row locks of the user and of the bike with `typed_code`.
 /// The user's lock serializes their attempts, so concurrent ones cannot exceed the limit.
 async fn begin_join(
     pool: &PgPool,
@@ -110,18 +126,6 @@ async fn begin_join(
             "code matches no bike",
         ));
     };
-    if bike.owner_id == user_id {
-        return Err(ApiError::new(
-            ErrorCode::OwnBike,
-            "the caller owns this bike",
-        ));
-    }
-    if bike.is_member {
-        return Err(ApiError::new(
-            ErrorCode::AlreadyMember,
-            "the caller is already a member of this bike",
-        ));
-    }
     Ok((transaction, bike))
 }
 

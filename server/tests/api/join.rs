@@ -76,24 +76,35 @@ async fn owner_next_sync_lists_new_member(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn owner_cannot_join_own_bike(pool: PgPool) {
+async fn preview_reports_own_bike(pool: PgPool) {
     let (owner, _) = create_owner_and_guest(&TestApp::new(pool)).await;
 
     assert_error(&post_preview(&owner, SHARE_CODE).await, 409, "own_bike");
-    assert_error(&owner.post_join(SHARE_CODE).await, 409, "own_bike");
 }
 
 #[sqlx::test]
-async fn member_cannot_join_again(pool: PgPool) {
+async fn preview_reports_joined_bike(pool: PgPool) {
     let (_, guest) = create_owner_and_guest(&TestApp::new(pool)).await;
     read_success(guest.post_join(SHARE_CODE).await);
 
-    assert_error(
-        &post_preview(&guest, SHARE_CODE).await,
-        409,
-        "already_member",
-    );
-    assert_error(&guest.post_join(SHARE_CODE).await, 409, "already_member");
+    let response = post_preview(&guest, SHARE_CODE).await;
+
+    assert_error(&response, 409, "already_member");
+}
+
+#[sqlx::test]
+async fn join_by_member_returns_bike_and_writes_nothing(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let (owner, guest) = create_owner_and_guest(&app).await;
+    read_success(guest.post_join(SHARE_CODE).await);
+    let expected_rows = app.dump_database().await;
+
+    for (member, expected_role) in [(owner, "owner"), (guest, "helper")] {
+        let bike = read_success(member.post_join(SHARE_CODE).await);
+        assert_eq!(bike["role"], expected_role);
+    }
+
+    assert_eq!(app.dump_database().await, expected_rows);
 }
 
 #[sqlx::test]

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { describeError, getErrorCode } from '@/api/errors';
 import { Banner, ErrorBanner } from '@/components/Banner';
-import { useBikes } from '@/sync/queries';
+import { showErrorToast } from '@/features/common/useLogEvents';
+
+import { useJoinBike } from './sharingRequests';
 
 interface JoinErrorBannerProps {
   code: string;
@@ -15,19 +17,19 @@ interface JoinErrorBannerProps {
 export function JoinErrorBanner({ code, error, onRetry }: JoinErrorBannerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ownBike = useBikes().find((bike) => bike.shareCode === code);
+  const joinRequest = useJoinBike();
   const message = describeError(error);
 
-  // A helper's copy of a bike has no share code, so a joined bike is found through the Garage.
-  const openAction = ownBike
-    ? {
-        label: t('sharing.join.openBike'),
-        onPress: () => navigation.dispatch(StackActions.replace('Bike', { bikeId: ownBike.id })),
-      }
-    : {
-        label: t('sharing.join.openGarage'),
-        onPress: () => navigation.dispatch(StackActions.popTo('Main', { screen: 'Garage' })),
-      };
+  // A helper's copy of a bike has no share code. For a member, joining only returns the bike.
+  const openAction = {
+    label: t('sharing.join.openBike'),
+    isLoading: joinRequest.isPending,
+    onPress: () =>
+      joinRequest.mutate(code, {
+        onSuccess: (bike) => navigation.dispatch(StackActions.replace('Bike', { bikeId: bike.id })),
+        onError: showErrorToast,
+      }),
+  };
 
   switch (getErrorCode(error)) {
     case 'own_bike':

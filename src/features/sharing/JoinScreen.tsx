@@ -68,6 +68,7 @@ export function JoinScreen({ navigation, route }: RootScreenProps<'Join'>) {
       <ScreenScrollView>
         <ScannerCard
           permission={permission}
+          hasInitialCode={code !== ''}
           onRequestPermission={requestPermission}
           onScanCode={changeCode}
         />

@@ -1,38 +1,51 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { parseJoinLink } from '@/domain/shareCode';
 import type { CameraPermission } from '@/services/QrScanner';
 import { useServices } from '@/services/ServicesContext';
-import { colors, radii, spacing, type ColorName } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 const FOREIGN_QR_MESSAGE_DURATION_MS = 3000;
 
 interface ScannerCardProps {
   permission: CameraPermission | null;
+  /** A link has supplied the code, so the camera starts only on request. */
+  hasInitialCode: boolean;
   onRequestPermission: () => void;
   onScanCode: (code: string) => void;
 }
 
 /** The camera in each of its states. It stops at the first code, so it cannot overwrite typing. */
-export function ScannerCard({ permission, onRequestPermission, onScanCode }: ScannerCardProps) {
+export function ScannerCard({
+  permission,
+  hasInitialCode,
+  onRequestPermission,
+  onScanCode,
+}: ScannerCardProps) {
   const { t } = useTranslation();
   const { camera, haptics } = useServices();
-  const [status, setStatus] = useState<'scanning' | 'scanned' | 'failed'>('scanning');
+  const [status, setStatus] = useState<'scanning' | 'stopped' | 'failed'>(
+    hasInitialCode ? 'stopped' : 'scanning',
+  );
+
+  function startScanning() {
+    setStatus('scanning');
+    if (permission !== 'granted') onRequestPermission();
+  }
 
   function acceptCode(code: string) {
-    setStatus('scanned');
+    setStatus('stopped');
     void haptics.playLightImpact();
     onScanCode(code);
   }
 
-  if (permission === null) return <Card style={styles.card} />;
   if (permission === 'denied') {
     return (
       <Banner
@@ -42,51 +55,31 @@ export function ScannerCard({ permission, onRequestPermission, onScanCode }: Sca
       />
     );
   }
+  // Without the card, Confirm fits on a small screen.
+  if (status === 'stopped') {
+    return <Button icon="camera-outline" label={t('sharing.join.scan')} onPress={startScanning} />;
+  }
+  if (permission === null) return <Card style={styles.card} />;
   if (permission === 'undetermined') {
     return (
-      <IdleCard icon="qrcode-scan" color="textSecondary" message={t('sharing.join.cameraPurpose')}>
+      <Card style={styles.card}>
+        <Icon name="qrcode-scan" size={48} color="textSecondary" />
+        <Text variant="secondary" style={styles.message}>
+          {t('sharing.join.cameraPurpose')}
+        </Text>
         <Button
           variant="tinted"
           icon="camera-outline"
-          label={t('sharing.join.allowCamera')}
-          onPress={onRequestPermission}
+          label={t('sharing.join.scan')}
+          onPress={startScanning}
         />
-      </IdleCard>
+      </Card>
     );
   }
   if (status === 'failed') {
     return <Banner icon="camera-off-outline" message={t('sharing.join.cameraUnavailable')} />;
   }
-  if (status === 'scanned') {
-    return (
-      <IdleCard icon="check-circle-outline" color="statusOk" message={t('sharing.join.scanned')}>
-        <Button
-          isCompact
-          label={t('sharing.join.scanAgain')}
-          onPress={() => setStatus('scanning')}
-        />
-      </IdleCard>
-    );
-  }
   return <Viewfinder onScanCode={acceptCode} onError={() => setStatus('failed')} />;
-}
-
-interface IdleCardProps extends PropsWithChildren {
-  icon: IconName;
-  color: ColorName;
-  message: string;
-}
-
-function IdleCard({ icon, color, message, children }: IdleCardProps) {
-  return (
-    <Card style={styles.card}>
-      <Icon name={icon} size={48} color={color} />
-      <Text variant="secondary" style={styles.message}>
-        {message}
-      </Text>
-      {children}
-    </Card>
-  );
 }
 
 interface ViewfinderProps extends Pick<ScannerCardProps, 'onScanCode'> {
