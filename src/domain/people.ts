@@ -1,4 +1,6 @@
-import type { Bike, Member } from '@/api/types';
+import type { Bike, Member, Nickname } from '@/api/types';
+
+import { formatName, getPersonName } from './displayNames';
 
 /** Someone with whom the user shares at least one bike. */
 export interface Person extends Pick<Member, 'userId' | 'displayName' | 'joinedAt'> {
@@ -6,8 +8,11 @@ export interface Person extends Pick<Member, 'userId' | 'displayName' | 'joinedA
   helpedBikes: Bike[];
 }
 
-/** Everyone but `viewerId` on the bikes, by name. `joinedAt` is that of their first bike in `bikes`. */
-export function listPeople(bikes: Bike[], viewerId: string): Person[] {
+/**
+ * Everyone but `viewerId` on the bikes, sorted by the name that the viewer sees. `joinedAt` is that
+ * of their first bike in `bikes`.
+ */
+export function listPeople(bikes: Bike[], viewerId: string, nicknames: Nickname[]): Person[] {
   const peopleById = new Map<string, Person>();
   for (const bike of bikes) {
     for (const { userId, displayName, joinedAt, role } of bike.members) {
@@ -23,9 +28,11 @@ export function listPeople(bikes: Bike[], viewerId: string): Person[] {
       peopleById.set(userId, person);
     }
   }
+  const getSortKey = ({ userId, displayName }: Person) =>
+    formatName(getPersonName(userId, displayName, nicknames));
   return [...peopleById.values()].sort(
     (a, b) =>
-      a.displayName.localeCompare(b.displayName) || Date.parse(a.joinedAt) - Date.parse(b.joinedAt),
+      getSortKey(a).localeCompare(getSortKey(b)) || Date.parse(a.joinedAt) - Date.parse(b.joinedAt),
   );
 }
 

@@ -49,6 +49,22 @@ describe('list', () => {
     expect(screen.getByText('Owns Town, Gravel and 2 more')).toBeOnTheScreen();
   });
 
+  test('a person with a nickname is sorted by it', async () => {
+    const zoe = { id: 'user-zoe', displayName: 'Zoe Young' };
+    const members = [
+      buildMember(ALEX, 'owner'),
+      buildMember(SAM, 'helper'),
+      buildMember(zoe, 'helper'),
+    ];
+
+    await openSettings({
+      bikes: [buildBike({ members })],
+      nicknames: [{ targetType: 'user', targetId: zoe.id, text: 'Bike shop' }],
+    });
+
+    expect(screen.getAllByRole('switch')[0]).toHaveAccessibleName('Mute Bike shop (Zoe Young)');
+  });
+
   test('offline, its controls are disabled with the reason', async () => {
     const { services } = await openSettings();
 

@@ -19,7 +19,7 @@ export function PeopleSection() {
   const { t } = useTranslation();
   const nicknames = useNicknames();
   const isOnline = useIsOnline();
-  const people = listPeople(useBikes(), useUser().id);
+  const people = listPeople(useBikes(), useUser().id, nicknames);
   const [editedPerson, setEditedPerson] = useState<Person | null>(null);
 
   return (
@@ -34,6 +34,9 @@ export function PeopleSection() {
         </Card>
       ) : (
         <Column gap="small">
+          <Text variant="caption">
+            {t(isOnline ? 'sharing.people.muteExplanation' : 'sharing.people.offline')}
+          </Text>
           <ListCard>
             {people.map((person) => (
               <PersonRow
@@ -44,9 +47,6 @@ export function PeopleSection() {
               />
             ))}
           </ListCard>
-          <Text variant="caption">
-            {t(isOnline ? 'sharing.people.muteExplanation' : 'sharing.people.offline')}
-          </Text>
         </Column>
       )}
       {editedPerson && (
