@@ -59,11 +59,6 @@ export function NotesChangeNotice({
     storeLastSeenText(bike.notes).catch(showErrorToast);
   }
 
-  function restoreText(text: string) {
-    dismissNotice();
-    onRestore(text);
-  }
-
   return (
     <>
       {isChanged && (
@@ -88,7 +83,7 @@ export function NotesChangeNotice({
           versions={listNotesVersions(bike, lastSeenText, hasDraft)}
           hasDraft={hasDraft}
           onDismissNotice={dismissNotice}
-          onRestore={restoreText}
+          onRestore={onRestore}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -26,9 +26,9 @@ export function NotesTab() {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   if (!editor.isLoaded) return <Screen />;
 
-  function saveText(text: string) {
+  function saveText() {
     void KeyboardController.dismiss();
-    editor.saveText(text).then(() => showToast({ message: t('notes.saved') }), showErrorToast);
+    editor.saveText().then(() => showToast({ message: t('notes.saved') }), showErrorToast);
   }
 
   function discardEdits() {
@@ -42,7 +42,7 @@ export function NotesTab() {
       isDirty={editor.isDirty}
       isPending={editor.isPending}
       isRefused={editor.isRefused}
-      onSave={() => saveText(editor.text)}
+      onSave={saveText}
       onCancel={() => setIsConfirmingDiscard(true)}
     />
   );
@@ -55,7 +55,7 @@ export function NotesTab() {
           bike={bike}
           hasDraft={editor.isDirty}
           isEditRefused={editor.isRefused}
-          onRestore={saveText}
+          onRestore={editor.changeText}
         />
         <TextInput
           multiline

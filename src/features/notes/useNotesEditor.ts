@@ -22,9 +22,9 @@ export function useNotesEditor(bike: Bike) {
     await Promise.all(refusedWrites.map((write) => engine.discardWrite(write.id)));
   }
 
-  async function saveText(newText: string): Promise<void> {
+  async function saveText(): Promise<void> {
     await engine.enqueueWrites([
-      { type: 'edit_notes', bikeId: bike.id, text: removeInvalidCharacters(newText) },
+      { type: 'edit_notes', bikeId: bike.id, text: removeInvalidCharacters(text) },
     ]);
     await discardEdits();
   }
