@@ -17,6 +17,8 @@ import { useResolveFlag } from './useResolveFlag';
 
 /** More would push the fitted chain off the screen. */
 const COLLAPSED_FLAG_COUNT = 2;
+/** Longer text takes the card's full width, with Resolve below it. */
+const MAX_INLINE_TEXT_LENGTH = 48;
 
 /** The bike's open flags, newest first. Renders nothing when there are none. */
 export function OpenFlags({ bike }: { bike: Bike }) {
@@ -53,7 +55,7 @@ function FlagCard({ flag }: { flag: Flag }) {
   return (
     <ListCard tone="critical">
       <ListRow
-        isContentSized
+        isContentSized={flag.text.length > MAX_INLINE_TEXT_LENGTH}
         leading={<IconTile icon="flag-outline" tone="critical" />}
         title={flag.text}
         subtitle={
