@@ -15,6 +15,19 @@ test.each(['bike_changed', 'connected'])('the message %s triggers a sync', async
   expect(screen.getByText('Road Bike')).toBeOnTheScreen();
 });
 
+test('a burst of messages triggers one sync at once and one after the interval', async () => {
+  const { server, services } = await renderApp();
+  const initialSyncCount = server.listRequests('POST /v1/sync').length;
+
+  for (let index = 0; index < 5; index += 1) {
+    services.pushChannel.sendMessage('bike_changed');
+    await advanceTime(50);
+  }
+  await advanceTime(1000);
+
+  expect(server.listRequests('POST /v1/sync')).toHaveLength(initialSyncCount + 2);
+});
+
 test('the session is registered for push until sign-out', async () => {
   const { services } = await renderApp();
   expect(services.pushChannel.registeredToken).toBe(`token-of-${ALEX.id}`);
