@@ -155,6 +155,7 @@ export function buildBike(overrides: Partial<Bike> = {}): Bike {
     rateMPerDay: 0,
     maxRecentDailyDistanceM: 0,
     lastDistanceEntryAt: null,
+    rideHistoryStartAt: getDaysAgo(100),
     notes: '',
     previousNotes: null,
     notesEditId: null,

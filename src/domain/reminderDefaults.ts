@@ -1,4 +1,6 @@
-import type { Bike, Reminder, ReminderType } from '@/api/types';
+import type { Bike, DistanceUnit, Reminder, ReminderType } from '@/api/types';
+
+import { convertToMetres } from './units';
 
 export type ReminderLimits = Pick<Reminder, 'useDistance' | 'distanceM' | 'useTime' | 'days'>;
 
@@ -10,13 +12,20 @@ export const REMINDER_TYPES = [
   'degrease',
 ] as const satisfies ReminderType[];
 
-export const DEFAULT_REMINDER_LIMITS: Record<ReminderType, ReminderLimits> = {
-  brake_pads: { useDistance: true, distanceM: 500_000, useTime: true, days: 90 },
-  tires: { useDistance: true, distanceM: 1_000_000, useTime: false, days: null },
-  sealant: { useDistance: false, distanceM: null, useTime: true, days: 90 },
-  battery: { useDistance: true, distanceM: 500_000, useTime: true, days: 30 },
-  degrease: { useDistance: true, distanceM: 500_000, useTime: false, days: null },
+/** A round distance in each unit. Null switches that limit off. */
+const DEFAULT_LIMITS = {
+  brake_pads: { distance: { km: 500, mi: 300 }, days: 90 },
+  tires: { distance: { km: 1000, mi: 600 }, days: null },
+  sealant: { distance: null, days: 90 },
+  battery: { distance: { km: 500, mi: 300 }, days: 30 },
+  degrease: { distance: { km: 500, mi: 300 }, days: null },
 };
+
+export function getDefaultLimits(type: ReminderType, unit: DistanceUnit): ReminderLimits {
+  const { distance, days } = DEFAULT_LIMITS[type];
+  const distanceM = distance && convertToMetres(distance[unit], unit);
+  return { useDistance: distanceM !== null, distanceM, useTime: days !== null, days };
+}
 
 export function listMissingReminderTypes(bike: Bike): ReminderType[] {
   return REMINDER_TYPES.filter(

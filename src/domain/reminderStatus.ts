@@ -6,6 +6,12 @@ import type { Bike, Chain, Reminder, ReminderType } from '@/api/types';
 
 import { findFittedChain, forecastDate } from './chainStatus';
 
+/**
+ * A distance this close to its limit equals it. Each ride is rounded to whole metres, so three of
+ * 100 mi fall 1 m short of 300 mi, and a remainder below 0.1 km cannot be displayed.
+ */
+const LIMIT_TOLERANCE_M = 100;
+
 /** Metres for a distance limit, calendar days for a time limit. */
 export interface LimitProgress {
   used: number;
@@ -26,7 +32,7 @@ export function getReminderStatus(reminder: Reminder, now: Date): ReminderStatus
   const elapsedDays = Math.max(0, differenceInCalendarDays(now, reminder.lastDoneAt));
   const distance =
     useDistance && distanceM !== null
-      ? { used: reminder.distanceSinceDoneM, limit: distanceM }
+      ? getDistanceProgress(reminder.distanceSinceDoneM, distanceM)
       : null;
   const time = useTime && days !== null ? { used: elapsedDays, limit: days } : null;
   const usedRatio = reminder.isPaused ? 0 : Math.max(getUsedRatio(distance), getUsedRatio(time));
@@ -83,4 +89,9 @@ export function getExpectedReminderDate(
 
 export function getUsedRatio(progress: LimitProgress | null): number {
   return progress ? progress.used / progress.limit : 0;
+}
+
+function getDistanceProgress(usedM: number, limitM: number): LimitProgress {
+  const isAtLimit = Math.abs(limitM - usedM) < LIMIT_TOLERANCE_M;
+  return { used: isAtLimit ? limitM : usedM, limit: limitM };
 }

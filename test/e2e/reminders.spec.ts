@@ -169,6 +169,16 @@ test('a limit that was saved switched off keeps its value', async ({ page, rider
   await expect(page.getByLabel('Time limit')).toHaveValue('30');
 });
 
+test('a limit that is switched on without a value takes the focus', async ({ page, rider }) => {
+  await createBikeWithDueTires(rider);
+  await openReminders(page, rider);
+  await openReminder(page, 'Tire wear');
+
+  await page.getByRole('switch', { name: 'By time' }).click();
+
+  await expect(page.getByLabel('Time limit')).toBeFocused();
+});
+
 test('the degrease reminder follows the fitted chain and resets only that one', async ({
   page,
   rider,

@@ -39,6 +39,8 @@ pub async fn load_bikes(
             bikes.share_code, bikes.strava_gear_id, bikes.odometer_m, bikes.rate_m_per_day,
             bikes.max_recent_daily_distance_m, bikes.last_distance_entry_at, bikes.notes,
             bikes.previous_notes, bikes.notes_edit_id, bikes.notes_edited_by, bikes.notes_edited_at,
+            case when bikes.strava_imported_at is null then bikes.created_at
+                else bikes.strava_rides_since end as "ride_history_start_at!",
             (select display_name from users where id = bikes.notes_edited_by) as notes_edited_by_name,
             (select disconnected_at from strava_connections where user_id = bikes.owner_id)
                 as strava_disconnected_at
@@ -95,6 +97,7 @@ pub async fn load_bikes(
             rate_m_per_day: row.rate_m_per_day,
             max_recent_daily_distance_m: row.max_recent_daily_distance_m,
             last_distance_entry_at: row.last_distance_entry_at,
+            ride_history_start_at: row.ride_history_start_at,
             notes: row.notes,
             previous_notes: row.previous_notes,
             notes_edit_id: row.notes_edit_id,

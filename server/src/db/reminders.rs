@@ -9,7 +9,9 @@ use crate::{
     models::Reminder,
 };
 
-const DEFAULT_DEGREASE_DISTANCE_M: i64 = 500_000;
+/// 500 km, or 300 mi for an owner who uses miles.
+const METRIC_DEGREASE_DISTANCE_M: i64 = 500_000;
+const IMPERIAL_DEGREASE_DISTANCE_M: i64 = 482_803;
 
 /// A row of `reminders`: the input of `compute_counters`, and the reminder with its stored result.
 pub struct StoredReminder {
@@ -69,11 +71,16 @@ pub async fn ensure_degrease_reminder(
     sqlx::query!(
         "
         insert into reminders (id, bike_id, type, use_distance, distance_m, use_time)
-        select gen_random_uuid(), $1, 'degrease', true, $2, false
-        where not exists (select from reminders where bike_id = $1 and type = 'degrease')
+        select gen_random_uuid(), $1, 'degrease', true,
+            case owner.unit when 'km' then $2::bigint else $3 end, false
+        from bikes
+        join users owner on owner.id = bikes.owner_id
+        where bikes.id = $1
+            and not exists (select from reminders where bike_id = $1 and type = 'degrease')
         ",
         bike_id,
-        DEFAULT_DEGREASE_DISTANCE_M,
+        METRIC_DEGREASE_DISTANCE_M,
+        IMPERIAL_DEGREASE_DISTANCE_M,
     )
     .execute(connection)
     .await?;

@@ -37,6 +37,9 @@ pub struct Bike {
     /// The date of the latest typed distance.
     #[schema(required)]
     pub last_distance_entry_at: Option<DateTime<Utc>>,
+    /// The stored rides are complete from this instant: the bike's creation, or the start of the
+    /// first Strava listing if the bike was imported.
+    pub ride_history_start_at: DateTime<Utc>,
     pub notes: String,
     /// The text that the latest edit replaced.
     #[schema(required)]

@@ -130,6 +130,9 @@ async fn fold_rides(connection: &mut PgConnection, bike_id: Uuid) -> sqlx::Resul
             union
             select coalesce(initial_done_at, created_at) from reminders
             where bike_id = $1 and deleted_at is null
+            union
+            select initial_degreased_at from chains
+            where bike_id = $1 and initial_degreased_at is not null
         ),
         deleted as (
             delete from strava_rides where bike_id = $1 and strava_activity_id is not null

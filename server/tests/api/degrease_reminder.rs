@@ -1,3 +1,4 @@
+use chrono::Utc;
 use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
@@ -33,6 +34,18 @@ async fn only_first_oiled_chain_adds_reminder(pool: PgPool) {
     let reminders = &owner.sync_bike(bike).await["reminders"];
     assert_eq!(list_field(reminders, "type"), json!(["degrease"]));
     assert_eq!(reminders[0]["distanceM"], 500_000);
+}
+
+#[sqlx::test]
+async fn added_reminder_is_300_miles_for_owner_who_uses_miles(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let owner = app.create_user("Alex").await;
+    read_success(owner.patch("/v1/me", json!({ "unit": "mi" })).await);
+
+    let (bike, reminder_id) = create_oiled_bike(&owner).await;
+
+    let reminder = owner.sync_reminder(bike, reminder_id).await;
+    assert_eq!(reminder["distanceM"], 482_803);
 }
 
 #[sqlx::test]
@@ -139,6 +152,32 @@ async fn entered_values_describe_fitted_chain(pool: PgPool) {
     assert_eq!(payload["reminders"][0]["lastDoneAt"], json!(done_at));
     assert_eq!(payload["reminders"][0]["distanceSinceDoneM"], 7000);
     assert_eq!(payload["chains"][0]["distanceSinceDegreaseM"], 7000);
+}
+
+#[sqlx::test]
+async fn entered_date_after_chain_creation_counts_only_later_rides(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let owner = app.create_user("Alex").await;
+    let (bike, reminder_id) = create_oiled_bike(&owner).await;
+    owner.log_ride(bike, 100_000, Utc::now()).await;
+    let fields = json!({ "type": "degrease", "lastDoneAt": Utc::now() });
+    owner.log_ride(bike, 30_000, Utc::now()).await;
+
+    let payload = read_success(owner.put_reminder(bike, reminder_id, fields).await);
+
+    assert_eq!(payload["reminders"][0]["distanceSinceDoneM"], 30_000);
+}
+
+#[sqlx::test]
+async fn entered_date_before_chain_creation_keeps_initial_distance(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let owner = app.create_user("Alex").await;
+    let (bike, reminder_id) = create_oiled_bike(&owner).await;
+    let fields = json!({ "type": "degrease", "lastDoneAt": get_time_days_ago(30) });
+
+    let payload = read_success(owner.put_reminder(bike, reminder_id, fields).await);
+
+    assert_eq!(payload["reminders"][0]["distanceSinceDoneM"], 400_000);
 }
 
 #[sqlx::test]

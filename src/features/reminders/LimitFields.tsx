@@ -14,6 +14,7 @@ import { spacing } from '@/theme';
 
 import type { ReminderForm } from './reminderSchema';
 
+/** A limit that is switched on without a value takes the focus. */
 export function LimitFields({ form }: { form: ReminderForm }) {
   const { t } = useTranslation();
   const { errors } = useFormState({ control: form.control });
@@ -22,6 +23,7 @@ export function LimitFields({ form }: { form: ReminderForm }) {
       <LimitCard form={form} name="useDistance" title={t('reminders.limit.distance')}>
         <DistanceField
           isLabelHidden
+          autoFocus={form.getValues('distanceM') === ''}
           control={form.control}
           name="distanceM"
           label={t('reminders.editor.distance')}
@@ -30,6 +32,7 @@ export function LimitFields({ form }: { form: ReminderForm }) {
       <LimitCard form={form} name="useTime" title={t('reminders.limit.time')}>
         <FormTextField
           isLabelHidden
+          autoFocus={form.getValues('days') === ''}
           control={form.control}
           name="days"
           label={t('reminders.editor.days')}

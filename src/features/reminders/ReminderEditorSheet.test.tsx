@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildAccount, buildBike, buildReminder, getDaysAgo } from '@test/factories';
+import { buildAccount, buildBike, buildChain, buildReminder, getDaysAgo } from '@test/factories';
 import { createErrorResponse } from '@test/InMemoryServer';
 import { advanceTime, enterText, pressControl } from '@test/renderApp';
 import { renderReminders, SAVE_REMINDER_ROUTE } from '@test/renderReminders';
+
+const milesAccount = buildAccount({ user: { ...buildAccount().user, unit: 'mi' } });
 
 async function openNewReminder(account = buildAccount()) {
   const app = await renderReminders(buildBike(), account);
@@ -43,9 +45,14 @@ test('a label is shown beside the type', async () => {
   expect(screen.getByText('Brake pads · Front')).toBeOnTheScreen();
 });
 
+test('a default distance is a round number in miles too', async () => {
+  await openNewReminder(milesAccount);
+
+  expect(screen.getByLabelText('Distance limit')).toHaveDisplayValue('300');
+});
+
 test('a distance is typed in the user’s unit', async () => {
-  const account = buildAccount({ user: { ...buildAccount().user, unit: 'mi' } });
-  const { listSavedReminders } = await openNewReminder(account);
+  const { listSavedReminders } = await openNewReminder(milesAccount);
 
   await enterText('Distance limit', '100');
   await pressControl('Save reminder');
@@ -109,6 +116,16 @@ test('a paused degrease reminder has no date field', async () => {
   await pressControl('Degrease', 'radio');
 
   expect(screen.queryByText('Last done')).toBeNull();
+});
+
+test('a logged degrease is shown with the way to change its date', async () => {
+  const reminder = buildReminder({ type: 'degrease' });
+  const chain = buildChain({ kind: 'oil', lastDegreasedAt: reminder.lastDoneAt });
+  await renderReminders(buildBike({ chains: [chain], reminders: [reminder] }));
+
+  await pressControl(/Last done/);
+
+  expect(screen.getByText(/^From Chain A’s entry on the timeline/)).toBeOnTheScreen();
 });
 
 test('cancelling asks before a changed type is discarded', async () => {

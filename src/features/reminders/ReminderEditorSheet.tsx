@@ -19,12 +19,7 @@ import { DeleteReminderDialog } from './DeleteReminderDialog';
 import { describePauseReason } from './describeReminder';
 import { LastDoneFields } from './LastDoneFields';
 import { LimitFields } from './LimitFields';
-import {
-  changeReminderType,
-  getInitialValues,
-  isLastDoneEditable,
-  type EditorContext,
-} from './reminderForm';
+import { changeReminderType, getInitialValues, type EditorContext } from './reminderForm';
 import { useSaveReminder } from './reminderMutations';
 import { createReminderSchema, type ReminderForm } from './reminderSchema';
 
@@ -86,9 +81,7 @@ export function ReminderEditorSheet({ bike, reminder, onClose }: ReminderEditorS
         />
       )}
       <LimitFields form={form} />
-      {isLastDoneEditable(context.bike, type) && (
-        <LastDoneFields form={form} bike={context.bike} type={type} />
-      )}
+      <LastDoneFields form={form} bike={context.bike} type={type} />
       <FormTextField
         control={form.control}
         name="label"

@@ -29,7 +29,7 @@ export function ReminderHeading({ bike, reminder, now }: ReminderProps & { now: 
   const activeTone = isDue ? 'due' : 'brand';
   const subtitle = isPaused
     ? describeLimits(reminder, unit)
-    : joinDetails(describeLastDone(reminder, now), findReminderChain(bike, type)?.label);
+    : joinDetails(describeLastDone(bike, reminder, now), findReminderChain(bike, type)?.label);
   return (
     <Row wrap style={styles.heading}>
       <Row gap="medium" style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/Layout';
 import { ListCard } from '@/components/List';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { DEFAULT_REMINDER_LIMITS } from '@/domain/reminderDefaults';
+import { getDefaultLimits } from '@/domain/reminderDefaults';
 import { REMINDER_ICONS } from '@/features/common/icons';
 import { showErrorToast } from '@/features/common/useLogEvents';
 import { useServices } from '@/services/ServicesContext';
@@ -38,12 +38,13 @@ function SuggestionRow({ bikeId, type }: { bikeId: string; type: ReminderType })
   const [id] = useState(() => crypto.createUuid());
   const { mutateAsync: saveReminder, isPending } = useSaveReminder(bikeId, id);
   const name = t(`reminders.type.${type}`);
-  const limits = describeLimits(DEFAULT_REMINDER_LIMITS[type], unit);
+  const defaultLimits = getDefaultLimits(type, unit);
+  const limits = describeLimits(defaultLimits, unit);
   const subtitle =
     type === 'degrease' ? t('reminders.suggestions.onOiledChain', { limits }) : limits;
 
   async function addReminder() {
-    await saveReminder({ type, ...DEFAULT_REMINDER_LIMITS[type] });
+    await saveReminder({ type, ...defaultLimits });
     // A toast would cover the new card.
     AccessibilityInfo.announceForAccessibility(t('reminders.suggestions.added', { name }));
   }

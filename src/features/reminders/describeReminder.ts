@@ -5,6 +5,7 @@ import { findFittedChain } from '@/domain/chainStatus';
 import { formatShortDate } from '@/domain/dates';
 import type { ReminderLimits } from '@/domain/reminderDefaults';
 import {
+  findReminderChain,
   getExpectedReminderDate,
   getReminderDueDay,
   getReminderStatus,
@@ -12,9 +13,6 @@ import {
 } from '@/domain/reminderStatus';
 import { formatDistance } from '@/domain/units';
 import { t } from '@/i18n';
-
-/** A shorter distance would be rounded to "0 km left". */
-const MIN_DISPLAYED_DISTANCE_M = 100;
 
 /** "Every 500 km or 90 days". */
 export function describeLimits(limits: ReminderLimits, unit: DistanceUnit): string {
@@ -49,7 +47,9 @@ export function describeDueDate(bike: Bike, reminder: Reminder, now: Date): stri
     : t('reminders.date.dueAround', { date });
 }
 
-export function describeLastDone({ lastDoneAt }: Reminder, now: Date): string {
+export function describeLastDone(bike: Bike, { type, lastDoneAt }: Reminder, now: Date): string {
+  // Without a logged or entered degrease, `lastDoneAt` is only the date the chain was added.
+  if (lastDoneAt === findReminderChain(bike, type)?.createdAt) return t('reminders.date.notLogged');
   return isSameDay(lastDoneAt, now)
     ? t('reminders.date.lastDoneToday')
     : t('reminders.date.lastDone', { date: formatShortDate(lastDoneAt, now) });
@@ -77,8 +77,7 @@ function formatAmounts(
   unit: DistanceUnit,
   conjunction: 'either' | 'both',
 ): string {
-  const distance =
-    distanceM > 0 ? formatDistance(Math.max(distanceM, MIN_DISPLAYED_DISTANCE_M), unit) : '';
+  const distance = distanceM > 0 ? formatDistance(distanceM, unit) : '';
   const time = dayCount > 0 ? t('reminders.dayCount', { count: dayCount }) : '';
   return distance && time
     ? t(`reminders.limit.${conjunction}`, { distance, time })

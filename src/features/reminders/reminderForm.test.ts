@@ -1,6 +1,11 @@
 import { buildBike, buildChain, buildReminder, getDaysAgo } from '@test/factories';
 
-import { changeReminderType, getInitialValues, isLastDoneEditable } from './reminderForm';
+import {
+  changeReminderType,
+  getInitialValues,
+  isBeforeRideHistory,
+  isLastDoneEditable,
+} from './reminderForm';
 
 const context = { bike: buildBike(), reminder: undefined, unit: 'km' };
 
@@ -54,4 +59,10 @@ test.each([
   const bike = buildBike({ chains: [buildChain(chainFields)] });
 
   expect(isLastDoneEditable(bike, 'degrease')).toBe(expected);
+});
+
+test('a degrease reminder’s ride history starts when its chain was added', () => {
+  const bike = buildBike({ chains: [buildChain({ kind: 'oil', createdAt: getDaysAgo(10) })] });
+
+  expect(isBeforeRideHistory(bike, 'degrease', new Date(getDaysAgo(20)))).toBe(true);
 });

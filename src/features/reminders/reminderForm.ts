@@ -1,7 +1,6 @@
 import type { Bike, DistanceUnit, Reminder, ReminderType } from '@/api/types';
-import { DEFAULT_REMINDER_LIMITS, type ReminderLimits } from '@/domain/reminderDefaults';
+import { getDefaultLimits, type ReminderLimits } from '@/domain/reminderDefaults';
 import { findReminderChain } from '@/domain/reminderStatus';
-import { getRideHistoryStart } from '@/domain/rideHistory';
 import { formatDistanceInput } from '@/domain/units';
 
 /** The state at the moment the editor opened. `reminder` is undefined for a new one. */
@@ -27,8 +26,8 @@ type LastDone = Pick<Reminder, 'lastDoneAt' | 'distanceSinceDoneM'>;
 
 const LIMIT_FIELDS = ['useDistance', 'distanceM', 'useTime', 'days'] as const;
 
-export function getInitialLimits(type: ReminderType, { reminder }: EditorContext): ReminderLimits {
-  return reminder ?? DEFAULT_REMINDER_LIMITS[type];
+export function getInitialLimits(type: ReminderType, context: EditorContext): ReminderLimits {
+  return context.reminder ?? getDefaultLimits(type, context.unit);
 }
 
 /** The values that the counters start from; undefined for a reminder that starts now. */
@@ -50,9 +49,18 @@ export function isLastDoneEditable(bike: Bike, type: ReminderType): boolean {
   return type !== 'degrease' || findReminderChain(bike, type)?.lastDegreasedAt === null;
 }
 
+/** A degrease reminder counts its chain's rides, and every other type counts the bike's. */
+export function getRideHistoryStart(bike: Bike, type: ReminderType): Date {
+  return new Date(findReminderChain(bike, type)?.createdAt ?? bike.rideHistoryStartAt);
+}
+
 /** True when the recorded rides cannot give the distance since `lastDoneAt`. */
-export function isBeforeRideHistory(bike: Bike, lastDoneAt: Date | null): boolean {
-  return lastDoneAt !== null && lastDoneAt < getRideHistoryStart(bike);
+export function isBeforeRideHistory(
+  bike: Bike,
+  type: ReminderType,
+  lastDoneAt: Date | null,
+): boolean {
+  return lastDoneAt !== null && lastDoneAt < getRideHistoryStart(bike, type);
 }
 
 export function getInitialValues(type: ReminderType, context: EditorContext): ReminderFormValues {
@@ -69,7 +77,7 @@ export function getInitialValues(type: ReminderType, context: EditorContext): Re
     days: days === null ? '' : String(days),
     lastDoneAt,
     distanceSinceDoneM:
-      lastDone && isBeforeRideHistory(bike, lastDoneAt)
+      lastDone && isBeforeRideHistory(bike, type, lastDoneAt)
         ? formatDistanceInput(lastDone.distanceSinceDoneM, unit)
         : '',
   };

@@ -106,7 +106,7 @@ function createDistanceSinceSchema(
   isDateChanged: boolean,
 ) {
   const { bike, unit } = context;
-  const isVisible = isLastDoneEditable(bike, type) && isBeforeRideHistory(bike, lastDoneAt);
+  const isVisible = isLastDoneEditable(bike, type) && isBeforeRideHistory(bike, type, lastDoneAt);
   if (!isVisible) return z.string().transform(() => undefined);
 
   const initialDistanceM = findLastDone(type, context)?.distanceSinceDoneM;

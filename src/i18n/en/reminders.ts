@@ -41,6 +41,7 @@ export const reminders = {
     dueSince: 'Due since {{date}}',
     lastDone: 'Last done {{date}}',
     lastDoneToday: 'Last done today',
+    notLogged: 'Not logged yet',
   },
   paused: {
     tag: 'Paused',
@@ -92,7 +93,9 @@ export const reminders = {
     daysInvalid: 'Enter a whole number of days from {{min}} to {{max}}',
     limitRequired: 'Switch on distance, time or both',
     lastDone: 'Last done',
-    lastDoneOnChain: 'For {{chain}}. To restart its distance too, tick the reminder off.',
+    lastDoneOnChain: 'For {{chain}}. Each oiled chain has its own date.',
+    lastDoneFromTimeline:
+      'From {{chain}}’s entry on the timeline. To change it, remove that entry or tick this off again.',
     beforeLatestCheck:
       'This was ticked off on {{date}}. For an earlier date, remove that timeline entry first.',
     distanceSince: 'Distance since then (optional)',

@@ -13,7 +13,8 @@ use crate::domain::kinds::{ChainKind, ChainState, EventKind};
 pub struct ChainReplay {
     pub kind: ChainKind,
     pub rides_since_apply: Vec<RideRecord>,
-    initial_degreased_at: DateTime<Utc>,
+    created_at: DateTime<Utc>,
+    initial_degreased_at: Option<DateTime<Utc>>,
     since_apply: DistanceCounter,
     since_degrease: DistanceCounter,
     total: DistanceCounter,
@@ -30,7 +31,8 @@ impl ChainReplay {
     pub fn new(chain: &ChainRecord) -> Self {
         Self {
             kind: chain.initial_kind,
-            initial_degreased_at: chain.initial_degreased_at.unwrap_or(chain.created_at),
+            created_at: chain.created_at,
+            initial_degreased_at: chain.initial_degreased_at,
             since_degrease: DistanceCounter::new(chain.initial_distance_since_degrease_m),
             rides_since_apply: Vec::new(),
             since_apply: DistanceCounter::new(chain.initial_distance_since_apply_m),
@@ -49,7 +51,12 @@ impl ChainReplay {
             self.rides_since_apply.push(*ride);
         }
         self.since_apply.add_ride(ride);
-        self.since_degrease.add_ride(ride);
+        if self
+            .find_degrease_date()
+            .is_none_or(|at| ride.start_at >= at)
+        {
+            self.since_degrease.add_ride(ride);
+        }
         self.total.add_ride(ride);
         self.has_history = true;
     }
@@ -119,9 +126,13 @@ impl ChainReplay {
     }
 
     pub fn get_degrease_date(&self) -> DateTime<Utc> {
+        self.find_degrease_date().unwrap_or(self.created_at)
+    }
+
+    fn find_degrease_date(&self) -> Option<DateTime<Utc>> {
         self.since_degrease
             .last_reset_at
-            .unwrap_or(self.initial_degreased_at)
+            .or(self.initial_degreased_at)
     }
 
     /// A corrected initial value can be negative, and exceed the rides once some are removed.

@@ -1,14 +1,14 @@
 //! A degrease reminder reads the fitted oiled chain, so the "last done" values that the owner
 //! entered become that chain's initial values.
 
-use chrono::Utc;
+use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::last_done::{LastDone, is_same_date, require_no_later_check};
 use crate::{
     db::recompute::load_bike_records,
-    domain::counters::compute_counters,
+    domain::counters::{ChainCounters, Counters, compute_counters},
     http::error::{ApiError, ApiResult, ErrorCode},
 };
 
@@ -18,36 +18,65 @@ pub async fn store_last_degrease(
     reminder_id: Uuid,
     last_done: LastDone,
 ) -> ApiResult<()> {
-    let records = load_bike_records(connection, bike_id).await?;
-    let counters = compute_counters(&records, Utc::now());
-    let current = counters.reminders[&reminder_id];
-    let new_done_at = last_done
-        .at
-        .filter(|at| !is_same_date(*at, current.last_done_at));
-    let correction_m = last_done
-        .distance_since_m
-        .map_or(0, |distance_m| distance_m - current.distance_since_done_m);
-
-    let oiled_chain = counters
-        .chains
-        .iter()
-        .find(|(_, chain)| chain.is_fitted_and_oiled());
-    let Some((chain_id, chain)) = oiled_chain else {
-        // The editor always has a date, so only a distance is refused.
-        return match correction_m {
-            0 => Ok(()),
-            _ => Err(ApiError::new(
-                ErrorCode::ReminderPaused,
-                "distanceSinceDoneM: no oiled chain is fitted",
-            )),
-        };
-    };
-    if let Some(done_at) = new_done_at {
-        require_no_later_check(done_at, chain.last_degreased_at)?;
+    if let Some(done_at) = last_done.at {
+        store_degrease_date(connection, bike_id, reminder_id, done_at).await?;
     }
-    if let Some(degreased_at) = chain.last_degreased_at
-        && correction_m != 0
-    {
+    if let Some(since_done_m) = last_done.distance_since_m {
+        store_degrease_distance(connection, bike_id, reminder_id, since_done_m).await?;
+    }
+    Ok(())
+}
+
+/// A paused reminder has no chain, so its `done_at` is ignored.
+async fn store_degrease_date(
+    connection: &mut PgConnection,
+    bike_id: Uuid,
+    reminder_id: Uuid,
+    done_at: DateTime<Utc>,
+) -> ApiResult<()> {
+    let counters = load_counters(connection, bike_id).await?;
+    if is_same_date(done_at, counters.reminders[&reminder_id].last_done_at) {
+        return Ok(());
+    }
+    let Some((chain_id, chain)) = find_fitted_oiled_chain(&counters) else {
+        return Ok(());
+    };
+    require_no_later_check(done_at, chain.last_degreased_at)?;
+    // The initial distance was ridden before the chain was added, so a later degrease resets it.
+    sqlx::query!(
+        "
+        update chains
+        set initial_degreased_at = $2,
+            initial_distance_since_degrease_m =
+                case when $2 < created_at then initial_distance_since_degrease_m else 0 end
+        where id = $1
+        ",
+        chain_id,
+        done_at,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+async fn store_degrease_distance(
+    connection: &mut PgConnection,
+    bike_id: Uuid,
+    reminder_id: Uuid,
+    since_done_m: i64,
+) -> ApiResult<()> {
+    let counters = load_counters(connection, bike_id).await?;
+    let correction_m = since_done_m - counters.reminders[&reminder_id].distance_since_done_m;
+    if correction_m == 0 {
+        return Ok(());
+    }
+    let (chain_id, chain) = find_fitted_oiled_chain(&counters).ok_or_else(|| {
+        ApiError::new(
+            ErrorCode::ReminderPaused,
+            "distanceSinceDoneM: no oiled chain is fitted",
+        )
+    })?;
+    if let Some(degreased_at) = chain.last_degreased_at {
         return Err(ApiError::new(
             ErrorCode::LaterEventExists,
             format!(
@@ -55,19 +84,28 @@ pub async fn store_last_degrease(
             ),
         ));
     }
-
     sqlx::query!(
         "
         update chains
-        set initial_degreased_at = coalesce($2, initial_degreased_at),
-            initial_distance_since_degrease_m = initial_distance_since_degrease_m + $3
+        set initial_distance_since_degrease_m = initial_distance_since_degrease_m + $2
         where id = $1
         ",
         chain_id,
-        new_done_at,
         correction_m,
     )
     .execute(connection)
     .await?;
     Ok(())
+}
+
+async fn load_counters(connection: &mut PgConnection, bike_id: Uuid) -> sqlx::Result<Counters> {
+    let records = load_bike_records(connection, bike_id).await?;
+    Ok(compute_counters(&records, Utc::now()))
+}
+
+fn find_fitted_oiled_chain(counters: &Counters) -> Option<(&Uuid, &ChainCounters)> {
+    counters
+        .chains
+        .iter()
+        .find(|(_, chain)| chain.is_fitted_and_oiled())
 }

@@ -1,4 +1,5 @@
-use chrono::{TimeDelta, Utc};
+use chrono::{DateTime, TimeDelta, Utc};
+use serde_json::json;
 use sqlx::PgPool;
 
 use super::support::*;
@@ -78,4 +79,27 @@ async fn link_requires_owner(pool: PgPool) {
 
     assert_error(&response, 403, "owner_required");
     assert_eq!(owner.sync_bike(bike).await["stravaLinkStatus"], "none");
+}
+
+#[sqlx::test]
+async fn linked_bike_has_ride_history_from_its_creation(pool: PgPool) {
+    let (_app, rider) = start_with_rider(pool).await;
+    let bike = rider.user.create_bike().await;
+
+    let linked_bike = read_success(rider.put_link(bike, ROAD_GEAR_ID).await);
+
+    assert_eq!(linked_bike["rideHistoryStartAt"], linked_bike["createdAt"]);
+}
+
+#[sqlx::test]
+async fn imported_bike_has_ride_history_from_35_days_before_its_creation(pool: PgPool) {
+    let (_app, rider, bike) = start_with_bike(pool).await;
+
+    let payload = rider.user.sync_bike(bike).await;
+
+    let created_at: DateTime<Utc> = payload["createdAt"].as_str().unwrap().parse().unwrap();
+    assert_eq!(
+        payload["rideHistoryStartAt"],
+        json!(created_at - TimeDelta::days(35))
+    );
 }

@@ -104,6 +104,33 @@ async fn rides_become_totals_28_days_after_disconnection_and_no_counter_changes(
 }
 
 #[sqlx::test]
+async fn no_total_spans_entered_degrease_date(pool: PgPool) {
+    let (app, rider, bike) = start_with_bike(pool).await;
+    let chain_id = rider
+        .user
+        .create_chain(bike, json!({ "kind": "oil" }))
+        .await;
+    rider
+        .user
+        .log_event(bike, json!({ "kind": "fit", "chainId": chain_id }))
+        .await;
+    app.advance_time(TimeDelta::days(5)).await;
+    rider.upload_ride(40_000, get_time_days_ago(3));
+    rider.upload_ride(20_000, get_time_days_ago(1));
+    rider.sync_strava().await;
+    let fields = json!({ "type": "degrease", "lastDoneAt": get_time_days_ago(2) });
+    rider.user.create_reminder(bike, fields).await;
+    rider.withdraw_access().await;
+    app.advance_time(TimeDelta::days(28)).await;
+
+    app.run_maintenance().await;
+
+    let chain = rider.user.sync_chain(bike, chain_id).await;
+    assert_eq!(app.count_rows("rides where source = 'total'").await, 2);
+    assert_eq!(chain["distanceSinceDegreaseM"], 20_000);
+}
+
+#[sqlx::test]
 async fn linking_again_after_fold_counts_each_ride_once(pool: PgPool) {
     let (app, rider, bike) = start_with_bike(pool).await;
     rider.upload_ride(40_000, get_time_hours_ago(9));
