@@ -25,6 +25,7 @@ test.each([
   ['Due around 18 Jan', {}],
   ['Could be due today', { distanceSinceDoneM: 495_000 }],
   ['Due on 29 Mar', { useDistance: false }],
+  ['Due by 29 Mar', { distanceM: 9_000_000 }],
   ['Due since 7 Jan', { lastDoneAt: getDaysAgo(91) }],
   [null, { distanceSinceDoneM: 700_000 }],
 ])('at 50 km a day, the due date reads %p', (expected, overrides) => {

@@ -36,12 +36,16 @@ export function describeRemaining(reminder: Reminder, unit: DistanceUnit, now: D
   return amount ? t('reminders.limit.over', { amount }) : t('reminders.limit.reached');
 }
 
-/** "Due around 19 Jan", "Due on 30 Apr" or "Due since 7 Jan"; null when no date is known. */
+/**
+ * "Due around 19 Jan", "Due on 30 Apr" or "Due since 7 Jan"; null when no date is known. A time
+ * limit reads "Due by 30 Apr" when the distance limit could come first.
+ */
 export function describeDueDate(bike: Bike, reminder: Reminder, now: Date): string | null {
   const expected = getExpectedReminderDate(bike, reminder, now);
   if (!expected) return describeDueSince(reminder, now);
   const date = formatShortDate(expected.date, now);
-  if (!expected.isEstimate) return t('reminders.date.dueOn', { date });
+  if (!expected.isEstimate)
+    return t(reminder.useDistance ? 'reminders.date.dueBy' : 'reminders.date.dueOn', { date });
   return isSameDay(expected.date, now)
     ? t('reminders.date.dueAroundToday')
     : t('reminders.date.dueAround', { date });

@@ -38,6 +38,7 @@ export const reminders = {
     dueAround: 'Due around {{date}}',
     dueAroundToday: 'Could be due today',
     dueOn: 'Due on {{date}}',
+    dueBy: 'Due by {{date}}',
     dueSince: 'Due since {{date}}',
     lastDone: 'Last done {{date}}',
     lastDoneToday: 'Last done today',
@@ -99,7 +100,8 @@ export const reminders = {
     beforeLatestCheck:
       'This was ticked off on {{date}}. For an earlier date, remove that timeline entry first.',
     distanceSince: 'Distance since then (optional)',
-    distanceSinceHint: 'Rides are recorded from {{date}}. Enter the whole distance up to today.',
+    distanceSinceHint:
+      'Rides before {{date}} aren’t recorded. Enter the whole distance up to today.',
     label: 'Label (optional)',
     labelPlaceholder: 'Front, Rear…',
     save: 'Save reminder',
