@@ -9,6 +9,10 @@ function searchIds(query) {
 test.each([
   ['muc off dry', ['muc-off-dry']],
   ['  DRY,  Muc-Off ', ['muc-off-dry']],
+  ['muc off dry chain lube', ['muc-off-dry']],
+  ['muc off dry cha', ['muc-off-dry']],
+  ['zefal bicycle lubricant', ['zefal-dry']],
+  ['bike', ['bike7-pro-wax']],
   ['mucoff', ['muc-off-dry', 'muc-off-wet']],
   ['peatys', ['peatys-linklube']],
   ['Peaty’s', ['peatys-linklube']],

@@ -1,5 +1,6 @@
 import type { Bike, Nickname } from '@/api/types';
 import { formatName, getBikeName, getPersonName } from '@/domain/displayNames';
+import { normalizeText } from '@/domain/searchText';
 
 import { needsAttention } from './attention';
 
@@ -30,12 +31,4 @@ function getSearchableText(bike: Bike, nicknames: Nickname[]): string {
   const bikeName = formatName(getBikeName(bike, nicknames));
   if (bike.role === 'owner') return bikeName;
   return `${bikeName} ${formatName(getPersonName(bike.ownerId, bike.ownerName, nicknames))}`;
-}
-
-/** Removes case, accents and apostrophes, whose form depends on the keyboard. */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
 }

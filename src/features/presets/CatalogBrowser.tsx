@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChainKind } from '@/api/types';
+import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 
 import { CatalogResults } from './CatalogResults';
-import { CatalogSearchField } from './CatalogSearchField';
 import { NewPresetButton } from './NewPresetButton';
 import type { ProductHandlers } from './ProductList';
 
@@ -24,7 +24,12 @@ export function CatalogBrowser({ fixedKind, ...handlers }: CatalogBrowserProps) 
   const [kind, setKind] = useState<ChainKind | 'all'>(fixedKind ?? 'all');
   return (
     <>
-      <CatalogSearchField autoFocus={fixedKind !== undefined} query={query} onChange={setQuery} />
+      <SearchField
+        autoFocus={fixedKind !== undefined}
+        label={t('presets.catalog.placeholder')}
+        value={query}
+        onChange={setQuery}
+      />
       {!fixedKind && (
         <SegmentedControl
           accessibilityLabel={t('presets.catalog.filter')}

@@ -35,19 +35,9 @@ export function CatalogResults({ query, kind, ...handlers }: CatalogResultsProps
     );
   }
 
-  const matches = searchCatalog(
-    products.filter((product) => kind === 'all' || product.kind === kind),
-    query,
-  );
-  if (matches.length === 0) {
-    return (
-      <EmptyCard
-        graphic={<IconTile icon="magnify" tone="neutral" />}
-        title={t('presets.catalog.noMatchTitle')}
-        message={t('presets.catalog.noMatchMessage')}
-      />
-    );
-  }
+  const allMatches = searchCatalog(products, query);
+  const matches = allMatches.filter((product) => kind === 'all' || product.kind === kind);
+  if (matches.length === 0) return <NoMatchCard otherKind={allMatches[0]?.kind} />;
 
   const visibleMatches = isExpanded ? matches : matches.slice(0, INITIAL_ROW_COUNT);
   const hiddenCount = matches.length - visibleMatches.length;
@@ -63,5 +53,18 @@ export function CatalogResults({ query, kind, ...handlers }: CatalogResultsProps
         />
       )}
     </>
+  );
+}
+
+/** `otherKind` is the kind of the matches that the filter hides, if there are any. */
+function NoMatchCard({ otherKind }: { otherKind?: ChainKind }) {
+  const { t } = useTranslation();
+  const reason = otherKind ?? 'unlisted';
+  return (
+    <EmptyCard
+      graphic={<IconTile icon="magnify" tone="neutral" />}
+      title={t(`presets.catalog.noMatch.${reason}.title`)}
+      message={t(`presets.catalog.noMatch.${reason}.message`)}
+    />
   );
 }

@@ -45,6 +45,16 @@ test('its catalogue holds only products of the chain’s kind', async () => {
   expect(screen.queryByText('Synergetic')).toBeNull();
 });
 
+test('a search for a product of the other kind says why it is hidden', async () => {
+  await openLogSheet();
+  await openPicker();
+  await pressControl('Search the catalogue');
+
+  await enterText('Brand or product', 'synergetic');
+
+  expect(screen.getByText('That’s listed as an oil')).toBeOnTheScreen();
+});
+
 test('choosing from the catalogue keeps the input of the form beneath', async () => {
   const { server } = await openLogSheet();
   await pressControl(/Quick link split/, 'checkbox');

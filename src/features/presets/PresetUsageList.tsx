@@ -13,7 +13,6 @@ export function PresetUsageList({ usages }: { usages: PresetUsage[] }) {
       {usages.map(({ bike, chains }) => (
         <Row key={bike.id}>
           <Icon name="link-variant" size={16} />
-
           <Text variant="secondary">
             <Text variant="secondary" color="textPrimary">
               {formatName(getBikeName(bike, nicknames))}

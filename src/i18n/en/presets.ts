@@ -28,7 +28,6 @@ export const presets = {
     title: 'Catalogue',
     subtitle: 'Tap a product to save it as a preset',
     placeholder: 'Brand or product',
-    clear: 'Clear search',
     filter: 'Show',
     anyBrand: 'Any brand',
     brandAndCategory: '{{brand}} · {{category}}',
@@ -38,8 +37,18 @@ export const presets = {
     notListed: 'Not listed? Make your own',
     disclaimer:
       'Distances are a starting point. Rain and dust shorten them, so adjust a preset to suit your riding.',
-    noMatchTitle: 'Nothing matches',
-    noMatchMessage: 'Try the brand alone, or make your own preset.',
+    noMatch: {
+      unlisted: {
+        title: 'Nothing matches',
+        message: 'Try the brand alone, or make your own preset.',
+      },
+      wax: {
+        title: 'That’s listed as a wax',
+        message:
+          'This list shows only oils. A drip wax counts as wax, even when the bottle says lube.',
+      },
+      oil: { title: 'That’s listed as an oil', message: 'This list shows only waxes.' },
+    },
     offline: 'Saving a new preset needs a connection',
     errorTitle: 'The catalogue hasn’t loaded',
   },

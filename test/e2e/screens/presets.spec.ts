@@ -60,6 +60,10 @@ test('catalogue', async ({ page, context, rider }) => {
 
   await page.getByLabel('Brand or product').fill('candle');
   await checkScreen(page, 'catalog-no-match');
+
+  await page.getByRole('radio', { name: 'Oil' }).click();
+  await page.getByLabel('Brand or product').fill('squirt chain lube');
+  await checkScreen(page, 'catalog-other-kind');
 });
 
 test('catalogue that has not loaded', async ({ page, rider }) => {
