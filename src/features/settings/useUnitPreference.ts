@@ -4,7 +4,10 @@ import { useServices } from '@/services/ServicesContext';
 import { useUnit } from '@/sync/queries';
 import { UNIT_KEY } from '@/sync/SessionManager';
 
-/** Keeps the phone's stored unit equal to the account's, whichever phone changed it. */
+/**
+ * Mirrors the unit to AsyncStorage, whichever phone changed it. Screens read `useUnit` instead,
+ * whose value commits in one transaction with the write queue.
+ */
 export function useUnitPreference(): void {
   const { crashReporter, preferences } = useServices();
   const unit = useUnit();
