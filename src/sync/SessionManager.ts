@@ -1,4 +1,3 @@
-import { getErrorCode } from '@/api/errors';
 import type { AppServices } from '@/services/appServices';
 import type { Database } from '@/services/database';
 import { Emitter } from '@/services/subscription';
@@ -14,8 +13,6 @@ export const UNIT_KEY = 'unit';
 export interface Credentials {
   userId: string;
   token: string;
-  /** Set from a deletion request until a sync shows that the account still exists. */
-  isDeletionRequested?: boolean;
 }
 
 export interface ActiveSession {
@@ -31,8 +28,6 @@ export type Session = ActiveSession | EndedSession;
 
 export type EndedSession =
   { status: 'signed_out'; isAccountDeleted?: boolean } | { status: 'expired' };
-
-const DELETED_SESSION: EndedSession = { status: 'signed_out', isAccountDeleted: true };
 
 const managers = new WeakMap<AppServices, Promise<SessionManager>>();
 
@@ -87,20 +82,8 @@ export class SessionManager {
 
   /** Deletes the account on the server, then erases it from this phone. */
   async deleteAccount({ credentials, engine }: ActiveSession): Promise<void> {
-    await engine.runAccountRequest(async () => {
-      const isRetry = credentials.isDeletionRequested;
-      await this.setDeletionRequested(credentials, true);
-      try {
-        await engine.api.DELETE('/v1/me');
-      } catch (error) {
-        if (getErrorCode(error) !== 'unauthorized') throw error;
-        // On a retry, 401 means that the first request succeeded. Otherwise the token has expired.
-        if (isRetry) return;
-        await this.setDeletionRequested(credentials, false);
-        throw error;
-      }
-    });
-    await this.transitions.runTask(() => this.eraseSession(DELETED_SESSION));
+    await engine.runAccountRequest(() => engine.api.DELETE('/v1/me'));
+    await this.eraseDeletedAccount(credentials);
   }
 
   private async startSession(credentials: Credentials, isNewUser: boolean): Promise<void> {
@@ -109,23 +92,27 @@ export class SessionManager {
       getToken: () => credentials.token,
       renewToken: (token) => this.renewToken(credentials, token),
       expireToken: () => void this.expireSession(credentials),
-    });
-    engine.syncResults.subscribe((hasSucceeded) => {
-      if (hasSucceeded && credentials.isDeletionRequested)
-        void this.setDeletionRequested(credentials, false);
+      eraseDeletedAccount: () => void this.eraseDeletedAccount(credentials),
     });
     this.setSession({ status: 'active', credentials, engine, isNewUser });
   }
 
-  /** The cache and the queue stay for the same user's next sign-in, unless they deleted the account. */
+  /** The cache and the queue stay for the same user's next sign-in. */
   private expireSession(credentials: Credentials): Promise<void> {
     return this.transitions.runTask(async () => {
-      const isCurrent =
-        this.session.status === 'active' && this.session.credentials === credentials;
-      if (!isCurrent) return;
-      if (credentials.isDeletionRequested) await this.eraseSession(DELETED_SESSION);
-      else await this.endSession({ status: 'expired' });
+      if (this.isCurrentSession(credentials)) await this.endSession({ status: 'expired' });
     });
+  }
+
+  private eraseDeletedAccount(credentials: Credentials): Promise<void> {
+    return this.transitions.runTask(async () => {
+      if (this.isCurrentSession(credentials))
+        await this.eraseSession({ status: 'signed_out', isAccountDeleted: true });
+    });
+  }
+
+  private isCurrentSession(credentials: Credentials): boolean {
+    return this.session.status === 'active' && this.session.credentials === credentials;
   }
 
   private async eraseSession(nextSession: EndedSession): Promise<void> {
@@ -146,11 +133,6 @@ export class SessionManager {
 
   private renewToken(credentials: Credentials, token: string): Promise<void> {
     credentials.token = token;
-    return this.storeCredentials(credentials);
-  }
-
-  private setDeletionRequested(credentials: Credentials, isRequested: boolean): Promise<void> {
-    credentials.isDeletionRequested = isRequested;
     return this.storeCredentials(credentials);
   }
 

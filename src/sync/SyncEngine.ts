@@ -26,6 +26,7 @@ export interface SessionToken {
   getToken(): string;
   renewToken(token: string): Promise<void>;
   expireToken(): void;
+  eraseDeletedAccount(): void;
 }
 
 /**
@@ -154,7 +155,9 @@ export class SyncEngine {
       return isQueueFlushed;
     } catch (error) {
       if (this.abortController.signal.aborted) return false;
-      if (getErrorCode(error) !== 'unauthorized') await this.reportFailure(error);
+      const code = getErrorCode(error);
+      if (code === 'account_deleted') this.session.eraseDeletedAccount();
+      else if (code !== 'unauthorized') await this.reportFailure(error);
       // A 401 for a token that has been replaced meanwhile says nothing about the new one.
       else if (token === this.session.getToken()) this.session.expireToken();
       return false;
@@ -184,7 +187,7 @@ export class SyncEngine {
         await this.updateCache(await sendWrite(this.api, write));
       } catch (error) {
         const hasResponse = error instanceof RequestError && error.code !== 'network';
-        if (!hasResponse || error.code === 'unauthorized') throw error;
+        if (!hasResponse || error.status === 401) throw error;
         if (error.isRetryable) return false;
         await this.recordRefusal(write, error);
       }

@@ -3,7 +3,7 @@ import { createFakeServices } from '@test/fakes/services';
 import { createErrorResponse, InMemoryServer } from '@test/InMemoryServer';
 import { startSession } from '@test/startSession';
 
-import { getSessionManager, SESSION_KEY, UNIT_KEY } from './SessionManager';
+import { SESSION_KEY, UNIT_KEY } from './SessionManager';
 
 const DELETED_SESSION = { status: 'signed_out', isAccountDeleted: true };
 
@@ -11,8 +11,12 @@ function dropConnection() {
   throw new TypeError('Network request failed');
 }
 
-function refuseToken() {
+function refuseExpiredToken() {
   return createErrorResponse(401, 'unauthorized');
+}
+
+function refuseDeletedAccount() {
+  return createErrorResponse(401, 'account_deleted');
 }
 
 async function setUpPhone() {
@@ -46,9 +50,9 @@ test('deletion erases everything that the phone stores', async () => {
   expect(services.sharing.deleteSharedFiles).toHaveBeenCalled();
 });
 
-test('after a lost response, a sync that gets 401 erases the phone', async () => {
+test('a deletion whose response is lost erases the phone at the next sync', async () => {
   const { server, manager, requestDeletion, countStoredBikes } = await setUpPhone();
-  server.handlers['POST /v1/sync'] = refuseToken;
+  server.handlers['POST /v1/sync'] = refuseDeletedAccount;
 
   await requestDeletion(dropConnection);
 
@@ -56,48 +60,32 @@ test('after a lost response, a sync that gets 401 erases the phone', async () =>
   expect(await countStoredBikes()).toBe(0);
 });
 
-test('after a lost response, a retry that gets 401 erases the phone', async () => {
-  const { server, manager, requestDeletion, countStoredBikes } = await setUpPhone();
-  server.handlers['POST /v1/sync'] = dropConnection;
+test('a deletion that did not reach the server erases nothing', async () => {
+  const { manager, requestDeletion, countStoredBikes } = await setUpPhone();
+
   await requestDeletion(dropConnection);
 
-  await requestDeletion(refuseToken);
+  expect(manager.session.status).toBe('active');
+  expect(await countStoredBikes()).toBe(1);
+});
+
+test('a deletion with an expired token erases nothing', async () => {
+  const { server, manager, requestDeletion, countStoredBikes } = await setUpPhone();
+  server.handlers['POST /v1/sync'] = refuseExpiredToken;
+
+  await requestDeletion(refuseExpiredToken);
+
+  expect(manager.session).toEqual({ status: 'expired' });
+  expect(await countStoredBikes()).toBe(1);
+});
+
+test('after a deletion elsewhere, a queued write erases the phone', async () => {
+  const { server, manager, engine, countStoredBikes } = await setUpPhone();
+  server.handlers['PATCH /v1/me'] = refuseDeletedAccount;
+
+  await engine.enqueueWrites([{ type: 'set_unit', unit: 'mi' }]);
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(manager.session).toEqual(DELETED_SESSION);
   expect(await countStoredBikes()).toBe(0);
-});
-
-test('after a lost response and a restart, a 401 erases the phone', async () => {
-  const { server, services, requestDeletion, countStoredBikes } = await setUpPhone();
-  server.handlers['POST /v1/sync'] = dropConnection;
-  await requestDeletion(dropConnection);
-  server.handlers['POST /v1/sync'] = refuseToken;
-
-  const restartedManager = await getSessionManager({ ...services });
-  await restartedManager.session.engine.requestSync();
-  await jest.advanceTimersByTimeAsync(0);
-
-  expect(await countStoredBikes()).toBe(0);
-});
-
-test('a first request that gets 401 is an expired session, not a deletion', async () => {
-  const { server, manager, requestDeletion, countStoredBikes } = await setUpPhone();
-  server.handlers['POST /v1/sync'] = refuseToken;
-
-  await requestDeletion(refuseToken);
-
-  expect(manager.session).toEqual({ status: 'expired' });
-  expect(await countStoredBikes()).toBe(1);
-});
-
-test('once a sync shows that the deletion failed, an expired session keeps the cache', async () => {
-  const { server, manager, engine, requestDeletion, countStoredBikes } = await setUpPhone();
-  await requestDeletion(dropConnection);
-  server.handlers['POST /v1/sync'] = refuseToken;
-
-  await engine.requestSync();
-  await jest.advanceTimersByTimeAsync(0);
-
-  expect(manager.session).toEqual({ status: 'expired' });
-  expect(await countStoredBikes()).toBe(1);
 });

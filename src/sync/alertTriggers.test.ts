@@ -150,6 +150,15 @@ test('the background task is registered only while a user is signed in', async (
   expect(services.backgroundTask.unregisterTask).toHaveBeenCalledTimes(1);
 });
 
+test('a deletion elsewhere cancels the scheduled alerts', async () => {
+  const { server, notifications, runSync } = await startPhone();
+  server.handlers['POST /v1/sync'] = () => createErrorResponse(401, 'account_deleted');
+
+  await runSync();
+
+  expect(notifications.listScheduled()).toEqual([]);
+});
+
 describe('after the session expired', () => {
   async function startExpiredPhone() {
     const phone = await startPhone();

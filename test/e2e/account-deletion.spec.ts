@@ -38,6 +38,15 @@ test('a deletion whose response is lost is still confirmed', async ({ page, ride
   await expect(page.getByText(DELETION_NOTICE)).toBeVisible();
 });
 
+test('a deletion elsewhere signs this phone out and says why', async ({ page, rider }) => {
+  await signIn(page, rider.athlete);
+
+  await rider.api.client.DELETE('/v1/me');
+  await page.reload();
+
+  await expect(page.getByText(DELETION_NOTICE)).toBeVisible();
+});
+
 test.describe('without JavaScript', () => {
   test.use({ javaScriptEnabled: false });
 

@@ -13,7 +13,7 @@ const MAX_BIKES_PER_ACCOUNT: i64 = 500;
 /// Serializes the checks of a user's limits. Take this lock before any bike's.
 pub async fn lock_user(transaction: &mut PgTransaction<'_>, user_id: Uuid) -> ApiResult<()> {
     if !lock_user_if_exists(transaction, user_id).await? {
-        return Err(ApiError::unauthorized());
+        return Err(ApiError::account_deleted());
     }
     Ok(())
 }

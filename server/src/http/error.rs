@@ -17,6 +17,7 @@ pub type ApiResult<T> = Result<T, ApiError>;
 #[serde(rename_all = "snake_case")]
 pub enum ErrorCode {
     Unauthorized,
+    AccountDeleted,
     NotAMember,
     OwnerRequired,
     NotFound,
@@ -48,7 +49,7 @@ impl From<ErrorCode> for StatusCode {
     fn from(code: ErrorCode) -> Self {
         use ErrorCode::*;
         match code {
-            Unauthorized => Self::UNAUTHORIZED,
+            Unauthorized | AccountDeleted => Self::UNAUTHORIZED,
             NotAMember | OwnerRequired => Self::FORBIDDEN,
             NotFound | InvalidShareCode => Self::NOT_FOUND,
             LaterEventExists
@@ -113,6 +114,11 @@ impl ApiError {
 
     pub fn unauthorized() -> Self {
         Self::new(ErrorCode::Unauthorized, "a valid session token is required")
+    }
+
+    /// For a valid token only, because the app erases its data on this code.
+    pub fn account_deleted() -> Self {
+        Self::new(ErrorCode::AccountDeleted, "the token's user is deleted")
     }
 }
 

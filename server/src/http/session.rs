@@ -94,7 +94,7 @@ impl CurrentUser {
         sqlx::query_as!(Self, "select id from users where id = $1", claims.user_id)
             .fetch_optional(pool)
             .await?
-            .ok_or_else(ApiError::unauthorized)
+            .ok_or_else(ApiError::account_deleted)
     }
 }
 

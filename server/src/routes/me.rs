@@ -45,7 +45,7 @@ async fn update_account(
     .fetch_optional(&state.pool)
     .await?
     .map(Json)
-    .ok_or_else(ApiError::unauthorized)
+    .ok_or_else(ApiError::account_deleted)
 }
 
 /// Deletes the account with its bikes, and revokes its Strava grant.

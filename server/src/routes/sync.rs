@@ -99,7 +99,7 @@ async fn load_changes(
     // Most syncs find no changed bike, and one statement needs no transaction.
     let snapshot = load_account(connection, user_id)
         .await?
-        .ok_or_else(ApiError::unauthorized)?;
+        .ok_or_else(ApiError::account_deleted)?;
     let stale_owner_ids = list_stale_owner_ids(&snapshot, config);
     if !stale_owner_ids.is_empty() {
         queue_listings(connection, &stale_owner_ids, ListingTrigger::Poll).await?;
@@ -112,7 +112,7 @@ async fn load_changes(
         .await?;
     let snapshot = load_account(&mut transaction, user_id)
         .await?
-        .ok_or_else(ApiError::unauthorized)?;
+        .ok_or_else(ApiError::account_deleted)?;
     let changed_bike_ids = list_changed_bike_ids(&snapshot, known_revisions);
     let bikes = load_bikes(&mut transaction, user_id, &changed_bike_ids).await?;
     transaction.commit().await?;

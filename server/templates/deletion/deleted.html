@@ -8,7 +8,7 @@
   <h2>Two last things</h2>
   <ul>
     <li>We’ve asked Strava to remove Quietlink’s access. You can check under <a href="https://www.strava.com/settings/apps">My Apps on Strava</a>.</li>
-    <li>If the app is still on a phone, uninstall it to remove the copy kept there.</li>
+    <li>A phone that’s still signed in erases its copy the next time the app connects. Uninstalling the app erases it too.</li>
   </ul>
 </section>
 {% endblock %}

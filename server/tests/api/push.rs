@@ -71,15 +71,18 @@ async fn socket_requires_session_of_existing_user(pool: PgPool) {
         .await
         .assert_status_no_content();
 
-    for subprotocols in [
-        "quietlink",
-        "quietlink, forged",
-        &format!("quietlink, {}", deleted_user.token),
+    for (subprotocols, expected_code) in [
+        ("quietlink", "unauthorized"),
+        ("quietlink, forged", "unauthorized"),
+        (
+            &format!("quietlink, {}", deleted_user.token),
+            "account_deleted",
+        ),
     ] {
         assert_error(
             &request_socket(&app, subprotocols).await,
             401,
-            "unauthorized",
+            expected_code,
         );
     }
 }

@@ -4,6 +4,7 @@ export const errors = {
   unexpected: 'Something went wrong. Please try again.',
   storage: 'This phone couldn’t store that. Free some storage and try again.',
   unauthorized: 'Your session has ended. Sign in again to continue.',
+  account_deleted: 'This account has been deleted.',
   not_a_member: 'You no longer have access to this bike.',
   owner_required: 'Only the bike’s owner can do that.',
   not_found: 'That no longer exists.',

@@ -83,7 +83,7 @@ pub async fn export_account(
         .await?;
     let snapshot = load_account(&mut transaction, user.id)
         .await?
-        .ok_or_else(ApiError::unauthorized)?;
+        .ok_or_else(ApiError::account_deleted)?;
     let export = AccountExport {
         exported_at: Utc::now(),
         account: snapshot.account,
