@@ -16,6 +16,7 @@ use wiremock::ResponseTemplate;
 use super::support::*;
 
 const APPLICATION_NAME: &str = "server-under-test";
+const SERVER_POOL_SIZE: usize = 16;
 
 /// Kills the process when a test fails before stopping it.
 struct ChildGuard(Child);
@@ -137,6 +138,10 @@ async fn worker_continues_after_database_connections_are_terminated(pool: PgPool
     );
     let terminated = terminated.bind(APPLICATION_NAME).execute(&pool).await;
     assert_ne!(terminated.unwrap().rows_affected(), 0);
+    // Evicts the dead connections from the pool. A job that gets one waits out its 30-second lease.
+    for _ in 0..SERVER_POOL_SIZE {
+        server.send_request("/health", None).await;
+    }
     rider.upload_ride(40_000, get_time_hours_ago(1));
     rider.request_sync(json!({})).await;
 
