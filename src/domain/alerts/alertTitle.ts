@@ -1,10 +1,16 @@
 import type { Bike } from '@/api/types';
 import { t } from '@/i18n';
 
-import { formatName, getBikeName } from '../displayNames';
+import { formatName, getBikeName, getPersonName } from '../displayNames';
 import type { AlertContext } from './types';
 
-/** "Wax due: Road Bike". The headline comes first, because the system truncates a long title. */
+/**
+ * "Wax due: Road Bike", followed by the owner if that is someone else. The headline comes first,
+ * because the system truncates a long title.
+ */
 export function formatAlertTitle(headline: string, bike: Bike, { account }: AlertContext): string {
-  return t('alerts.title', { headline, bike: formatName(getBikeName(bike, account.nicknames)) });
+  const bikeName = formatName(getBikeName(bike, account.nicknames));
+  if (bike.role === 'owner') return t('alerts.title', { headline, bike: bikeName });
+  const owner = formatName(getPersonName(bike.ownerId, bike.ownerName, account.nicknames));
+  return t('alerts.sharedBikeTitle', { headline, bike: bikeName, owner });
 }

@@ -1,5 +1,6 @@
 export const alerts = {
   title: '{{headline}}: {{bike}}',
+  sharedBikeTitle: '{{headline}}: {{bike}} · {{owner}}',
   chain: {
     headline: {
       next_ride_forecast: { wax: 'Wax may be due soon', oil: 'Oil may be due soon' },
