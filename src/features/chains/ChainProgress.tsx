@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
+import type { Chain, Preset } from '@/api/types';
 import { ChainProgressBar } from '@/components/ProgressBar';
-import { findChainPreset, getChainStatus } from '@/domain/chainStatus';
+import { getChainStatus } from '@/domain/chainStatus';
 
 import { CHAIN_STATUS_APPEARANCES } from './ChainStatusTag';
-import type { ChainProps } from './props';
+
+interface ChainProgressProps {
+  chain: Chain;
+  preset: Preset | undefined;
+  size: 'large' | 'medium' | 'small';
+}
 
 /** The share of the interval that is used. It is empty without a preset, and grey unless fitted. */
-export function ChainProgress({
-  bike,
-  chain,
-  size,
-}: ChainProps & { size: 'large' | 'medium' | 'small' }) {
+export function ChainProgress({ chain, preset, size }: ChainProgressProps) {
   const { t } = useTranslation();
-  const preset = findChainPreset(bike, chain);
   const { tone } = CHAIN_STATUS_APPEARANCES[getChainStatus(chain, preset)];
   return (
     <ChainProgressBar

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
 import { ScreenList } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
-import { findFittedChain, listShelfChains } from '@/domain/chainStatus';
+import { findChainPreset, findFittedChain, listShelfChains } from '@/domain/chainStatus';
 import { useCurrentBike } from '@/features/bikes/CurrentBikeContext';
 import { ConnectionBanner } from '@/features/common/ConnectionBanner';
 import { OpenFlags } from '@/features/flags/OpenFlags';
@@ -58,7 +58,11 @@ export function ChainsTab() {
         ListEmptyComponent={EmptyShelf}
         ListFooterComponent={<RetiredChains bike={bike} onAction={startAction} />}
         renderItem={({ item }) => (
-          <ShelfChainCard bike={bike} chain={item} onAction={startAction} />
+          <ShelfChainCard
+            chain={item}
+            preset={findChainPreset(bike, item)}
+            onAction={startAction}
+          />
         )}
       />
       {actionSheet}

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Bike } from '@/api/types';
 import { Banner } from '@/components/Banner';
 import { DateTimeField } from '@/components/DateTimeField';
 import { findFittedChain, findNextChain, listShelfChains } from '@/domain/chainStatus';

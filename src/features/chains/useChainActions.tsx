@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { Bike, Chain } from '@/api/types';
 
@@ -21,10 +21,13 @@ export function useChainActions(bike: Bike) {
   const [openSheet, setOpenSheet] = useState<{ action: SheetAction; chainId: string } | null>(null);
   const chain = bike.chains.find(({ id }) => id === openSheet?.chainId);
 
-  function startAction(action: ChainAction, { id: chainId }: Chain) {
-    if (action === 'show_details') navigation.navigate('ChainDetail', { bikeId: bike.id, chainId });
-    else setOpenSheet({ action, chainId });
-  }
+  const startAction = useCallback(
+    (action: ChainAction, { id: chainId, bikeId }: Chain) => {
+      if (action === 'show_details') navigation.navigate('ChainDetail', { bikeId, chainId });
+      else setOpenSheet({ action, chainId });
+    },
+    [navigation],
+  );
 
   const actionSheet = openSheet && chain && (
     <ChainSheet

@@ -120,6 +120,14 @@ test('a bike with no chain fitted offers to fit one', async () => {
   expect(screen.getByText('Chain B · Hot wax')).toBeOnTheScreen();
 });
 
+test('a bike whose only chain is retired opens Add chain from its card', async () => {
+  await renderApp({ bikes: [buildBike({ chains: [buildChain({ state: 'retired' })] })] });
+
+  await pressControl(/^Add a chain/);
+
+  expect(screen.getByRole('checkbox', { name: 'Fit it now' })).toBeChecked();
+});
+
 test('distance is added to an unlinked bike from its card', async () => {
   await renderApp({ bikes: [buildBike()] });
 

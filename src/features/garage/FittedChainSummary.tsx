@@ -29,7 +29,7 @@ export function FittedChainSummary({ bike, chain, onOpenSheet }: BikeCardProps &
   const { t } = useTranslation();
   const now = useNow();
   const unit = useUnit();
-  const fitChain = useFitChain(bike);
+  const fitChain = useFitChain(bike.id);
   const preset = findChainPreset(bike, chain);
   const status = getChainStatus(chain, preset);
   const isDue = status === 'due' || status === 'overdue';
@@ -83,7 +83,7 @@ export function FittedChainSummary({ bike, chain, onOpenSheet }: BikeCardProps &
       >
         <ChainCounter bike={bike} chain={chain} variant="cardCounter" />
       </CardRow>
-      {preset && <ChainProgress bike={bike} chain={chain} size="medium" />}
+      {preset && <ChainProgress chain={chain} preset={preset} size="medium" />}
       <Row wrap>
         <Text variant="secondary" style={styles.grow}>
           {statusDetail}

@@ -89,9 +89,9 @@ export const chains = {
     swap: 'Swap',
     swapTo: 'Swap to {{chain}}',
     logUsed: {
-      wax_one: 'Wax the used chain',
+      wax_one: 'Wax {{chain}}',
       wax_other: 'Wax {{count}} used chains',
-      oil_one: 'Oil the used chain',
+      oil_one: 'Oil {{chain}}',
       oil_other: 'Oil {{count}} used chains',
     },
   },

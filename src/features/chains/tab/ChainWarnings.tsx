@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
+import type { Chain } from '@/api/types';
 import { Icon, type IconName } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { findChainPreset, isQuickLinkNearLimit } from '@/domain/chainStatus';
+import { isQuickLinkNearLimit } from '@/domain/chainStatus';
 import { isChainWornOut } from '@/domain/chainWear';
-import { useUnit } from '@/sync/queries';
 import type { ColorName } from '@/theme';
 
-import { describeNextRideWarning } from '../describeChain';
-import type { ChainProps } from '../props';
+interface ChainWarningsProps {
+  chain: Chain;
+  nextRideWarning?: string | null;
+}
 
-export function ChainWarnings({ bike, chain }: ChainProps) {
+export function ChainWarnings({ chain, nextRideWarning }: ChainWarningsProps) {
   const { t } = useTranslation();
-  const unit = useUnit();
-  const preset = findChainPreset(bike, chain);
-  const nextRideWarning = preset && describeNextRideWarning(bike, chain, preset, unit);
   return (
     <>
       {nextRideWarning && <Warning icon="bike-fast" message={nextRideWarning} />}

@@ -26,6 +26,7 @@ import { CHAIN_STATUS_APPEARANCES, ChainStatusTag } from '../ChainStatusTag';
 import {
   describeExpectedDate,
   describeLastApplication,
+  describeNextRideWarning,
   describePace,
   describeRemainingDistance,
   joinDetails,
@@ -38,6 +39,7 @@ import { ChainWarnings } from './ChainWarnings';
 export function FittedChainCard(props: ChainActionProps) {
   const { bike, chain, onAction } = props;
   const { t } = useTranslation();
+  const unit = useUnit();
   const now = useNow();
   const preset = findChainPreset(bike, chain);
   const status = getChainStatus(chain, preset);
@@ -71,8 +73,11 @@ export function FittedChainCard(props: ChainActionProps) {
         <ChainCounter bike={bike} chain={chain} variant="counter" />
         <Forecast {...props} />
       </Row>
-      <ChainProgress bike={bike} chain={chain} size="large" />
-      <ChainWarnings bike={bike} chain={chain} />
+      <ChainProgress chain={chain} preset={preset} size="large" />
+      <ChainWarnings
+        chain={chain}
+        nextRideWarning={preset && describeNextRideWarning(bike, chain, preset, unit)}
+      />
       <FadingDivider />
       <FittedChainStats bike={bike} chain={chain} />
       <FittedChainButtons {...props} />
@@ -154,7 +159,7 @@ function FittedChainButtons({ chain, onAction }: ChainActionProps) {
 
 function SwapOffer({ bike, chain }: ChainProps) {
   const { t } = useTranslation();
-  const fitChain = useFitChain(bike);
+  const fitChain = useFitChain(bike.id);
   return (
     <Banner
       tone="ok"

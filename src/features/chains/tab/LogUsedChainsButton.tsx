@@ -17,11 +17,14 @@ export function LogUsedChainsButton({ bike, kind }: { bike: Bike; kind: ChainKin
   );
   return (
     <>
-      {usedChains.length > 0 && (
+      {usedChains[0] && (
         <Button
           isCompact
           icon={CHAIN_KIND_ICONS[kind]}
-          label={t(`chains.tab.logUsed.${kind}`, { count: usedChains.length })}
+          label={t(`chains.tab.logUsed.${kind}`, {
+            count: usedChains.length,
+            chain: usedChains[0].label,
+          })}
           onPress={() => setSheetChainIds(usedChains.map(({ id }) => id))}
         />
       )}

@@ -18,7 +18,7 @@ interface NoChainFittedCardProps extends Pick<ChainActionProps, 'onAction'> {
 
 export function NoChainFittedCard({ bike, onAction, onAddChain }: NoChainFittedCardProps) {
   const { t } = useTranslation();
-  const fitChain = useFitChain(bike);
+  const fitChain = useFitChain(bike.id);
   const suggestedChain = findNextChain(bike);
   return (
     <Card isGlowing role="group" aria-label={t('chains.noneFitted.title')}>

@@ -1,12 +1,14 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { Preset } from '@/api/types';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { findChainPreset, getChainStatus } from '@/domain/chainStatus';
+import { getChainStatus } from '@/domain/chainStatus';
 import { formatDistance } from '@/domain/units';
 import { PendingTag } from '@/features/common/PendingTag';
 import { useUnit } from '@/sync/queries';
@@ -21,12 +23,20 @@ import { useIsChainPending } from '../useIsChainPending';
 import { ChainMenuButton } from './ChainMenuButton';
 import { ChainWarnings } from './ChainWarnings';
 
-export function ShelfChainCard({ bike, chain, onAction }: ChainActionProps) {
+interface ShelfChainCardProps extends Omit<ChainActionProps, 'bike'> {
+  preset: Preset | undefined;
+}
+
+/** Does not take the bike, so that a write renders only the cards of the chains it changes. */
+export const ShelfChainCard = memo(function ShelfChainCard({
+  chain,
+  preset,
+  onAction,
+}: ShelfChainCardProps) {
   const { t } = useTranslation();
   const unit = useUnit();
-  const fitChain = useFitChain(bike);
+  const fitChain = useFitChain(chain.bikeId);
   const isPending = useIsChainPending(chain);
-  const preset = findChainPreset(bike, chain);
   return (
     <Card role="group" aria-label={chain.label} style={styles.card}>
       <Row style={styles.header}>
@@ -63,7 +73,7 @@ export function ShelfChainCard({ bike, chain, onAction }: ChainActionProps) {
         <ChainMenuButton chain={chain} onAction={onAction} />
       </Row>
       {preset ? (
-        <ChainProgress bike={bike} chain={chain} size="small" />
+        <ChainProgress chain={chain} preset={preset} size="small" />
       ) : (
         <Button
           variant="text"
@@ -73,10 +83,10 @@ export function ShelfChainCard({ bike, chain, onAction }: ChainActionProps) {
           style={styles.presetButton}
         />
       )}
-      <ChainWarnings bike={bike} chain={chain} />
+      <ChainWarnings chain={chain} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.small, paddingTop: spacing.medium },
