@@ -4,7 +4,6 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/Toast';
@@ -13,7 +12,6 @@ import { CrashBoundary } from '@/features/settings/CrashBoundary';
 import { SessionRouter } from '@/navigation/SessionRouter';
 import type { AppServices } from '@/services/appServices';
 import { ServicesContext } from '@/services/ServicesContext';
-import { paperTheme } from '@/theme/libraryThemes';
 
 void preventAutoHideAsync();
 
@@ -23,15 +21,13 @@ export function App({ services }: { services: AppServices }) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <PaperProvider theme={paperTheme}>
-              <StatusBar style="light" />
-              <StartupGate>
-                <CrashBoundary onError={services.crashReporter.reportError}>
-                  <SessionRouter />
-                </CrashBoundary>
-              </StartupGate>
-              <ToastHost />
-            </PaperProvider>
+            <StatusBar style="light" />
+            <StartupGate>
+              <CrashBoundary onError={services.crashReporter.reportError}>
+                <SessionRouter />
+              </CrashBoundary>
+            </StartupGate>
+            <ToastHost />
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -26,25 +26,37 @@ interface ExportMetadata {
 }
 
 runScript(async () => {
-  await exportBundles();
-  const { android, ios } = (await readJson<ExportMetadata>('metadata.json')).fileMetadata;
-  await checkSources(android);
-  await checkSources(ios);
-  await checkAndroidSize(android);
+  // A temporary Metro cache, so that the example address never reaches a later real export.
+  const cacheDirectory = await mkdtemp(path.join(os.tmpdir(), 'quietlink-bundles-'));
+  try {
+    const withMaps = await exportBundles(
+      '--platform android --platform ios --source-maps',
+      cacheDirectory,
+    );
+    await checkSources(withMaps.android);
+    await checkSources(withMaps.ios);
+    // Without a source map, Hermes keeps its line tables in the bundle: the larger of the two forms.
+    const withoutMaps = await exportBundles('--platform android', cacheDirectory);
+    await checkAndroidSize(withoutMaps.android);
+  } finally {
+    await rm(cacheDirectory, { recursive: true });
+  }
 });
 
-/** Uses a temporary Metro cache, so that the example address never reaches a later real export. */
-async function exportBundles(): Promise<void> {
-  const tempDirectory = await mkdtemp(path.join(os.tmpdir(), 'quietlink-bundles-'));
+async function exportBundles(
+  flags: string,
+  cacheDirectory: string,
+): Promise<ExportMetadata['fileMetadata']> {
   await runCommand({
-    command: `expo export --platform android --platform ios --source-maps --output-dir ${OUTPUT_PATH}`,
+    command: `expo export ${flags} --output-dir ${OUTPUT_PATH}`,
     cwd: ROOT_DIRECTORY,
     env: {
       ...EXPO_OFFLINE_VARIABLES,
       EXPO_PUBLIC_API_URL: 'https://api.quietlink.example',
-      TMPDIR: tempDirectory,
+      TMPDIR: cacheDirectory,
     },
-  }).finally(() => rm(tempDirectory, { recursive: true }));
+  });
+  return (await readJson<ExportMetadata>('metadata.json')).fileMetadata;
 }
 
 async function checkSources({ bundle }: PlatformFiles): Promise<void> {

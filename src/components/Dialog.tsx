@@ -2,11 +2,12 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 
-import { radii, spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 import { Card } from './Card';
+import { Portal } from './Portal';
 import { Text } from './Text';
 
 export interface DialogContentProps extends PropsWithChildren {
@@ -28,6 +29,7 @@ export function Dialog({ title, message, actions, onDismiss, children }: DialogP
     <Portal>
       <Modal
         visible
+        theme={{ colors: { backdrop: colors.backdrop } }}
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.close')}
         contentContainerStyle={styles.container}

@@ -1,8 +1,14 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 
 import { colors, type ColorName } from '@/theme';
+import { fontAssets, ICON_FONT_FAMILY } from '@/theme/fontAssets';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+import glyphMap from '../../assets/generated/glyphMap.json';
+
+/** The Material Community icons in use. After naming a new one, run `npm run generate:fonts`. */
+export type IconName = keyof typeof glyphMap;
+
+const Glyph = createIconSet(glyphMap, ICON_FONT_FAMILY, fontAssets[ICON_FONT_FAMILY]);
 
 interface IconProps {
   name: IconName;
@@ -12,5 +18,5 @@ interface IconProps {
 
 /** Decorative: the text or control beside it carries the meaning. */
 export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps) {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+  return <Glyph aria-hidden name={name} size={size} color={colors[color]} />;
 }

@@ -19,7 +19,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,6 +26,7 @@ import { colors, radii, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { Portal } from './Portal';
 import { Text } from './Text';
 
 const ANIMATION = { duration: 220 };
@@ -144,6 +144,8 @@ export function Sheet({
             snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
             enableDynamicSizing={!isFullHeight}
             enablePanDownToClose={!onDismissAttempt}
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             keyboardBlurBehavior="restore"
             backgroundComponent={SheetBackground}
             handleComponent={SheetGrip}

@@ -1,6 +1,6 @@
+import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Portal } from 'react-native-paper';
 
 import { AlertPermissionDialog } from '@/features/alerts/AlertPermissionDialog';
 import { AlertTapHandler } from '@/features/alerts/AlertTapHandler';
@@ -12,7 +12,7 @@ import { ImportBikesScreen } from '@/features/strava/ImportBikesScreen';
 import { JoinScreen } from '@/features/sharing/JoinScreen';
 import { ShareScreen } from '@/features/sharing/ShareScreen';
 import { useActiveSession } from '@/sync/SessionContext';
-import { navigationTheme } from '@/theme/libraryThemes';
+import { navigationTheme } from '@/theme/navigationTheme';
 
 import { BikeScreen } from './BikeTabs';
 import { JoinLinkRedirect, type PendingJoinLink } from './joinLink';
@@ -33,7 +33,7 @@ export function RootNavigator({ joinLink }: { joinLink: PendingJoinLink }) {
       initialState={isNewUser ? FIRST_RUN_STATE : undefined}
     >
       {/* Sheets and dialogs render here, where they can navigate and read synced data. */}
-      <Portal.Host>
+      <PortalProvider>
         <LostBikeDialog />
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Main" component={MainTabs} />
@@ -48,7 +48,7 @@ export function RootNavigator({ joinLink }: { joinLink: PendingJoinLink }) {
         <AlertTapHandler />
         <AlertPermissionDialog />
         <JoinLinkRedirect {...joinLink} />
-      </Portal.Host>
+      </PortalProvider>
     </NavigationContainer>
   );
 }

@@ -1,12 +1,11 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { fonts } from '.';
 
-// Each font is imported by its own path, because a package's index bundles all of its fonts.
+export const ICON_FONT_FAMILY = 'material-community';
+
+// `npm run generate:fonts` writes these files.
 export const fontAssets = {
-  Inter_400Regular,
-  Inter_500Medium,
-  Inter_600SemiBold,
-  ...MaterialCommunityIcons.font,
+  [fonts.regular]: require('../../assets/generated/Inter_400Regular.ttf'),
+  [fonts.medium]: require('../../assets/generated/Inter_500Medium.ttf'),
+  [fonts.semibold]: require('../../assets/generated/Inter_600SemiBold.ttf'),
+  [ICON_FONT_FAMILY]: require('../../assets/generated/MaterialCommunityIcons.ttf'),
 };
