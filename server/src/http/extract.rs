@@ -1,6 +1,7 @@
 //! Extractors that reject with `{code, message}` and name the field as the API spells it.
 
 use axum::{
+    body::Bytes,
     extract::{
         FromRequest, FromRequestParts, Request,
         rejection::{JsonRejection, PathRejection, QueryRejection},
@@ -23,7 +24,7 @@ pub struct Path<T>(pub T);
 #[from_request(via(axum::extract::Query), rejection(ApiError))]
 pub struct Query<T>(pub T);
 
-/// A JSON body that has passed its `garde` rules.
+/// A JSON body that has passed its `garde` rules. An empty body is read as `{}`.
 pub struct ValidJson<T>(pub T);
 
 impl<S, T> FromRequest<S> for ValidJson<T>
@@ -34,7 +35,11 @@ where
     type Rejection = ApiError;
 
     async fn from_request(request: Request, state: &S) -> ApiResult<Self> {
-        let axum::Json(fields) = axum::Json::from_request(request, state).await?;
+        let bytes = Bytes::from_request(request, state)
+            .await
+            .map_err(JsonRejection::from)?;
+        let json_bytes: &[u8] = if bytes.is_empty() { b"{}" } else { &bytes };
+        let axum::Json(fields) = axum::Json::from_bytes(json_bytes)?;
         let json = Value::Object(fields);
         reject_nul_characters("body", &json)?;
         let body: T = serde_path_to_error::deserialize(json)

@@ -11,6 +11,7 @@ use std::{sync::Arc, time::Duration};
 use axum::{
     Router,
     extract::{DefaultBodyLimit, MatchedPath, Request, State},
+    http::StatusCode,
     middleware::{self, Next},
     response::{IntoResponse, Response},
 };
@@ -37,6 +38,10 @@ pub fn build_router(state: AppState) -> Router {
     let router = Router::from(routes::build_router())
         .merge(web::build_router())
         .fallback(async || ApiError::new(ErrorCode::NotFound, "no route matches this path"))
+        .method_not_allowed_fallback(async || {
+            let error = ApiError::new(ErrorCode::NotFound, "no route matches this method");
+            (StatusCode::METHOD_NOT_ALLOWED, error)
+        })
         .layer(middleware::map_request_with_state(
             limiter,
             limit_by_address,

@@ -1,3 +1,4 @@
+use axum::http::Method;
 use chrono::Utc;
 use serde_json::json;
 use sqlx::PgPool;
@@ -134,4 +135,30 @@ async fn body_over_256_kb_is_refused(pool: PgPool) {
     let response = owner.put(&bike.build_path("/notes"), body).await;
 
     assert_error(&response, 413, "payload_too_large");
+}
+
+#[sqlx::test]
+async fn body_with_only_optional_fields_can_be_omitted(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user("Alex").await;
+
+    for path in ["/v1/sync", "/v1/strava/sync"] {
+        let response = user.request(Method::POST, path).await;
+        response.assert_status_success();
+    }
+}
+
+#[sqlx::test]
+async fn omitted_body_names_its_required_field(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user("Alex").await;
+
+    assert_invalid_field(&user.request(Method::PATCH, "/v1/me").await, "unit");
+}
+
+#[sqlx::test]
+async fn unsupported_method_returns_error_body(pool: PgPool) {
+    let app = TestApp::new(pool);
+
+    assert_error(&app.server.get("/v1/sync").await, 405, "not_found");
 }
