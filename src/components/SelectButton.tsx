@@ -35,7 +35,7 @@ export function SelectButton({
       aria-label={`${label}: ${value}`}
       aria-expanded={isExpanded}
       onPress={() => onPress()}
-      style={[fieldStyles.box, isExpanded && fieldStyles.focused, style]}
+      style={[fieldStyles.box, styles.button, isExpanded && fieldStyles.focused, style]}
     >
       <Text color={isPlaceholder ? 'textSecondary' : 'textPrimary'} style={styles.value}>
         {value}
@@ -47,5 +47,7 @@ export function SelectButton({
 }
 
 const styles = StyleSheet.create({
-  value: { flexGrow: 1, paddingVertical: spacing.small },
+  // With `flexGrow` on the value, Yoga would give each button a whole line of a wrapping row.
+  button: { justifyContent: 'space-between' },
+  value: { paddingVertical: spacing.small },
 });
