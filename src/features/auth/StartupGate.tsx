@@ -27,7 +27,10 @@ export function StartupGate({ children }: PropsWithChildren) {
     }
     Promise.all([getSessionManager(services), loadFonts(fontAssets)]).then(
       ([manager]) => setStartup({ status: 'ready', manager }),
-      () => setStartup({ status: 'failed' }),
+      (error) => {
+        services.crashReporter.reportError(error);
+        setStartup({ status: 'failed' });
+      },
     );
   }, [services, startup.status]);
 
