@@ -224,3 +224,13 @@ describe('webhooks', () => {
     expect(events).toEqual([]);
   });
 });
+
+test('the Add ride form selects the bike of the latest ride', async () => {
+  const gear = await control.addBike(athlete.id, { name: 'Gravel Bike' });
+  await addRide({ gearId: gear.id });
+
+  const response = await fetch(`${fakeStrava.url}/athletes/${athlete.id}`);
+
+  const [newRideForm] = (await response.text()).split('</form>');
+  expect(newRideForm).toContain(`<option value="${gear.id}" selected>`);
+});

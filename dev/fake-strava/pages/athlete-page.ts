@@ -25,7 +25,7 @@ export function renderAthletePage(athlete: Athlete): Html {
     formatAthleteName(athlete),
     html`<p><a href="/">All athletes and faults</a></p>
       <h2>Add a ride</h2>
-      <div class="card fields">${renderNewRideForm(athlete)}</div>
+      <div class="card fields">${renderNewRideForm(athlete, rides[0])}</div>
       <h2>Bikes</h2>
       <div class="card">
         ${athlete.bikes.map((gear) => renderBikeRow(athlete, gear))} ${renderNewBikeRow(athlete)}
@@ -40,12 +40,12 @@ export function renderAthletePage(athlete: Athlete): Html {
   );
 }
 
-function renderNewRideForm(athlete: Athlete): Html {
+function renderNewRideForm(athlete: Athlete, latestRide: Ride | undefined): Html {
   return renderForm({
     method: 'POST',
     path: `/athletes/${athlete.id}/rides`,
     fields: [
-      renderBikeSelect(athlete, athlete.bikes[0]?.id ?? null),
+      renderBikeSelect(athlete, latestRide?.gearId ?? athlete.bikes[0]?.id ?? null),
       renderDistanceField('Distance (km)', 'distanceM', DEFAULT_RIDE_DISTANCE_M),
       renderDateTimeField('Start (empty means right now)', 'startAt'),
       renderExpandableRow('More options', 'Sport, privacy and activity id', [
