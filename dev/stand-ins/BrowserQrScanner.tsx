@@ -1,4 +1,5 @@
-import type { CameraPermission, CameraService, QrScannerProps } from '@/services/QrScanner';
+import type { CameraPermission, CameraService } from '@/services/camera';
+import type { QrScannerProps } from '@/services/QrScanner';
 
 const PERMISSION_KEY = 'cameraPermission';
 const SCAN_LABEL = 'Simulate a scan';

@@ -11,6 +11,7 @@ export interface SheetAction {
   onPress: () => void;
   description?: string;
   isCritical?: boolean;
+  isHidden?: boolean;
   /** Disables the action and says why. */
   disabledReason?: string;
 }
@@ -23,6 +24,7 @@ interface ActionSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'onCl
 export function ActionSheet({ actions, onClose, ...sheetProps }: ActionSheetProps) {
   const sheetRef = useRef<SheetHandle>(null);
   const chosenActionRef = useRef<SheetAction>(null);
+  const visibleActions = actions.filter((action) => !action.isHidden);
 
   function chooseAction(action: SheetAction) {
     chosenActionRef.current = action;
@@ -37,7 +39,7 @@ export function ActionSheet({ actions, onClose, ...sheetProps }: ActionSheetProp
   return (
     <Sheet ref={sheetRef} onClose={runChosenAction} {...sheetProps}>
       <Column>
-        {actions.map((action, index) => (
+        {visibleActions.map((action, index) => (
           <ListRow
             key={index}
             leading={

@@ -1,13 +1,10 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 
 /** Asks before unsaved input is lost. */
 export function DiscardDialog(props: Pick<ConfirmDialogProps, 'onConfirm' | 'onCancel'>) {
   const { t } = useTranslation();
-  useEffect(() => void KeyboardController.dismiss(), []);
   return (
     <ConfirmDialog
       isCritical

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Bike, Chain, DistanceUnit } from '@/api/types';
 import { t } from '@/i18n';
 
+import { CHAIN_KINDS } from './chainKinds';
 import { hasChainLabel } from './chainLabels';
 import { createNumberSchema, createOptionalDistanceSchema, createTextSchema } from './fieldSchemas';
 import {
@@ -60,7 +61,7 @@ function createCommonFields(bike: Bike, editedChain?: Chain) {
       (label) => label === editedChain?.label || !hasChainLabel(otherChains, label),
       t('chains.form.nameTaken'),
     ),
-    kind: z.enum(['wax', 'oil']),
+    kind: z.enum(CHAIN_KINDS),
     presetId: z.string().nullable(),
   };
 }

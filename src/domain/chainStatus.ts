@@ -9,7 +9,7 @@ const QUICK_LINK_WARNING_SPLITS = 5;
 /** A rate this low gives a date too distant to mean anything. */
 const MAX_FORECAST_DAYS = 3650;
 
-export type FittedChainStatus = 'no_preset' | 'on_track' | 'due' | 'overdue';
+type FittedChainStatus = 'no_preset' | 'on_track' | 'due' | 'overdue';
 export type ChainStatus = FittedChainStatus | 'ready' | 'used' | 'retired';
 
 export function findFittedChain(bike: Bike): Chain | undefined {

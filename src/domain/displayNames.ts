@@ -27,6 +27,28 @@ export function formatName({ nickname, realName }: DisplayName): string {
   return nickname === null ? realName : t('common.nicknamed', { nickname, realName });
 }
 
+export function formatBikeName(bike: Bike, nicknames: Nickname[]): string {
+  return formatName(getBikeName(bike, nicknames));
+}
+
+export function formatPersonName(
+  userId: string | null,
+  realName: string | null,
+  nicknames: Nickname[],
+): string {
+  return formatName(getPersonName(userId, realName, nicknames));
+}
+
+export function formatOwnerName(bike: Bike, nicknames: Nickname[]): string {
+  return formatPersonName(bike.ownerId, bike.ownerName, nicknames);
+}
+
+/** "Brake pads", or "Brake pads · Front". */
+export function formatReminderName(reminderType: ReminderType, label: string | null): string {
+  const type = t(`reminders.type.${reminderType}`);
+  return label === null ? type : t('reminders.labelledName', { type, label });
+}
+
 function findNickname(
   nicknames: Nickname[],
   targetType: Nickname['targetType'],
@@ -36,10 +58,4 @@ function findNickname(
     (nickname) => nickname.targetType === targetType && nickname.targetId === targetId,
   );
   return match?.text ?? null;
-}
-
-/** "Brake pads", or "Brake pads · Front". */
-export function formatReminderName(reminderType: ReminderType, label: string | null): string {
-  const type = t(`reminders.type.${reminderType}`);
-  return label === null ? type : t('reminders.labelledName', { type, label });
 }

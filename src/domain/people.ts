@@ -1,6 +1,6 @@
 import type { Bike, Member, Nickname } from '@/api/types';
 
-import { formatName, getPersonName } from './displayNames';
+import { formatPersonName } from './displayNames';
 
 /** Someone with whom the user shares at least one bike. */
 export interface Person extends Pick<Member, 'userId' | 'displayName' | 'joinedAt'> {
@@ -29,7 +29,7 @@ export function listPeople(bikes: Bike[], viewerId: string, nicknames: Nickname[
     }
   }
   const getSortKey = ({ userId, displayName }: Person) =>
-    formatName(getPersonName(userId, displayName, nicknames));
+    formatPersonName(userId, displayName, nicknames);
   return [...peopleById.values()].sort(
     (a, b) =>
       getSortKey(a).localeCompare(getSortKey(b)) || Date.parse(a.joinedAt) - Date.parse(b.joinedAt),

@@ -1,7 +1,5 @@
 import type { Bike, CatalogProduct, Chain, ChainKind, Preset } from '@/api/types';
 
-export const PRESET_KINDS = ['wax', 'oil'] as const satisfies ChainKind[];
-
 /** The chains of one bike that use a preset. */
 export interface PresetUsage {
   bike: Bike;

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { AppStateService } from './appState';
 import type { BackgroundTaskService } from './backgroundTask';
 import type { BrowserService } from './browser';
+import type { CameraService } from './camera';
 import type { ClipboardService } from './clipboard';
 import type { CrashReporter } from './crashReporter';
 import type { CryptoService } from './crypto';
@@ -14,7 +15,7 @@ import type { LinksService } from './links';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
 import type { PushChannel } from './pushChannel';
-import type { CameraService, QrScannerProps } from './QrScanner';
+import type { QrScannerProps } from './QrScanner';
 import type { SharingService } from './sharing';
 
 /** Every device capability that the app uses. The entry point chooses the implementations. */

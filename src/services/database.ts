@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's database that the app uses. */
 export interface Database {

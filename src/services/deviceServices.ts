@@ -2,6 +2,7 @@ import type { AppServices } from './appServices';
 import { appState } from './appState';
 import { backgroundTask } from './backgroundTask';
 import { browser } from './browser';
+import { camera } from './camera';
 import { clipboard } from './clipboard';
 import { crashReporter } from './crashReporter';
 import { crypto } from './crypto';
@@ -13,7 +14,7 @@ import { links } from './links';
 import { network } from './network';
 import { notifications } from './notifications';
 import { createSocketPushChannel } from './pushChannel';
-import { camera, QrScanner } from './QrScanner';
+import { QrScanner } from './QrScanner';
 import { sharing } from './sharing';
 
 export function createDeviceServices(apiUrl: string): AppServices {

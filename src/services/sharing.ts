@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-export interface SharedFile {
+interface SharedFile {
   /** With its extension, from which iOS takes the type. It must not hold a path separator. */
   name: string;
   mimeType: string;

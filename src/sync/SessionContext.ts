@@ -1,6 +1,6 @@
-import { createContext, use, useCallback, useSyncExternalStore } from 'react';
+import { createContext, use } from 'react';
 
-import type { Emitter } from '@/services/subscription';
+import { useEmittedValue } from '@/services/useEmittedValue';
 
 import type { ActiveSession, Session, SessionManager } from './SessionManager';
 import type { SyncEngine } from './SyncEngine';
@@ -27,13 +27,4 @@ export function useActiveSession(): ActiveSession {
 
 export function useSyncEngine(): SyncEngine {
   return useActiveSession().engine;
-}
-
-/** Reads `getValue` again whenever `emitter` emits. */
-export function useEmittedValue<Value>(emitter: Emitter, getValue: () => Value): Value {
-  const subscribe = useCallback(
-    (listener: () => void) => emitter.subscribe(listener).remove,
-    [emitter],
-  );
-  return useSyncExternalStore(subscribe, getValue);
 }

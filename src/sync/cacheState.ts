@@ -2,7 +2,7 @@ import type { Account, Bike, SyncResponse } from '@/api/types';
 import { containsWrite } from '@/domain/pendingWrites/applyPendingWrites';
 import type { PendingWrite } from '@/domain/pendingWrites/types';
 
-export interface LastSync {
+interface LastSync {
   syncToken: string;
   syncedAt: string;
   account: Account;

@@ -1,4 +1,4 @@
-import { formatName, getBikeName, getPersonName } from '@/domain/displayNames';
+import { formatBikeName, formatOwnerName } from '@/domain/displayNames';
 import { formatWriteTitle } from '@/domain/eventTitles';
 import { applyPendingWrites } from '@/domain/pendingWrites/applyPendingWrites';
 
@@ -22,7 +22,6 @@ function createNotice(state: CacheState, id: string): LostBike {
   // Another user's sign-in erases the cached bikes but not the queue.
   if (!bike || !account) return { id, droppedWriteCount: writes.length, details: null };
 
-  const owner = getPersonName(bike.ownerId, bike.ownerName, account.nicknames);
   const droppedWriteTitles = writes.map((write, index) =>
     formatWriteTitle(write, applyPendingWrites(bike, writes.slice(0, index), account), account),
   );
@@ -30,8 +29,8 @@ function createNotice(state: CacheState, id: string): LostBike {
     id,
     droppedWriteCount: writes.length,
     details: {
-      bikeName: formatName(getBikeName(bike, account.nicknames)),
-      ownerName: bike.role === 'owner' ? null : formatName(owner),
+      bikeName: formatBikeName(bike, account.nicknames),
+      ownerName: bike.role === 'owner' ? null : formatOwnerName(bike, account.nicknames),
       droppedWriteTitles,
     },
   };

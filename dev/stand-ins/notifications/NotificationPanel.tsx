@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import type { CSSProperties } from 'react';
 
 import type { NotificationPermission } from '@/services/notifications';
-import { useEmittedValue } from '@/sync/SessionContext';
+import { useEmittedValue } from '@/services/useEmittedValue';
 
 import { getBrowserNotifications } from './BrowserNotifications';
 import type { StoredNotification } from './state';

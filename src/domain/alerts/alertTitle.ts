@@ -1,7 +1,7 @@
 import type { Bike } from '@/api/types';
 import { t } from '@/i18n';
 
-import { formatName, getBikeName, getPersonName } from '../displayNames';
+import { formatBikeName, formatOwnerName } from '../displayNames';
 import type { AlertContext } from './types';
 
 /**
@@ -9,8 +9,8 @@ import type { AlertContext } from './types';
  * because the system truncates a long title.
  */
 export function formatAlertTitle(headline: string, bike: Bike, { account }: AlertContext): string {
-  const bikeName = formatName(getBikeName(bike, account.nicknames));
+  const bikeName = formatBikeName(bike, account.nicknames);
   if (bike.role === 'owner') return t('alerts.title', { headline, bike: bikeName });
-  const owner = formatName(getPersonName(bike.ownerId, bike.ownerName, account.nicknames));
+  const owner = formatOwnerName(bike, account.nicknames);
   return t('alerts.sharedBikeTitle', { headline, bike: bikeName, owner });
 }

@@ -1,7 +1,7 @@
 import type { Bike, Flag } from '@/api/types';
 import { t } from '@/i18n';
 
-import { formatName, getPersonName } from '../displayNames';
+import { formatPersonName } from '../displayNames';
 import { formatAlertTitle } from './alertTitle';
 import { getCycleKey } from './keys';
 import type { AlertCandidate, AlertContext, AlertCycle } from './types';
@@ -14,9 +14,7 @@ export function getFlagCycle(bike: Bike, flag: Flag, context: AlertContext): Ale
     getText: () => ({
       title: formatAlertTitle(t('alerts.flag.headline'), bike, context),
       body: t('alerts.flag.body', {
-        person: formatName(
-          getPersonName(flag.raisedBy, flag.raisedByName, context.account.nicknames),
-        ),
+        person: formatPersonName(flag.raisedBy, flag.raisedByName, context.account.nicknames),
         text: flag.text,
       }),
     }),

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useServices } from '@/services/ServicesContext';
+import { useForegroundEffect } from '@/services/useForegroundEffect';
 import { syncAndScheduleAlerts } from '@/sync/syncAndScheduleAlerts';
 
 const QUERY_KEY = ['notificationPermission'];
@@ -22,10 +22,7 @@ export function useNotificationPermission() {
     },
   });
 
-  useEffect(() => {
-    const subscription = services.appState.onChange((isActive) => isActive && void refetch());
-    return () => subscription.remove();
-  }, [refetch, services]);
+  useForegroundEffect(() => void refetch());
 
   return { permission, requestPermission: () => mutate() };
 }

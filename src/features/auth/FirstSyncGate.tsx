@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ErrorCard, SkeletonCards } from '@/components/StateCards';
-import { useEmittedValue, useSyncEngine } from '@/sync/SessionContext';
+import { useEmittedValue } from '@/services/useEmittedValue';
+import { useSyncEngine } from '@/sync/SessionContext';
 
 /** Holds back its children until this phone has synced once. Later launches pass at once. */
 export function FirstSyncGate({ children }: PropsWithChildren) {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -14,22 +14,21 @@ import { showToast } from '@/components/Toast';
 import { createOptionalDistanceSchema } from '@/domain/fieldSchemas';
 import { INITIAL_DISTANCE_RANGE } from '@/domain/limits';
 import { DistanceField } from '@/features/common/DistanceField';
+import { FormExit } from '@/features/common/FormExit';
+import { SaveFooter } from '@/features/common/SaveFooter';
+import { useRecordId } from '@/features/common/useRecordId';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useServices } from '@/services/ServicesContext';
 import { useBike, useUnit } from '@/sync/queries';
 
 import { useCreateBike } from './bikeMutations';
 import { createBikeNameSchema, createChainSetupSchema } from './bikeSchemas';
 import { ChainSetupFields } from './ChainSetupFields';
-import { FormExit } from './FormExit';
-import { SaveFooter } from './SaveFooter';
 
 export function AddBikeScreen({ navigation }: RootScreenProps<'AddBike'>) {
   const { t } = useTranslation();
-  const { crypto } = useServices();
   const unit = useUnit();
-  const createBike = useCreateBike();
-  const [bikeId] = useState(() => crypto.createUuid());
+  const createMutation = useCreateBike();
+  const bikeId = useRecordId();
   const schema = z.object({
     name: createBikeNameSchema(),
     odometerM: createOptionalDistanceSchema({ unit, range: INITIAL_DISTANCE_RANGE }),
@@ -55,9 +54,9 @@ export function AddBikeScreen({ navigation }: RootScreenProps<'AddBike'>) {
     <SaveFooter
       label={t('bikes.add.save')}
       disabledReason={chain ? undefined : t('bikes.chainSetup.kindRequired')}
-      failure={createBike.error && { message: describeError(createBike.error) }}
-      isLoading={createBike.isPending}
-      onPress={handleSubmit((values) => createBike.mutate({ id: bikeId, ...values }))}
+      failure={createMutation.error && { message: describeError(createMutation.error) }}
+      isLoading={createMutation.isPending}
+      onPress={handleSubmit((values) => createMutation.mutate({ id: bikeId, ...values }))}
     />
   );
 

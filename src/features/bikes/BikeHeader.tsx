@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { NameText } from '@/components/NameText';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { formatName, getBikeName, getPersonName } from '@/domain/displayNames';
+import { formatOwnerName, getBikeName } from '@/domain/displayNames';
 import { formatDistance } from '@/domain/units';
 import { FlagSheet } from '@/features/flags/FlagSheet';
 import { useHistoryExport } from '@/features/settings/useHistoryExport';
@@ -44,7 +44,7 @@ export function BikeHeader() {
   function getSubtitle(): string {
     const odometer = formatDistance(bike.odometerM, unit);
     if (bike.role === 'helper') {
-      const owner = formatName(getPersonName(bike.ownerId, bike.ownerName, nicknames));
+      const owner = formatOwnerName(bike, nicknames);
       return t('bikes.header.shared', { owner, odometer });
     }
     return bike.stravaLinkStatus === 'none' ? odometer : t('bikes.header.linked', { odometer });

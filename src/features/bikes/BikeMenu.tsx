@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Bike } from '@/api/types';
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
-import { formatName, getBikeName } from '@/domain/displayNames';
-import { useOfflineReason } from '@/features/common/ConnectionBanner';
-import { useNicknames } from '@/sync/queries';
+import { useBikeName } from '@/features/common/useDisplayNames';
+import { useOfflineReason } from '@/features/common/useOfflineReason';
 
 interface BikeMenuProps {
   bike: Bike;
@@ -15,51 +14,48 @@ interface BikeMenuProps {
 
 export function BikeMenu({ bike, onOpenSheet, onExport, onClose }: BikeMenuProps) {
   const { t } = useTranslation();
-  const nicknames = useNicknames();
+  const bikeName = useBikeName(bike);
   const disabledReason = useOfflineReason();
   const isOwner = bike.role === 'owner';
-  const actions: (SheetAction & { isAvailable: boolean })[] = [
+  const actions: SheetAction[] = [
     {
-      isAvailable: isOwner,
       label: t('bikes.rename.title'),
       icon: 'pencil-outline',
+      isHidden: !isOwner,
       onPress: () => onOpenSheet('rename'),
     },
     {
-      isAvailable: isOwner && bike.stravaLinkStatus === 'none',
       label: t('strava.link.title'),
       description: t('strava.link.description'),
       icon: 'cloud-sync-outline',
+      isHidden: !isOwner || bike.stravaLinkStatus !== 'none',
       onPress: () => onOpenSheet('link'),
     },
     {
-      isAvailable: true,
       label: t('bikes.menu.export'),
       description: t('bikes.menu.exportDescription'),
       icon: 'tray-arrow-up',
       onPress: onExport,
     },
     {
-      isAvailable: isOwner,
       isCritical: true,
       label: t('bikes.delete.action'),
       icon: 'trash-can-outline',
+      isHidden: !isOwner,
       onPress: () => onOpenSheet('delete'),
     },
     {
-      isAvailable: !isOwner,
       isCritical: true,
       label: t('bikes.menu.leave'),
       icon: 'logout',
+      isHidden: isOwner,
       onPress: () => onOpenSheet('leave'),
     },
   ];
   return (
     <ActionSheet
-      title={formatName(getBikeName(bike, nicknames))}
-      actions={actions
-        .filter((action) => action.isAvailable)
-        .map((action) => ({ ...action, disabledReason }))}
+      title={bikeName}
+      actions={actions.map((action) => ({ ...action, disabledReason }))}
       onClose={onClose}
     />
   );

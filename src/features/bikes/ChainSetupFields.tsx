@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/Layout';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { TextField, type TextFieldProps } from '@/components/TextField';
+import { CHAIN_KINDS } from '@/domain/chainKinds';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
 import { PresetField } from '@/features/presets/PresetField';
 import { useServices } from '@/services/ServicesContext';
@@ -14,7 +15,6 @@ import { useUnit } from '@/sync/queries';
 
 import type { ChainSetup } from './bikeSchemas';
 
-const CHAIN_KINDS: ChainKind[] = ['wax', 'oil'];
 const MIN_PRESET_WIDTH = 180;
 const MIN_DISTANCE_WIDTH = 104;
 

@@ -3,20 +3,19 @@ import { useTranslation } from 'react-i18next';
 import type { Bike } from '@/api/types';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
-import { formatName, getBikeName } from '@/domain/displayNames';
 import { RequestDialog } from '@/features/common/RequestDialog';
-import { useNicknames } from '@/sync/queries';
+import { useBikeName } from '@/features/common/useDisplayNames';
 
 import { useDeleteBike } from './bikeMutations';
 
 export function DeleteBikeDialog({ bike, onClose }: { bike: Bike; onClose: () => void }) {
   const { t } = useTranslation();
-  const name = formatName(getBikeName(bike, useNicknames()));
-  const deleteBike = useDeleteBike();
+  const name = useBikeName(bike);
+  const deleteMutation = useDeleteBike();
   const helperCount = bike.members.length - 1;
 
   async function confirmDeletion() {
-    await deleteBike.mutateAsync(bike.id);
+    await deleteMutation.mutateAsync(bike.id);
     showToast({ message: t('bikes.delete.deleted', { name }) });
   }
 

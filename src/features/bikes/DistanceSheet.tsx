@@ -6,19 +6,19 @@ import { z } from 'zod';
 import type { Bike } from '@/api/types';
 import { DateTimeField } from '@/components/DateTimeField';
 import { findFittedChain } from '@/domain/chainStatus';
-import { formatName, getBikeName } from '@/domain/displayNames';
 import { createDistanceSchema } from '@/domain/fieldSchemas';
 import { RIDE_DISTANCE_RANGE } from '@/domain/limits';
 import { formatDistance } from '@/domain/units';
 import { DistanceField } from '@/features/common/DistanceField';
 import { FormSheet } from '@/features/common/FormSheet';
+import { useBikeName } from '@/features/common/useDisplayNames';
 import { useLogEvents } from '@/features/common/useLogEvents';
-import { useNicknames, useUnit } from '@/sync/queries';
+import { useUnit } from '@/sync/queries';
 
 export function DistanceSheet({ bike, onClose }: { bike: Bike; onClose: () => void }) {
   const { t } = useTranslation();
   const unit = useUnit();
-  const nicknames = useNicknames();
+  const bikeName = useBikeName(bike);
   const logEvents = useLogEvents(bike.id);
   const schema = z.object({
     distanceM: createDistanceSchema({ unit, range: RIDE_DISTANCE_RANGE }),
@@ -42,7 +42,7 @@ export function DistanceSheet({ bike, onClose }: { bike: Bike; onClose: () => vo
   return (
     <FormSheet
       title={t('bikes.distance.title')}
-      subtitle={formatName(getBikeName(bike, nicknames))}
+      subtitle={bikeName}
       form={form}
       submitLabel={t('bikes.distance.save')}
       onSubmit={saveDistance}

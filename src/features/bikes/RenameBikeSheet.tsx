@@ -12,7 +12,7 @@ import { createBikeNameSchema } from './bikeSchemas';
 
 export function RenameBikeSheet({ bike, onClose }: { bike: Bike; onClose: () => void }) {
   const { t } = useTranslation();
-  const renameBike = useRenameBike(bike.id);
+  const renameMutation = useRenameBike(bike.id);
   const form = useForm({
     resolver: zodResolver(z.object({ name: createBikeNameSchema() })),
     defaultValues: { name: bike.name },
@@ -23,7 +23,7 @@ export function RenameBikeSheet({ bike, onClose }: { bike: Bike; onClose: () => 
       title={t('bikes.rename.title')}
       form={form}
       submitLabel={t('bikes.rename.save')}
-      onSubmit={renameBike.mutateAsync}
+      onSubmit={renameMutation.mutateAsync}
       onClose={onClose}
     >
       <FormTextField

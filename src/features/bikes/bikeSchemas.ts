@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { DistanceUnit, Schemas } from '@/api/types';
+import { CHAIN_KINDS } from '@/domain/chainKinds';
 import { createOptionalDistanceSchema, createTextSchema } from '@/domain/fieldSchemas';
 import { INITIAL_DISTANCE_RANGE, MAX_NAME_LENGTH } from '@/domain/limits';
 import { t } from '@/i18n';
@@ -16,7 +17,7 @@ export function createChainSetupSchema(unit: DistanceUnit) {
   return z
     .object({
       id: z.string(),
-      kind: z.enum(['wax', 'oil']),
+      kind: z.enum(CHAIN_KINDS),
       presetId: z.string().nullable(),
       distanceSinceApplyM: createOptionalDistanceSchema({ unit, range: INITIAL_DISTANCE_RANGE }),
     })

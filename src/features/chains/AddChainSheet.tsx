@@ -15,25 +15,24 @@ import { createNewChainSchema } from '@/domain/chainSchemas';
 import { findFittedChain } from '@/domain/chainStatus';
 import { DistanceField } from '@/features/common/DistanceField';
 import { FormSheet } from '@/features/common/FormSheet';
+import { useBikeName } from '@/features/common/useDisplayNames';
 import { useLogEvents } from '@/features/common/useLogEvents';
+import { useRecordId } from '@/features/common/useRecordId';
 import { PresetField } from '@/features/presets/PresetField';
-import { useServices } from '@/services/ServicesContext';
 import { useUnit } from '@/sync/queries';
 
 import { ChainKindField } from './ChainKindField';
 import { useCreateChain } from './chainMutations';
-import { useBikeLabel } from './useBikeLabel';
 
 type Schema = ReturnType<typeof createNewChainSchema>;
 
 export function AddChainSheet({ bike, onClose }: { bike: Bike; onClose: () => void }) {
   const { t } = useTranslation();
-  const { crypto } = useServices();
   const unit = useUnit();
-  const bikeLabel = useBikeLabel(bike);
-  const createChain = useCreateChain(bike.id);
+  const bikeName = useBikeName(bike);
+  const createMutation = useCreateChain(bike.id);
   const logEvents = useLogEvents(bike.id);
-  const [chainId] = useState(() => crypto.createUuid());
+  const chainId = useRecordId();
   // Excludes the new chain, whose label would otherwise fail a retry after a lost response.
   const [initialBike] = useState(bike);
   const [areInitialValuesShown, setAreInitialValuesShown] = useState(false);
@@ -56,7 +55,7 @@ export function AddChainSheet({ bike, onClose }: { bike: Bike; onClose: () => vo
 
   async function saveChain({ shouldFit, ...fields }: z.output<Schema>) {
     const wearLimitPercent = findTemplateChain(bike.chains)?.wearLimitPercent;
-    await createChain.mutateAsync({ id: chainId, wearLimitPercent, ...fields });
+    await createMutation.mutateAsync({ id: chainId, wearLimitPercent, ...fields });
     const chain = fields.label;
     if (shouldFit)
       await logEvents([{ kind: 'fit', chainId }], t('chains.event.fit.saved', { chain }));
@@ -67,7 +66,7 @@ export function AddChainSheet({ bike, onClose }: { bike: Bike; onClose: () => vo
     <FormSheet
       requiresConnection
       title={t('chains.add.title')}
-      subtitle={bikeLabel}
+      subtitle={bikeName}
       form={form}
       submitLabel={t('chains.add.save')}
       onSubmit={saveChain}

@@ -3,22 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { DateTimeField } from '@/components/DateTimeField';
-import type { IconName } from '@/components/Icon';
+import { joinDetails } from '@/domain/joinDetails';
 import { FormSheet } from '@/features/common/FormSheet';
-import { REMINDER_ICONS } from '@/features/common/icons';
+import { useBikeName } from '@/features/common/useDisplayNames';
 import { useLogEvents } from '@/features/common/useLogEvents';
 
-import { joinDetails } from './describeChain';
+import { EVENT_ICONS } from './eventIcons';
 import type { ChainSheetProps, SimpleEventKind } from './props';
-import { useBikeLabel } from './useBikeLabel';
-
-export const EVENT_ICONS: Record<SimpleEventKind, IconName> = {
-  degrease: REMINDER_ICONS.degrease,
-  fit: 'swap-horizontal',
-  shelve: 'tray-arrow-down',
-  replace_quick_link: 'link-variant',
-  retire: 'archive-outline',
-};
 
 /** Explains an event's effect and asks when it happened. */
 export function ChainEventSheet({
@@ -28,7 +19,7 @@ export function ChainEventSheet({
   onClose,
 }: ChainSheetProps & { kind: SimpleEventKind }) {
   const { t } = useTranslation();
-  const bikeLabel = useBikeLabel(bike);
+  const bikeName = useBikeName(bike);
   const logEvents = useLogEvents(bike.id);
   const form = useForm<{ at: Date | null }>({ defaultValues: { at: null } });
   const { field: atField } = useController({ control: form.control, name: 'at' });
@@ -42,7 +33,7 @@ export function ChainEventSheet({
   return (
     <FormSheet
       title={t(`chains.event.${kind}.title`)}
-      subtitle={joinDetails(chain.label, bikeLabel)}
+      subtitle={joinDetails(chain.label, bikeName)}
       form={form}
       submitLabel={t(`chains.event.${kind}.save`)}
       isSubmitDisabled={kind === 'fit' && atField.value === null}

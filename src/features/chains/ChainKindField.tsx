@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { ChainKind } from '@/api/types';
 import { Field } from '@/components/Field';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { CHAIN_KINDS } from '@/domain/chainKinds';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
-
-const CHAIN_KINDS: ChainKind[] = ['wax', 'oil'];
 
 interface ChainKindFieldProps {
   value: ChainKind;

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { canRetireChain, listShelfChains } from '@/domain/chainStatus';
-import { useOfflineReason } from '@/features/common/ConnectionBanner';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
+import { useOfflineReason } from '@/features/common/useOfflineReason';
 
-import { EVENT_ICONS } from './ChainEventSheet';
+import { EVENT_ICONS } from './eventIcons';
 import type { ChainAction, ChainActionProps, ChainSheetProps } from './props';
 
-type MenuItem = Omit<SheetAction, 'onPress'> & { action: ChainAction; isHidden?: boolean };
+type MenuItem = Omit<SheetAction, 'onPress'> & { action: ChainAction };
 
 export function ChainMenu({ bike, chain, onAction, onClose }: ChainSheetProps & ChainActionProps) {
   const { t } = useTranslation();
@@ -78,8 +78,6 @@ export function ChainMenu({ bike, chain, onAction, onClose }: ChainSheetProps & 
       isHidden: isHelper || chain.hasHistory,
     },
   ];
-  const actions = items
-    .filter((item) => !item.isHidden)
-    .map((item) => ({ ...item, onPress: () => onAction(item.action, chain) }));
+  const actions = items.map((item) => ({ ...item, onPress: () => onAction(item.action, chain) }));
   return <ActionSheet title={chain.label} actions={actions} onClose={onClose} />;
 }

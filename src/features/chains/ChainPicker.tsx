@@ -9,12 +9,13 @@ import { ListCard } from '@/components/List';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SelectButton } from '@/components/SelectButton';
 import { findChainPreset, getChainStatus } from '@/domain/chainStatus';
-import { t as translate } from '@/i18n';
+import { joinDetails } from '@/domain/joinDetails';
+import { t } from '@/i18n';
 import { useUnit } from '@/sync/queries';
 import { colors, radii, spacing } from '@/theme';
 
 import { ChainStatusTag } from './ChainStatusTag';
-import { describeCounter, joinDetails } from './describeChain';
+import { describeCounter } from './describeChain';
 
 const MAX_SEGMENT_COUNT = 3;
 /** What the labels of all segments can hold on a 320 pt screen at the default font scale. */
@@ -123,12 +124,12 @@ function ChainList({ bike, chains, selectedChains, isMultiple, onSelect }: Chain
 }
 
 function formatOptionLabel({ label, state }: Chain): string {
-  return state === 'fitted' ? translate('chains.picker.fitted', { chain: label }) : label;
+  return state === 'fitted' ? t('chains.picker.fitted', { chain: label }) : label;
 }
 
 function describeSelection(chains: Chain[]): string {
-  if (chains.length > 1) return translate('chains.picker.selected', { count: chains.length });
-  return chains[0] ? formatOptionLabel(chains[0]) : translate('chains.picker.placeholder');
+  if (chains.length > 1) return t('chains.picker.selected', { count: chains.length });
+  return chains[0] ? formatOptionLabel(chains[0]) : t('chains.picker.placeholder');
 }
 
 const styles = StyleSheet.create({

@@ -8,10 +8,10 @@ import type { ChainSheetProps } from './props';
 
 export function DeleteChainDialog({ chain, onClose }: ChainSheetProps) {
   const { t } = useTranslation();
-  const deletion = useDeleteChain(chain);
+  const deleteMutation = useDeleteChain(chain);
 
   async function deleteChain() {
-    await deletion.mutateAsync();
+    await deleteMutation.mutateAsync();
     showToast({ message: t('chains.delete.done', { chain: chain.label }) });
   }
 

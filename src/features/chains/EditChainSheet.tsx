@@ -9,18 +9,18 @@ import { FormTextField } from '@/components/FormTextField';
 import { createChainEditSchema } from '@/domain/chainSchemas';
 import { WEAR_LIMITS } from '@/domain/chainWear';
 import { FormSheet } from '@/features/common/FormSheet';
+import { useBikeName } from '@/features/common/useDisplayNames';
 import { PresetField } from '@/features/presets/PresetField';
 
 import { ChainKindField } from './ChainKindField';
 import { useUpdateChain } from './chainMutations';
 import { PercentField } from './PercentField';
 import type { ChainSheetProps } from './props';
-import { useBikeLabel } from './useBikeLabel';
 
 export function EditChainSheet({ bike, chain, onClose }: ChainSheetProps) {
   const { t } = useTranslation();
-  const bikeLabel = useBikeLabel(bike);
-  const updateChain = useUpdateChain(chain);
+  const bikeName = useBikeName(bike);
+  const updateMutation = useUpdateChain(chain);
   const [initial] = useState(chain);
   const schema = createChainEditSchema(bike, chain);
   const form = useForm({
@@ -43,7 +43,7 @@ export function EditChainSheet({ bike, chain, onClose }: ChainSheetProps) {
 
   /** Sends only the edited fields, so it does not revert what someone else has changed since. */
   function saveChain({ label, kind, presetId, wearLimitPercent }: z.output<typeof schema>) {
-    return updateChain.mutateAsync({
+    return updateMutation.mutateAsync({
       ...(label !== initial.label && { label }),
       ...(kind !== initial.kind && { kind }),
       ...(presetId !== initial.presetId && { presetId }),
@@ -55,7 +55,7 @@ export function EditChainSheet({ bike, chain, onClose }: ChainSheetProps) {
     <FormSheet
       requiresConnection
       title={t('chains.edit.title')}
-      subtitle={bikeLabel}
+      subtitle={bikeName}
       form={form}
       submitLabel={t('chains.add.save')}
       onSubmit={saveChain}

@@ -6,12 +6,12 @@ import { Banner } from '@/components/Banner';
 import { DateTimeField } from '@/components/DateTimeField';
 import { findFittedChain, findNextChain, listShelfChains } from '@/domain/chainStatus';
 import { FormSheet } from '@/features/common/FormSheet';
+import { useBikeName } from '@/features/common/useDisplayNames';
 import { useLogEvents } from '@/features/common/useLogEvents';
 
 import { AddChainSheet } from './AddChainSheet';
 import { ChainPicker } from './ChainPicker';
 import type { ChainSheetProps } from './props';
-import { useBikeLabel } from './useBikeLabel';
 
 /** Fits a shelf chain at a chosen time. With an empty shelf, it adds a chain instead. */
 export function FitChainSheet({ bike: currentBike, onClose }: Omit<ChainSheetProps, 'chain'>) {
@@ -24,7 +24,7 @@ export function FitChainSheet({ bike: currentBike, onClose }: Omit<ChainSheetPro
 
 function FitShelfChainSheet({ bike, chain: initialChain, onClose }: ChainSheetProps) {
   const { t } = useTranslation();
-  const bikeLabel = useBikeLabel(bike);
+  const bikeName = useBikeName(bike);
   const logEvents = useLogEvents(bike.id);
   const [chain, setChain] = useState(initialChain);
   const form = useForm<{ at: Date | null }>({ defaultValues: { at: null } });
@@ -40,7 +40,7 @@ function FitShelfChainSheet({ bike, chain: initialChain, onClose }: ChainSheetPr
   return (
     <FormSheet
       title={t('chains.fit.title')}
-      subtitle={bikeLabel}
+      subtitle={bikeName}
       form={form}
       submitLabel={t('chains.event.fit.save')}
       onSubmit={saveFit}

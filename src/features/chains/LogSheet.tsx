@@ -5,15 +5,15 @@ import { Banner } from '@/components/Banner';
 import { CheckboxRow } from '@/components/CheckboxRow';
 import { DateTimeField } from '@/components/DateTimeField';
 import { createApplicationEvents } from '@/domain/chainApplications';
+import { joinDetails } from '@/domain/joinDetails';
 import { formatDistance } from '@/domain/units';
 import { FormSheet } from '@/features/common/FormSheet';
+import { useBikeName } from '@/features/common/useDisplayNames';
 import { useLogEvents } from '@/features/common/useLogEvents';
 import { PresetField } from '@/features/presets/PresetField';
 import { useUnit } from '@/sync/queries';
 
 import { ChainPicker } from './ChainPicker';
-import { joinDetails } from './describeChain';
-import { useBikeLabel } from './useBikeLabel';
 import { useLogForm } from './useLogForm';
 
 interface LogSheetProps {
@@ -39,7 +39,7 @@ function LogFormSheet({
 }: Omit<LogSheetProps, 'chainId'> & { initialChain: Chain }) {
   const { t } = useTranslation();
   const unit = useUnit();
-  const bikeLabel = useBikeLabel(bike);
+  const bikeName = useBikeName(bike);
   const logEvents = useLogEvents(bike.id);
   const { form, kind, application, availableChains, editField, toggleChain } = useLogForm(
     bike,
@@ -68,7 +68,7 @@ function LogFormSheet({
   return (
     <FormSheet
       title={t(`chains.log.title.${kind}`)}
-      subtitle={joinDetails(bikeLabel, formatDistance(bike.odometerM, unit))}
+      subtitle={joinDetails(bikeName, formatDistance(bike.odometerM, unit))}
       form={form}
       submitLabel={t(`chains.log.save.${kind}`)}
       isSubmitDisabled={!hasSelection}

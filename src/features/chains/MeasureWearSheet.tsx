@@ -5,20 +5,20 @@ import { z } from 'zod';
 
 import { DateTimeField } from '@/components/DateTimeField';
 import { createPercentSchema } from '@/domain/chainSchemas';
+import { joinDetails } from '@/domain/joinDetails';
 import { WEAR_PERCENT_RANGE } from '@/domain/limits';
 import { FormSheet } from '@/features/common/FormSheet';
+import { useBikeName } from '@/features/common/useDisplayNames';
 import { useLogEvents } from '@/features/common/useLogEvents';
 
-import { joinDetails } from './describeChain';
 import { PercentField } from './PercentField';
 import type { ChainSheetProps } from './props';
-import { useBikeLabel } from './useBikeLabel';
 
 const GAUGE_READINGS = [0, 0.25, 0.5, 0.75];
 
 export function MeasureWearSheet({ bike, chain, onClose }: ChainSheetProps) {
   const { t } = useTranslation();
-  const bikeLabel = useBikeLabel(bike);
+  const bikeName = useBikeName(bike);
   const logEvents = useLogEvents(bike.id);
   const schema = z.object({
     wearPercent: createPercentSchema(WEAR_PERCENT_RANGE),
@@ -41,7 +41,7 @@ export function MeasureWearSheet({ bike, chain, onClose }: ChainSheetProps) {
   return (
     <FormSheet
       title={t('chains.wear.sheetTitle')}
-      subtitle={joinDetails(chain.label, bikeLabel)}
+      subtitle={joinDetails(chain.label, bikeName)}
       form={form}
       submitLabel={t('chains.wear.save')}
       onSubmit={saveMeasurement}

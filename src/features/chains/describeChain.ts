@@ -6,11 +6,6 @@ import { formatShortDate } from '@/domain/dates';
 import { convertFromMetres, formatDistance, formatDistanceValue } from '@/domain/units';
 import { t } from '@/i18n';
 
-/** "Hot wax · waxed 29 Dec", from the parts that are present. */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** What follows the counter's number: "/ 300 km", or "km since wax" without a preset. */
 export function describeCounterSuffix(
   chain: Chain,

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Chain } from '@/api/types';
-import { showErrorToast, useLogEvents } from '@/features/common/useLogEvents';
+import { showErrorToast } from '@/features/common/showErrorToast';
+import { useLogEvents } from '@/features/common/useLogEvents';
 
 /** Returns a function that fits a chain now, in one step, with Undo. */
 export function useFitChain(bikeId: string): (chain: Chain) => void {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { useConnection, useIsOnline } from '@/sync/queries';
+import { useConnection } from '@/sync/queries';
 
 import { RefusedWritesBanner } from './RefusedWritesBanner';
 
@@ -32,10 +32,4 @@ export function OfflineBanner() {
 export function ConnectionRequiredBanner() {
   const { t } = useTranslation();
   return <Banner icon="cloud-off-outline" message={t('common.connection.required')} />;
-}
-
-/** The reason why an action that needs a connection is disabled; undefined while online. */
-export function useOfflineReason(): string | undefined {
-  const { t } = useTranslation();
-  return useIsOnline() ? undefined : t('common.connection.required');
 }

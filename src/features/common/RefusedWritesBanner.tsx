@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { describeErrorCode } from '@/api/errors';
 import { ErrorBanner } from '@/components/Banner';
-import { formatName, getBikeName } from '@/domain/displayNames';
+import { formatBikeName } from '@/domain/displayNames';
 import { useNicknames, usePendingWrites, useSnapshot } from '@/sync/queries';
 import { useSyncEngine } from '@/sync/SessionContext';
 
-import { showErrorToast } from './useLogEvents';
+import { showErrorToast } from './showErrorToast';
 
 /** Shows until every refused write is discarded, and leads to the timeline that lists the oldest. */
 export function RefusedWritesBanner() {
@@ -36,7 +36,7 @@ export function RefusedWritesBanner() {
   return (
     <ErrorBanner
       message={message}
-      detail={formatName(getBikeName(bike, nicknames))}
+      detail={formatBikeName(bike, nicknames)}
       action={{ label: t('timeline.refused.review'), onPress: openTimeline }}
     />
   );

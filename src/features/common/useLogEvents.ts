@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { describeError } from '@/api/errors';
 import { showToast } from '@/components/Toast';
 import type { EventInput, Write } from '@/domain/pendingWrites/types';
 import { useServices } from '@/services/ServicesContext';
 import { useSyncEngine } from '@/sync/SessionContext';
 
-/** For an action that has no form in which to show its failure. */
-export function showErrorToast(error: unknown): void {
-  showToast({ tone: 'critical', message: describeError(error) });
-}
+import { showErrorToast } from './showErrorToast';
 
 /** Returns a function that queues events on a bike, then confirms with a toast that offers Undo. */
 export function useLogEvents(bikeId: string) {

@@ -9,16 +9,15 @@ import { CharacterCount } from '@/components/CharacterCount';
 import { FormTextField } from '@/components/FormTextField';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { formatName, getBikeName } from '@/domain/displayNames';
 import { createTextSchema } from '@/domain/fieldSchemas';
 import { MAX_SHORT_TEXT_LENGTH } from '@/domain/limits';
 import { FormSheet } from '@/features/common/FormSheet';
+import { useBikeName } from '@/features/common/useDisplayNames';
 import { useLogWrites } from '@/features/common/useLogEvents';
-import { useNicknames } from '@/sync/queries';
 
 export function FlagSheet({ bike, onClose }: { bike: Bike; onClose: () => void }) {
   const { t } = useTranslation();
-  const nicknames = useNicknames();
+  const bikeName = useBikeName(bike);
   const logWrites = useLogWrites(bike.id);
   const schema = z.object({
     text: createTextSchema(MAX_SHORT_TEXT_LENGTH, t('flags.sheet.required')),
@@ -34,7 +33,7 @@ export function FlagSheet({ bike, onClose }: { bike: Bike; onClose: () => void }
   return (
     <FormSheet
       title={t('flags.sheet.title')}
-      subtitle={formatName(getBikeName(bike, nicknames))}
+      subtitle={bikeName}
       form={form}
       submitLabel={t('flags.sheet.save')}
       onSubmit={raiseFlag}

@@ -9,7 +9,7 @@ import { ListCard, ListRow } from '@/components/List';
 import { Text } from '@/components/Text';
 import { useNow } from '@/components/useNow';
 import { formatDay } from '@/domain/dates';
-import { formatName, getPersonName } from '@/domain/displayNames';
+import { formatPersonName } from '@/domain/displayNames';
 import { PendingTag } from '@/features/common/PendingTag';
 import { useNicknames, usePendingWrites } from '@/sync/queries';
 
@@ -51,7 +51,7 @@ function FlagCard({ flag }: { flag: Flag }) {
   const nicknames = useNicknames();
   const resolveFlag = useResolveFlag(flag.bikeId);
   const isPending = usePendingWrites(flag.bikeId).some((write) => write.id === flag.id);
-  const name = formatName(getPersonName(flag.raisedBy, flag.raisedByName, nicknames));
+  const name = formatPersonName(flag.raisedBy, flag.raisedByName, nicknames);
   return (
     <ListCard tone="critical">
       <ListRow

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast, useLogWrites } from '@/features/common/useLogEvents';
+import { showErrorToast } from '@/features/common/showErrorToast';
+import { useLogWrites } from '@/features/common/useLogEvents';
 
 /** Returns a function that resolves a flag in one step, with Undo. */
 export function useResolveFlag(bikeId: string): (flagId: string) => void {

@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { InlineWarning } from '@/components/InlineWarning';
 import { Row } from '@/components/Layout';
 import { NameText } from '@/components/NameText';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { findChainPreset, findFittedChain, getChainStatus } from '@/domain/chainStatus';
-import { formatName, getBikeName, getPersonName } from '@/domain/displayNames';
+import { formatOwnerName, getBikeName } from '@/domain/displayNames';
+import { joinDetails } from '@/domain/joinDetails';
 import { formatDistance } from '@/domain/units';
 import { ChainStatusTag } from '@/features/chains/ChainStatusTag';
-import { joinDetails } from '@/features/chains/describeChain';
 import { useNicknames, useUnit } from '@/sync/queries';
 import { sizes, spacing } from '@/theme';
 
-import { CardNote } from './CardNote';
-import type { BikeCardProps } from './cardProps';
+import type { BikeCardProps } from './props';
 import { FittedChainSummary } from './FittedChainSummary';
 import { NoChainSummary } from './NoChainSummary';
 
@@ -36,8 +36,7 @@ export const BikeCard = memo(function BikeCard({
   const openBike = () => navigation.navigate('Bike', { bikeId: bike.id });
 
   function getSubtitle(): string {
-    if (bike.role === 'helper')
-      return formatName(getPersonName(bike.ownerId, bike.ownerName, nicknames));
+    if (bike.role === 'helper') return formatOwnerName(bike, nicknames);
     return chain ? joinDetails(chain.label, preset?.name) : formatDistance(bike.odometerM, unit);
   }
 
@@ -62,7 +61,10 @@ export const BikeCard = memo(function BikeCard({
           <NoChainSummary bike={bike} onOpenSheet={onOpenSheet} />
         )}
         {bike.stravaLinkStatus === 'reconnect_required' && (
-          <CardNote icon="link-variant-off" text={t(`garage.card.distanceStopped.${bike.role}`)} />
+          <InlineWarning
+            icon="link-variant-off"
+            message={t(`garage.card.distanceStopped.${bike.role}`)}
+          />
         )}
       </Card>
     </Touchable>

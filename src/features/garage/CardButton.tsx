@@ -3,21 +3,21 @@ import { StyleSheet } from 'react-native';
 
 import type { Bike } from '@/api/types';
 import { Button, type ButtonProps } from '@/components/Button';
-import { useBikeLabel } from '@/features/chains/useBikeLabel';
+import { useBikeName } from '@/features/common/useDisplayNames';
 import { useUnit } from '@/sync/queries';
 import { spacing } from '@/theme';
 
-import type { BikeCardProps } from './cardProps';
+import type { BikeCardProps } from './props';
 
 /** Every card has the same buttons, so screen readers also get the bike's name. */
 export function CardButton({ bike, accessibilityLabel, ...props }: ButtonProps & { bike: Bike }) {
   const { t } = useTranslation();
-  const bikeLabel = useBikeLabel(bike);
+  const bikeName = useBikeName(bike);
   const action = accessibilityLabel ?? props.label;
   return (
     <Button
       isCompact
-      accessibilityLabel={t('garage.card.actionOnBike', { action, bike: bikeLabel })}
+      accessibilityLabel={t('garage.card.actionOnBike', { action, bike: bikeName })}
       {...props}
     />
   );

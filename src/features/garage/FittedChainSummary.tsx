@@ -4,17 +4,18 @@ import { StyleSheet } from 'react-native';
 import type { Chain } from '@/api/types';
 import type { ButtonProps } from '@/components/Button';
 import { CardRow } from '@/components/CardRow';
+import { InlineWarning } from '@/components/InlineWarning';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useNow } from '@/components/useNow';
 import { findChainPreset, findReadyChain, getChainStatus } from '@/domain/chainStatus';
+import { joinDetails } from '@/domain/joinDetails';
 import { ChainCounter } from '@/features/chains/ChainCounter';
 import { ChainProgress } from '@/features/chains/ChainProgress';
 import {
   describeExpectedDate,
   describeNextRideWarning,
   describeRemainingDistance,
-  joinDetails,
 } from '@/features/chains/describeChain';
 import { useFitChain } from '@/features/chains/useFitChain';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
@@ -22,8 +23,7 @@ import { useUnit } from '@/sync/queries';
 
 import { BikeTags } from './BikeTags';
 import { AddDistanceButton, CardButton } from './CardButton';
-import { CardNote } from './CardNote';
-import type { BikeCardProps } from './cardProps';
+import type { BikeCardProps } from './props';
 
 export function FittedChainSummary({ bike, chain, onOpenSheet }: BikeCardProps & { chain: Chain }) {
   const { t } = useTranslation();
@@ -90,7 +90,7 @@ export function FittedChainSummary({ bike, chain, onOpenSheet }: BikeCardProps &
         </Text>
         <BikeTags bike={bike} />
       </Row>
-      {nextRideWarning && <CardNote icon="road-variant" text={nextRideWarning} />}
+      {nextRideWarning && <InlineWarning icon="road-variant" message={nextRideWarning} />}
       {secondaryAction && (
         <Row wrap align="stretch">
           <CardButton bike={bike} style={styles.grow} {...secondaryAction} />

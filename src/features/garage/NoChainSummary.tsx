@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 
 import { BikeTags } from './BikeTags';
 import { AddDistanceButton, CardButton } from './CardButton';
-import type { BikeCardProps } from './cardProps';
+import type { BikeCardProps } from './props';
 
 export function NoChainSummary({ bike, onOpenSheet }: BikeCardProps) {
   const { t } = useTranslation();

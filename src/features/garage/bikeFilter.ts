@@ -1,5 +1,5 @@
 import type { Bike, Nickname } from '@/api/types';
-import { formatName, getBikeName, getPersonName } from '@/domain/displayNames';
+import { formatBikeName, formatOwnerName } from '@/domain/displayNames';
 import { normalizeText } from '@/domain/searchText';
 
 import { needsAttention } from './attention';
@@ -28,7 +28,7 @@ export function filterBikes(
 
 /** The names that the bike's card shows. */
 function getSearchableText(bike: Bike, nicknames: Nickname[]): string {
-  const bikeName = formatName(getBikeName(bike, nicknames));
+  const bikeName = formatBikeName(bike, nicknames);
   if (bike.role === 'owner') return bikeName;
-  return `${bikeName} ${formatName(getPersonName(bike.ownerId, bike.ownerName, nicknames))}`;
+  return `${bikeName} ${formatOwnerName(bike, nicknames)}`;
 }

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 
 import type { Bike } from '@/api/types';
 import { Icon } from '@/components/Icon';
@@ -10,8 +9,8 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useNow } from '@/components/useNow';
 import { formatDay, formatTime } from '@/domain/dates';
-import { formatName, getPersonName } from '@/domain/displayNames';
-import { showErrorToast } from '@/features/common/useLogEvents';
+import { formatPersonName } from '@/domain/displayNames';
+import { showErrorToast } from '@/features/common/showErrorToast';
 import { useNicknames, useUser } from '@/sync/queries';
 import { useStoredValue } from '@/sync/useStoredValue';
 import { colors, getToneBorder, radii, sizes, spacing } from '@/theme';
@@ -43,17 +42,12 @@ export function NotesChangeNotice({
   const isLoaded = lastSeenText !== undefined;
   const isChanged = isLoaded && !isEditRefused && hasUnseenChange(bike, user.id, lastSeenText);
   const isLastSeenStale = isLoaded && !isChanged && lastSeenText !== bike.notes;
-  const name = formatName(getPersonName(bike.notesEditedBy, bike.notesEditedByName, nicknames));
+  const name = formatPersonName(bike.notesEditedBy, bike.notesEditedByName, nicknames);
   const editedAt = bike.notesEditedAt ?? now;
 
   useEffect(() => {
     if (isLastSeenStale) storeLastSeenText(bike.notes).catch(showErrorToast);
   }, [bike.notes, isLastSeenStale, storeLastSeenText]);
-
-  function openSheet() {
-    void KeyboardController.dismiss();
-    setIsSheetOpen(true);
-  }
 
   function dismissNotice() {
     storeLastSeenText(bike.notes).catch(showErrorToast);
@@ -62,7 +56,7 @@ export function NotesChangeNotice({
   return (
     <>
       {isChanged && (
-        <Touchable aria-live="polite" onPress={openSheet} style={styles.notice}>
+        <Touchable aria-live="polite" onPress={() => setIsSheetOpen(true)} style={styles.notice}>
           <Icon name="account-edit-outline" color="brand" />
           <Column fill>
             <Text variant="secondary" color="textPrimary">

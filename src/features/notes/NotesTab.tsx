@@ -9,7 +9,7 @@ import { Screen, ScreenScrollView } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { useCurrentBike } from '@/features/bikes/CurrentBikeContext';
 import { ConnectionBanner } from '@/features/common/ConnectionBanner';
-import { showErrorToast } from '@/features/common/useLogEvents';
+import { showErrorToast } from '@/features/common/showErrorToast';
 import { useRefresh } from '@/sync/mutations';
 import { colors, radii, spacing, typography } from '@/theme';
 

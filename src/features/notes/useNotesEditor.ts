@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Bike } from '@/api/types';
 import { removeInvalidCharacters } from '@/domain/fieldSchemas';
-import { showErrorToast } from '@/features/common/useLogEvents';
+import { showErrorToast } from '@/features/common/showErrorToast';
 import { usePendingWrites } from '@/sync/queries';
 import { useSyncEngine } from '@/sync/SessionContext';
 import { useStoredValue } from '@/sync/useStoredValue';

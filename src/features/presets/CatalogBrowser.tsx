@@ -5,12 +5,13 @@ import type { ChainKind } from '@/api/types';
 import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
+import { CHAIN_KINDS } from '@/domain/chainKinds';
 
 import { CatalogResults } from './CatalogResults';
 import { NewPresetButton } from './NewPresetButton';
 import type { ProductHandlers } from './ProductList';
 
-const KIND_FILTERS = ['all', 'wax', 'oil'] as const;
+const KIND_FILTERS = ['all', ...CHAIN_KINDS] as const;
 
 interface CatalogBrowserProps extends ProductHandlers {
   /** Replaces the filter, when the preset is for one chain. */

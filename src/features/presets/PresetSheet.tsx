@@ -10,14 +10,15 @@ import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { FormTextField } from '@/components/FormTextField';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { CHAIN_KINDS } from '@/domain/chainKinds';
 import { createDistanceSchema, createTextSchema } from '@/domain/fieldSchemas';
 import { INTERVAL_DISTANCE_RANGE, MAX_NAME_LENGTH } from '@/domain/limits';
-import { countChains, listPresetUsages, PRESET_KINDS } from '@/domain/presets';
+import { countChains, listPresetUsages } from '@/domain/presets';
 import { formatDistanceInput } from '@/domain/units';
 import { DistanceField } from '@/features/common/DistanceField';
 import { FormSheet } from '@/features/common/FormSheet';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
-import { useServices } from '@/services/ServicesContext';
+import { useRecordId } from '@/features/common/useRecordId';
 import { useBikes, useUnit } from '@/sync/queries';
 
 import { DeletePresetDialog } from './DeletePresetDialog';
@@ -44,15 +45,14 @@ export function PresetSheet({
   onClose,
 }: PresetSheetProps) {
   const { t } = useTranslation();
-  const { crypto } = useServices();
   const unit = useUnit();
-  const [id] = useState(() => preset?.id ?? crypto.createUuid());
+  const id = useRecordId(preset?.id);
   const [isDeleting, setIsDeleting] = useState(false);
   const usages = listPresetUsages(id, useBikes());
   const { mutateAsync } = useSavePreset();
   const schema = z.object({
     name: createTextSchema(MAX_NAME_LENGTH, t('presets.editor.nameRequired')),
-    kind: z.enum(PRESET_KINDS),
+    kind: z.enum(CHAIN_KINDS),
     intervalM: createDistanceSchema({
       unit,
       range: INTERVAL_DISTANCE_RANGE,
@@ -99,7 +99,7 @@ export function PresetSheet({
       {!isKindFixed && (
         <SegmentedControl
           accessibilityLabel={t('presets.editor.kind')}
-          options={PRESET_KINDS.map((value) => ({
+          options={CHAIN_KINDS.map((value) => ({
             value,
             label: t(`presets.kind.${value}`),
             icon: CHAIN_KIND_ICONS[value],

@@ -1,7 +1,7 @@
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { formatName, getBikeName } from '@/domain/displayNames';
+import { formatBikeName } from '@/domain/displayNames';
 import type { PresetUsage } from '@/domain/presets';
 import { useNicknames } from '@/sync/queries';
 
@@ -15,7 +15,7 @@ export function PresetUsageList({ usages }: { usages: PresetUsage[] }) {
           <Icon name="link-variant" size={16} />
           <Text variant="secondary">
             <Text variant="secondary" color="textPrimary">
-              {formatName(getBikeName(bike, nicknames))}
+              {formatBikeName(bike, nicknames)}
             </Text>
             {` · ${chains.map((chain) => chain.label).join(', ')}`}
           </Text>

@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { findProductPreset } from '@/domain/presets';
 import { formatDistance } from '@/domain/units';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
-import { showErrorToast } from '@/features/common/useLogEvents';
+import { showErrorToast } from '@/features/common/showErrorToast';
 import { useIsOnline, usePresets, useUnit } from '@/sync/queries';
 import { colors } from '@/theme';
 

@@ -7,9 +7,9 @@ import { DateTimeField } from '@/components/DateTimeField';
 import { FormTextField } from '@/components/FormTextField';
 import { formatReminderName } from '@/domain/displayNames';
 import { createOptionalTextSchema } from '@/domain/fieldSchemas';
+import { joinDetails } from '@/domain/joinDetails';
 import { MAX_SHORT_TEXT_LENGTH } from '@/domain/limits';
 import { findReminderChain } from '@/domain/reminderStatus';
-import { joinDetails } from '@/features/chains/describeChain';
 import { FormSheet } from '@/features/common/FormSheet';
 
 import type { ReminderSheetProps } from './props';

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Bike } from '@/api/types';
 import { IconTile } from '@/components/IconTile';
 import { EmptyCard } from '@/components/StateCards';
-
-import { useOwnerLabel } from './useOwnerLabel';
+import { useOwnerName } from '@/features/common/useDisplayNames';
 
 export function EmptyReminders({ bike }: { bike: Bike }) {
   const { t } = useTranslation();
-  const owner = useOwnerLabel(bike);
+  const owner = useOwnerName(bike);
   return (
     <EmptyCard
       graphic={<IconTile icon="bell-outline" />}

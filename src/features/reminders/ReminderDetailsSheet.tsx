@@ -13,6 +13,7 @@ import { useNow } from '@/components/useNow';
 import { formatDay } from '@/domain/dates';
 import { formatReminderName } from '@/domain/displayNames';
 import { findReminderChain, getReminderStatus } from '@/domain/reminderStatus';
+import { useOwnerName } from '@/features/common/useDisplayNames';
 import { useUnit } from '@/sync/queries';
 import { spacing } from '@/theme';
 
@@ -20,14 +21,13 @@ import { describeLimits, describePauseReason } from './describeReminder';
 import type { ReminderSheetProps } from './props';
 import { ReminderProgress } from './ReminderProgress';
 import { ReminderSummary } from './ReminderSummary';
-import { useOwnerLabel } from './useOwnerLabel';
 
 /** The editor's values, read-only, for a helper. */
 export function ReminderDetailsSheet({ bike, reminder, onClose }: ReminderSheetProps) {
   const { t } = useTranslation();
   const now = useNow();
   const unit = useUnit();
-  const owner = useOwnerLabel(bike);
+  const owner = useOwnerName(bike);
   const sheetRef = useRef<SheetHandle>(null);
   const chain = findReminderChain(bike, reminder.type);
   const distanceLimit = reminder.useDistance

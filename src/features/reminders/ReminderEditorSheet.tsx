@@ -12,7 +12,7 @@ import { listMissingReminderTypes, REMINDER_TYPES } from '@/domain/reminderDefau
 import { findReminderChain } from '@/domain/reminderStatus';
 import { FormSheet } from '@/features/common/FormSheet';
 import { REMINDER_ICONS } from '@/features/common/icons';
-import { useServices } from '@/services/ServicesContext';
+import { useRecordId } from '@/features/common/useRecordId';
 import { useUnit } from '@/sync/queries';
 
 import { DeleteReminderDialog } from './DeleteReminderDialog';
@@ -32,9 +32,8 @@ interface ReminderEditorSheetProps {
 
 export function ReminderEditorSheet({ bike, reminder, onClose }: ReminderEditorSheetProps) {
   const { t } = useTranslation();
-  const { crypto } = useServices();
   const unit = useUnit();
-  const [id] = useState(() => reminder?.id ?? crypto.createUuid());
+  const id = useRecordId(reminder?.id);
   // Read once, so that a sync during the edit does not make an untouched field count as edited.
   const [context] = useState<EditorContext>({ bike, reminder, unit });
   const [isDeleting, setIsDeleting] = useState(false);

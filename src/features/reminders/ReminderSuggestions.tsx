@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -11,8 +10,8 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { getDefaultLimits } from '@/domain/reminderDefaults';
 import { REMINDER_ICONS } from '@/features/common/icons';
-import { showErrorToast } from '@/features/common/useLogEvents';
-import { useServices } from '@/services/ServicesContext';
+import { showErrorToast } from '@/features/common/showErrorToast';
+import { useRecordId } from '@/features/common/useRecordId';
 import { useIsOnline, useUnit } from '@/sync/queries';
 import { colors, spacing } from '@/theme';
 
@@ -32,10 +31,9 @@ export function ReminderSuggestions({ bikeId, types }: { bikeId: string; types: 
 
 function SuggestionRow({ bikeId, type }: { bikeId: string; type: ReminderType }) {
   const { t } = useTranslation();
-  const { crypto } = useServices();
   const unit = useUnit();
   const isOnline = useIsOnline();
-  const [id] = useState(() => crypto.createUuid());
+  const id = useRecordId();
   const { mutateAsync: saveReminder, isPending } = useSaveReminder(bikeId, id);
   const name = t(`reminders.type.${type}`);
   const defaultLimits = getDefaultLimits(type, unit);

@@ -6,7 +6,8 @@ import { formatReminderName } from '@/domain/displayNames';
 import type { EventInput } from '@/domain/pendingWrites/types';
 import { createCheckEvent } from '@/domain/reminderChecks';
 import { findReminderChain } from '@/domain/reminderStatus';
-import { showErrorToast, useLogEvents } from '@/features/common/useLogEvents';
+import { showErrorToast } from '@/features/common/showErrorToast';
+import { useLogEvents } from '@/features/common/useLogEvents';
 
 /** A check reorders the list, so the second tap of a double tap would tick off another reminder. */
 const DOUBLE_TAP_INTERVAL_MS = 400;

@@ -5,8 +5,8 @@ import { readBody, type ApiClient } from '@/api/client';
 import { ActionSheet } from '@/components/ActionSheet';
 import { ListCard } from '@/components/List';
 import { SectionHeader } from '@/components/SectionHeader';
-import { formatName, getBikeName, getPersonName } from '@/domain/displayNames';
-import { useOfflineReason } from '@/features/common/ConnectionBanner';
+import { formatBikeName, formatOwnerName } from '@/domain/displayNames';
+import { useOfflineReason } from '@/features/common/useOfflineReason';
 import { useServices } from '@/services/ServicesContext';
 import { useBikes, useNicknames, useUnit } from '@/sync/queries';
 
@@ -82,11 +82,8 @@ function HistoryExportRow() {
           subtitle={t('settings.data.chooseBike')}
           actions={bikes.map((bike) => ({
             icon: 'bike',
-            label: formatName(getBikeName(bike, nicknames)),
-            description:
-              bike.role === 'helper'
-                ? formatName(getPersonName(bike.ownerId, bike.ownerName, nicknames))
-                : undefined,
+            label: formatBikeName(bike, nicknames),
+            description: bike.role === 'helper' ? formatOwnerName(bike, nicknames) : undefined,
             onPress: () => mutate(createHistoryExport(bike, unit)),
           }))}
           onClose={() => setIsChoosingBike(false)}

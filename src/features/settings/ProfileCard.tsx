@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { useNow } from '@/components/useNow';
 import { formatShortDate, formatTime } from '@/domain/dates';
-import { showErrorToast } from '@/features/common/useLogEvents';
+import { showErrorToast } from '@/features/common/showErrorToast';
 import { t } from '@/i18n';
 import { useAccountMutation } from '@/sync/mutations';
 import { useBikes, useIsOnline, useStravaState, useUser } from '@/sync/queries';

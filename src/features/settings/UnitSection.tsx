@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { DistanceUnit } from '@/api/types';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { showErrorToast } from '@/features/common/useLogEvents';
+import { showErrorToast } from '@/features/common/showErrorToast';
 import { useUnit } from '@/sync/queries';
 import { useSyncEngine } from '@/sync/SessionContext';
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/client';
-import { showErrorToast } from '@/features/common/useLogEvents';
+import { showErrorToast } from '@/features/common/showErrorToast';
 import { useServices } from '@/services/ServicesContext';
 import { useSyncEngine } from '@/sync/SessionContext';
 

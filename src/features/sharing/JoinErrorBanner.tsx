@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { describeError, getErrorCode } from '@/api/errors';
 import { Banner, ErrorBanner } from '@/components/Banner';
-import { showErrorToast } from '@/features/common/useLogEvents';
+import { showErrorToast } from '@/features/common/showErrorToast';
 
-import { useJoinBike } from './sharingRequests';
+import { useJoinBike } from './sharingMutations';
 
 interface JoinErrorBannerProps {
   code: string;
@@ -17,15 +17,15 @@ interface JoinErrorBannerProps {
 export function JoinErrorBanner({ code, error, onRetry }: JoinErrorBannerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const joinRequest = useJoinBike();
+  const joinMutation = useJoinBike();
   const message = describeError(error);
 
   // A helper's copy of a bike has no share code. For a member, joining only returns the bike.
   const openAction = {
     label: t('sharing.join.openBike'),
-    isLoading: joinRequest.isPending,
+    isLoading: joinMutation.isPending,
     onPress: () =>
-      joinRequest.mutate(code, {
+      joinMutation.mutate(code, {
         onSuccess: (bike) => navigation.dispatch(StackActions.replace('Bike', { bikeId: bike.id })),
         onError: showErrorToast,
       }),

@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 
 import { JoinErrorBanner } from './JoinErrorBanner';
-import { useJoinBike } from './sharingRequests';
+import { useJoinBike } from './sharingMutations';
 
 interface JoinPreviewCardProps {
   code: string;
@@ -20,7 +20,7 @@ interface JoinPreviewCardProps {
 export function JoinPreviewCard({ code, preview }: JoinPreviewCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const joinRequest = useJoinBike();
+  const joinMutation = useJoinBike();
 
   function openBike(bike: Bike) {
     navigation.dispatch(StackActions.replace('Bike', { bikeId: bike.id }));
@@ -37,12 +37,12 @@ export function JoinPreviewCard({ code, preview }: JoinPreviewCardProps) {
         </Column>
       </Row>
       <Text variant="secondary">{t('sharing.join.permissions')}</Text>
-      {joinRequest.isError && <JoinErrorBanner code={code} error={joinRequest.error} />}
+      {joinMutation.isError && <JoinErrorBanner code={code} error={joinMutation.error} />}
       <Button
         variant="filled"
         label={t('sharing.join.confirm')}
-        isLoading={joinRequest.isPending}
-        onPress={() => joinRequest.mutate(code, { onSuccess: openBike })}
+        isLoading={joinMutation.isPending}
+        onPress={() => joinMutation.mutate(code, { onSuccess: openBike })}
       />
     </Card>
   );

@@ -11,7 +11,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { SkeletonCards } from '@/components/StateCards';
 import { Text } from '@/components/Text';
 import { findShareCode, parseCodeInput, SHARE_CODE_LENGTH } from '@/domain/shareCode';
-import { showErrorToast } from '@/features/common/useLogEvents';
+import { showErrorToast } from '@/features/common/showErrorToast';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
 import { useIsOnline } from '@/sync/queries';
@@ -20,8 +20,8 @@ import { CodeInput } from './CodeInput';
 import { JoinErrorBanner } from './JoinErrorBanner';
 import { JoinPreviewCard } from './JoinPreviewCard';
 import { ScannerCard } from './ScannerCard';
-import { useJoinPreview } from './sharingRequests';
 import { useCameraPermission } from './useCameraPermission';
+import { useJoinPreview } from './useJoinPreview';
 
 export function JoinScreen({ navigation, route }: RootScreenProps<'Join'>) {
   const { t } = useTranslation();

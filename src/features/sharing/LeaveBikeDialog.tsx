@@ -3,22 +3,21 @@ import { useTranslation } from 'react-i18next';
 import type { Bike } from '@/api/types';
 import { Banner } from '@/components/Banner';
 import { showToast } from '@/components/Toast';
-import { formatName, getBikeName, getPersonName } from '@/domain/displayNames';
 import { RequestDialog } from '@/features/common/RequestDialog';
-import { useNicknames, usePendingWrites } from '@/sync/queries';
+import { useBikeName, useOwnerName } from '@/features/common/useDisplayNames';
+import { usePendingWrites } from '@/sync/queries';
 
-import { useLeaveBike } from './sharingRequests';
+import { useLeaveBike } from './sharingMutations';
 
 export function LeaveBikeDialog({ bike, onClose }: { bike: Bike; onClose: () => void }) {
   const { t } = useTranslation();
-  const nicknames = useNicknames();
   const unsentCount = usePendingWrites(bike.id).length;
-  const leaveRequest = useLeaveBike();
-  const bikeName = formatName(getBikeName(bike, nicknames));
-  const ownerName = formatName(getPersonName(bike.ownerId, bike.ownerName, nicknames));
+  const leaveMutation = useLeaveBike();
+  const bikeName = useBikeName(bike);
+  const ownerName = useOwnerName(bike);
 
   async function leaveBike() {
-    await leaveRequest.mutateAsync(bike.id);
+    await leaveMutation.mutateAsync(bike.id);
     showToast({ message: t('sharing.leave.done', { bike: bikeName }) });
   }
 

@@ -17,20 +17,20 @@ import { RequestDialog } from '@/features/common/RequestDialog';
 import { useNicknames } from '@/sync/queries';
 
 import { describeJoinDate } from './describePerson';
-import { useRevokeMember } from './sharingRequests';
+import { useRevokeMember } from './sharingMutations';
 
 /** The bike's members as its owner sees them. */
 export function MemberList({ bike }: { bike: Bike }) {
   const { t } = useTranslation();
   const now = useNow();
   const nicknames = useNicknames();
-  const revokeRequest = useRevokeMember(bike.id);
+  const revokeMutation = useRevokeMember(bike.id);
   const [memberToRevoke, setMemberToRevoke] = useState<Member | null>(null);
   const helpers = bike.members.filter((member) => member.role === 'helper');
   const getName = (member: Member) => getPersonName(member.userId, member.displayName, nicknames);
 
   async function revokeMember(member: Member) {
-    await revokeRequest.mutateAsync(member.userId);
+    await revokeMutation.mutateAsync(member.userId);
     showToast({ message: t('sharing.revoke.done') });
   }
 

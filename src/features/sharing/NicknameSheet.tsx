@@ -14,7 +14,7 @@ import { createOptionalTextSchema } from '@/domain/fieldSchemas';
 import { MAX_NICKNAME_LENGTH } from '@/domain/limits';
 import { FormSheet } from '@/features/common/FormSheet';
 
-import { useSaveNickname, type NicknameTarget } from './sharingRequests';
+import { useSaveNickname, type NicknameTarget } from './sharingMutations';
 
 interface NicknameSheetProps {
   target: NicknameTarget;
@@ -25,7 +25,7 @@ interface NicknameSheetProps {
 /** Sets or removes the private nickname of a bike or a person. */
 export function NicknameSheet({ target, name, onClose }: NicknameSheetProps) {
   const { t } = useTranslation();
-  const saveNickname = useSaveNickname(target);
+  const saveMutation = useSaveNickname(target);
   const form = useForm({
     resolver: zodResolver(z.object({ text: createOptionalTextSchema(MAX_NICKNAME_LENGTH) })),
     defaultValues: { text: name.nickname ?? '' },
@@ -41,7 +41,7 @@ export function NicknameSheet({ target, name, onClose }: NicknameSheetProps) {
       subtitle={t('sharing.nickname.privacy')}
       form={form}
       submitLabel={t(isRemoving ? 'sharing.nickname.remove' : 'sharing.nickname.save')}
-      onSubmit={({ text }) => saveNickname.mutateAsync(text)}
+      onSubmit={({ text }) => saveMutation.mutateAsync(text)}
       onClose={onClose}
     >
       <FormTextField

@@ -10,13 +10,14 @@ import { Switch } from '@/components/Switch';
 import { Text } from '@/components/Text';
 import { useNow } from '@/components/useNow';
 import { formatName, getPersonName } from '@/domain/displayNames';
+import { joinDetails } from '@/domain/joinDetails';
 import type { Person } from '@/domain/people';
-import { showErrorToast } from '@/features/common/useLogEvents';
+import { showErrorToast } from '@/features/common/showErrorToast';
 import { useIsOnline, useMutes, useNicknames } from '@/sync/queries';
 import { spacing } from '@/theme';
 
 import { describeJoinDate, describeSharedBikes } from './describePerson';
-import { useSetMuted } from './sharingRequests';
+import { useSetMuted } from './sharingMutations';
 
 interface PersonRowProps {
   person: Person;
@@ -29,11 +30,11 @@ export function PersonRow({ person, isNameAmbiguous, onEditNickname }: PersonRow
   const now = useNow();
   const nicknames = useNicknames();
   const isOnline = useIsOnline();
-  const muteRequest = useSetMuted(person.userId);
+  const muteMutation = useSetMuted(person.userId);
   const hasActiveMute = useMutes().some(
     (mute) => mute.mutedUserId === person.userId && mute.endedAt === null,
   );
-  const isMuted = muteRequest.isPending ? muteRequest.variables : hasActiveMute;
+  const isMuted = muteMutation.isPending ? muteMutation.variables : hasActiveMute;
   const displayName = getPersonName(person.userId, person.displayName, nicknames);
   const name = formatName(displayName);
   const details = [
@@ -60,7 +61,7 @@ export function PersonRow({ person, isNameAmbiguous, onEditNickname }: PersonRow
                 accessibilityLabel={t('sharing.people.muteNamed', { name })}
                 isOn={isMuted}
                 isDisabled={!isOnline}
-                onChange={(isOn) => muteRequest.mutate(isOn, { onError: showErrorToast })}
+                onChange={(isOn) => muteMutation.mutate(isOn, { onError: showErrorToast })}
               />
               <Text variant="caption" aria-hidden style={styles.muteLabel}>
                 {t('sharing.people.mute')}
@@ -70,7 +71,7 @@ export function PersonRow({ person, isNameAmbiguous, onEditNickname }: PersonRow
         }
       />
       <Text variant="secondary" style={styles.details}>
-        {details.join(' · ')}
+        {joinDetails(...details)}
       </Text>
     </View>
   );

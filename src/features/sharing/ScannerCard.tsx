@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { parseJoinLink } from '@/domain/shareCode';
-import type { CameraPermission } from '@/services/QrScanner';
+import type { CameraPermission } from '@/services/camera';
 import { useServices } from '@/services/ServicesContext';
 import { colors, radii, spacing } from '@/theme';
 

@@ -12,12 +12,12 @@ import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { createJoinLink } from '@/domain/shareCode';
 import { RequestDialog } from '@/features/common/RequestDialog';
-import { showErrorToast } from '@/features/common/useLogEvents';
+import { showErrorToast } from '@/features/common/showErrorToast';
 import { useServices } from '@/services/ServicesContext';
 import { colors, radii, spacing } from '@/theme';
 
 import { CodeBoxes } from './CodeBoxes';
-import { useRegenerateCode } from './sharingRequests';
+import { useRegenerateCode } from './sharingMutations';
 
 const QR_SIZE = 196;
 /** Part of the image, because scanners need a light margin on whatever background it is shown. */
@@ -26,7 +26,7 @@ const QR_QUIET_ZONE = 20;
 export function ShareCodeCard({ bike, code }: { bike: Bike; code: string }) {
   const { t } = useTranslation();
   const { clipboard, sharing } = useServices();
-  const regenerateRequest = useRegenerateCode(bike.id);
+  const regenerateMutation = useRegenerateCode(bike.id);
   const [isConfirmingRegenerate, setIsConfirmingRegenerate] = useState(false);
   const qrRef = useRef<Svg>(null);
   const link = createJoinLink(code);
@@ -57,7 +57,7 @@ export function ShareCodeCard({ bike, code }: { bike: Bike; code: string }) {
   }
 
   async function regenerateCode() {
-    await regenerateRequest.mutateAsync();
+    await regenerateMutation.mutateAsync();
     showToast({ message: t('sharing.regenerate.done') });
   }
 

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { formatName, getBikeName } from '@/domain/displayNames';
 import { useCurrentBike } from '@/features/bikes/CurrentBikeContext';
 import { CurrentBikeProvider } from '@/features/bikes/CurrentBikeProvider';
 import { ConnectionBanner } from '@/features/common/ConnectionBanner';
+import { useBikeName } from '@/features/common/useDisplayNames';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useRefresh } from '@/sync/mutations';
-import { useNicknames } from '@/sync/queries';
 
 import { MemberList } from './MemberList';
 import { ShareCodeCard } from './ShareCodeCard';
@@ -26,13 +25,13 @@ function ShareContent() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const bike = useCurrentBike();
-  const nicknames = useNicknames();
+  const bikeName = useBikeName(bike);
   const refresh = useRefresh();
   return (
     <Screen>
       <ScreenHeader
         title={t('sharing.share.title')}
-        subtitle={formatName(getBikeName(bike, nicknames))}
+        subtitle={bikeName}
         onBack={navigation.goBack}
       />
       <ScreenScrollView refresh={refresh}>

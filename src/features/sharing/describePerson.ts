@@ -1,6 +1,6 @@
 import type { Bike, Nickname } from '@/api/types';
 import { formatShortDate, formatTime } from '@/domain/dates';
-import { formatName, getBikeName } from '@/domain/displayNames';
+import { formatBikeName } from '@/domain/displayNames';
 import type { Person } from '@/domain/people';
 import { t } from '@/i18n';
 
@@ -24,9 +24,7 @@ export function describeSharedBikes(person: Person, nicknames: Nickname[]): stri
 }
 
 function formatBikeList(bikes: Bike[], nicknames: Nickname[]): string {
-  const [first = '', second, ...remaining] = bikes.map((bike) =>
-    formatName(getBikeName(bike, nicknames)),
-  );
+  const [first = '', second, ...remaining] = bikes.map((bike) => formatBikeName(bike, nicknames));
   if (second === undefined) return first;
   if (remaining.length === 0) return t('sharing.people.twoBikes', { first, second });
   return t('sharing.people.manyBikes', { first, second, remainingCount: remaining.length });

@@ -5,7 +5,7 @@ import type { Bike } from '@/api/types';
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { Field } from '@/components/Field';
 import { SelectButton } from '@/components/SelectButton';
-import { formatName, getBikeName } from '@/domain/displayNames';
+import { formatBikeName } from '@/domain/displayNames';
 import { formatDistance } from '@/domain/units';
 import { useNicknames, useUnit } from '@/sync/queries';
 
@@ -25,7 +25,7 @@ export function ImportTargetField({ linkableBikes, value, onChange }: ImportTarg
   const target = linkableBikes.find((bike) => bike.id === value);
 
   function formatLinkOption(bike: Bike): string {
-    return t('strava.import.linkTo', { name: formatName(getBikeName(bike, nicknames)) });
+    return t('strava.import.linkTo', { name: formatBikeName(bike, nicknames) });
   }
 
   const actions: SheetAction[] = [

@@ -6,11 +6,11 @@ import { Banner } from '@/components/Banner';
 import { CheckboxRow } from '@/components/CheckboxRow';
 import { Column } from '@/components/Layout';
 import { showToast } from '@/components/Toast';
-import { formatName, getBikeName } from '@/domain/displayNames';
 import { formatDistance } from '@/domain/units';
 import { useLinkBike } from '@/features/bikes/bikeMutations';
 import { FormSheet } from '@/features/common/FormSheet';
-import { useNicknames, useUnit } from '@/sync/queries';
+import { useBikeName } from '@/features/common/useDisplayNames';
+import { useUnit } from '@/sync/queries';
 
 import { ImportedTag } from './ImportedTag';
 import { StravaBikesFallback } from './StravaBikesFallback';
@@ -19,14 +19,14 @@ import { useStravaBikes } from './useStravaBikes';
 export function LinkBikeSheet({ bike, onClose }: { bike: Bike; onClose: () => void }) {
   const { t } = useTranslation();
   const unit = useUnit();
-  const name = formatName(getBikeName(bike, useNicknames()));
+  const name = useBikeName(bike);
   const query = useStravaBikes();
-  const linkBike = useLinkBike();
+  const linkMutation = useLinkBike();
   const form = useForm({ defaultValues: { stravaGearId: '' } });
   const { field } = useController({ control: form.control, name: 'stravaGearId' });
 
   async function saveLink({ stravaGearId }: { stravaGearId: string }) {
-    await linkBike.mutateAsync({ bikeId: bike.id, stravaGearId });
+    await linkMutation.mutateAsync({ bikeId: bike.id, stravaGearId });
     showToast({ message: t('strava.link.saved', { name }) });
   }
 

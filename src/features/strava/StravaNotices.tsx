@@ -5,7 +5,7 @@ import type { Schemas } from '@/api/types';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { useNow } from '@/components/useNow';
 import { formatTime } from '@/domain/dates';
-import { useOfflineReason } from '@/features/common/ConnectionBanner';
+import { useOfflineReason } from '@/features/common/useOfflineReason';
 import { t } from '@/i18n';
 import { useStravaState } from '@/sync/queries';
 

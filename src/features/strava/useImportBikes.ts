@@ -10,16 +10,17 @@ import type { ImportSelection } from './importSchema';
 /** Imports the selections in order and stops at the first failure. Those before it stay imported. */
 export function useImportBikes() {
   const { t } = useTranslation();
-  const createBike = useCreateBike();
-  const linkBike = useLinkBike();
+  const createMutation = useCreateBike();
+  const linkMutation = useLinkBike();
   const [lastAttempt, setLastAttempt] = useState<ImportSelection | null>(null);
 
   async function importSelections(selections: ImportSelection[]) {
     for (const selection of selections) {
       setLastAttempt(selection);
       const { stravaGearId, name, newBikeId, chain, linkTargetId } = selection;
-      if (linkTargetId) await linkBike.mutateAsync({ bikeId: linkTargetId, stravaGearId });
-      else if (chain) await createBike.mutateAsync({ id: newBikeId, name, stravaGearId, chain });
+      if (linkTargetId) await linkMutation.mutateAsync({ bikeId: linkTargetId, stravaGearId });
+      else if (chain)
+        await createMutation.mutateAsync({ id: newBikeId, name, stravaGearId, chain });
     }
     showToast({ message: t('strava.import.saved', { count: selections.length }) });
   }

@@ -13,6 +13,7 @@ import { useNow } from '@/components/useNow';
 import { formatDay, formatTime } from '@/domain/dates';
 import { findBlockingEvent } from '@/domain/eventRemoval';
 import { formatWriteTitle } from '@/domain/eventTitles';
+import { joinDetails } from '@/domain/joinDetails';
 import type { PendingWrite } from '@/domain/pendingWrites/types';
 import { useAccount } from '@/sync/queries';
 import { spacing } from '@/theme';
@@ -50,7 +51,7 @@ export function RefusedWrites({ bike, writes, onDiscard }: RefusedWritesProps) {
         <Column fill gap="small" align="flex-start">
           <Column style={styles.text}>
             <Text variant="bodyMedium">{title}</Text>
-            <Text variant="secondary">{`${formatDay(at, now)} · ${formatTime(at)}`}</Text>
+            <Text variant="secondary">{joinDetails(formatDay(at, now), formatTime(at))}</Text>
             <Text variant="secondary" color="statusCritical">
               {describeReason(write)}
             </Text>

@@ -14,7 +14,7 @@ import { formatDay } from '@/domain/dates';
 import { canRemoveEvent } from '@/domain/eventRemoval';
 import { useCurrentBike } from '@/features/bikes/CurrentBikeContext';
 import { OfflineBanner } from '@/features/common/ConnectionBanner';
-import { showErrorToast } from '@/features/common/useLogEvents';
+import { showErrorToast } from '@/features/common/showErrorToast';
 import type { BikeTabParams } from '@/navigation/routes';
 import { useRefresh } from '@/sync/mutations';
 import { useIsOnline, useNicknames, useUser } from '@/sync/queries';

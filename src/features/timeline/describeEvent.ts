@@ -1,8 +1,9 @@
 import type { Bike, DistanceUnit, EventKind, Nickname, ServiceEvent } from '@/api/types';
 import type { IconName } from '@/components/Icon';
 import { formatShortDate, formatTime } from '@/domain/dates';
-import { formatName, getPersonName } from '@/domain/displayNames';
+import { formatPersonName } from '@/domain/displayNames';
 import { formatEventTitle, getChainLabel } from '@/domain/eventTitles';
+import { joinDetails } from '@/domain/joinDetails';
 import { formatDistance } from '@/domain/units';
 import { CHAIN_KIND_ICONS, REMINDER_ICONS } from '@/features/common/icons';
 import { t } from '@/i18n';
@@ -36,7 +37,7 @@ export function getEventAppearance({ kind, reminderType }: ServiceEvent): Appear
 }
 
 export function formatActorName(event: ServiceEvent, nicknames: Nickname[]): string {
-  return formatName(getPersonName(event.actorId, event.actorName, nicknames));
+  return formatPersonName(event.actorId, event.actorName, nicknames);
 }
 
 /** "Alex Rivera · Hot wax · after 288 km · link split". */
@@ -48,7 +49,7 @@ export function formatEventByline(
 ): string {
   const name = formatActorName(event, nicknames);
   if (event.kind === 'flag') return t('timeline.detail.flaggedBy', { name });
-  return [name, ...listDetails(event, bike, unit)].filter(Boolean).join(' · ');
+  return joinDetails(name, ...listDetails(event, bike, unit));
 }
 
 /** The `note` of a flag or a resolve is already its title. */

@@ -2,8 +2,9 @@ import { useMemo, useState } from 'react';
 
 import type { Bike, ServiceEvent } from '@/api/types';
 import type { PendingWrite } from '@/domain/pendingWrites/types';
+import { useEmittedValue } from '@/services/useEmittedValue';
 import { usePendingWrites } from '@/sync/queries';
-import { useEmittedValue, useSyncEngine } from '@/sync/SessionContext';
+import { useSyncEngine } from '@/sync/SessionContext';
 
 import { createEntries, isRemovalOf, mergeEvents } from './timelineEntries';
 import { useOlderEvents } from './useOlderEvents';

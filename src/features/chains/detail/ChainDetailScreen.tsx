@@ -6,15 +6,15 @@ import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
 import { ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { joinDetails } from '@/domain/joinDetails';
 import { useCurrentBike } from '@/features/bikes/CurrentBikeContext';
 import { CurrentBikeProvider } from '@/features/bikes/CurrentBikeProvider';
 import { ConnectionBanner } from '@/features/common/ConnectionBanner';
+import { useBikeName } from '@/features/common/useDisplayNames';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useRefresh } from '@/sync/mutations';
 
-import { EVENT_ICONS } from '../ChainEventSheet';
-import { joinDetails } from '../describeChain';
-import { useBikeLabel } from '../useBikeLabel';
+import { EVENT_ICONS } from '../eventIcons';
 import { useChainActions } from '../useChainActions';
 import { ChainSettingsCard } from './ChainSettingsCard';
 import { CounterRidesCard } from './CounterRidesCard';
@@ -34,7 +34,7 @@ function ChainDetail({ chainId }: { chainId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const bike = useCurrentBike();
-  const bikeLabel = useBikeLabel(bike);
+  const bikeName = useBikeName(bike);
   const refresh = useRefresh();
   const { startAction, actionSheet } = useChainActions(bike);
   const chain = bike.chains.find(({ id }) => id === chainId);
@@ -51,7 +51,7 @@ function ChainDetail({ chainId }: { chainId: string }) {
     <>
       <ScreenHeader
         title={chain.label}
-        subtitle={joinDetails(bikeLabel, t(`chains.detail.state.${chain.state}`))}
+        subtitle={joinDetails(bikeName, t(`chains.detail.state.${chain.state}`))}
         onBack={() => navigation.goBack()}
         actions={
           isOwner && (

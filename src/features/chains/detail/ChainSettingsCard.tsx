@@ -10,7 +10,7 @@ import { formatDistance } from '@/domain/units';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
 import { useUnit } from '@/sync/queries';
 
-import { EVENT_ICONS } from '../ChainEventSheet';
+import { EVENT_ICONS } from '../eventIcons';
 import type { ChainActionProps } from '../props';
 
 export function ChainSettingsCard(props: ChainActionProps) {

@@ -10,12 +10,12 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useNow } from '@/components/useNow';
 import { formatDay, formatTime } from '@/domain/dates';
+import { joinDetails } from '@/domain/joinDetails';
 import { formatPreciseDistance } from '@/domain/units';
 import { sumRideDistances } from '@/domain/weeklyDistances';
 import { useUnit } from '@/sync/queries';
 import { spacing } from '@/theme';
 
-import { joinDetails } from '../describeChain';
 import type { ChainProps } from '../props';
 import { useIsChainPending } from '../useIsChainPending';
 import { useCounterRides } from './rideQueries';

@@ -15,10 +15,10 @@ import {
   sumWeeklyDistances,
   type WeeklyDistance,
 } from '@/domain/weeklyDistances';
+import { useBikeName } from '@/features/common/useDisplayNames';
 import { useUnit } from '@/sync/queries';
 import { colors } from '@/theme';
 
-import { useBikeLabel } from '../useBikeLabel';
 import { useBikeRides } from './rideQueries';
 import { RidesNotice, RidesPlaceholder } from './RidesPlaceholder';
 
@@ -33,12 +33,12 @@ export function WeeklyDistanceCard({ bike }: { bike: Bike }) {
   const { t } = useTranslation();
   const unit = useUnit();
   const now = useNow();
-  const bikeLabel = useBikeLabel(bike);
+  const bikeName = useBikeName(bike);
   const query = useBikeRides(bike, getFirstWeekStart(now));
   return (
     <Card>
       <Text variant="sectionLabel" role="heading">
-        {t('chains.weeks.title', { bike: bikeLabel, unit: t(`common.unit.${unit}`) })}
+        {t('chains.weeks.title', { bike: bikeName, unit: t(`common.unit.${unit}`) })}
       </Text>
       {query.data ? (
         <WeeklyDistanceChart weeks={sumWeeklyDistances(query.data.rides, now)} now={now} />

@@ -13,6 +13,7 @@ import { Touchable } from '@/components/Touchable';
 import { useNow } from '@/components/useNow';
 import { findChainPreset, findReadyChain, getChainStatus } from '@/domain/chainStatus';
 import { isChainWornOut } from '@/domain/chainWear';
+import { joinDetails } from '@/domain/joinDetails';
 import { formatDistance } from '@/domain/units';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
 import { useUnit } from '@/sync/queries';
@@ -20,7 +21,6 @@ import { sizes, spacing, toneColors } from '@/theme';
 
 import { ChainCardHeading } from '../ChainCardHeading';
 import { ChainCounter } from '../ChainCounter';
-import { EVENT_ICONS } from '../ChainEventSheet';
 import { ChainProgress } from '../ChainProgress';
 import { CHAIN_STATUS_APPEARANCES, ChainStatusTag } from '../ChainStatusTag';
 import {
@@ -29,8 +29,8 @@ import {
   describeNextRideWarning,
   describePace,
   describeRemainingDistance,
-  joinDetails,
 } from '../describeChain';
+import { EVENT_ICONS } from '../eventIcons';
 import type { ChainActionProps, ChainProps } from '../props';
 import { useFitChain } from '../useFitChain';
 import { ChainMenuButton } from './ChainMenuButton';

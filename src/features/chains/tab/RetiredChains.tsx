@@ -10,7 +10,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { formatDistance } from '@/domain/units';
 import { useUnit } from '@/sync/queries';
 
-import { EVENT_ICONS } from '../ChainEventSheet';
+import { EVENT_ICONS } from '../eventIcons';
 import type { ChainActionProps } from '../props';
 
 export function RetiredChains({ bike, onAction }: Omit<ChainActionProps, 'chain'>) {

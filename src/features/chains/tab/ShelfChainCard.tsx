@@ -9,6 +9,7 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { getChainStatus } from '@/domain/chainStatus';
+import { joinDetails } from '@/domain/joinDetails';
 import { formatDistance } from '@/domain/units';
 import { PendingTag } from '@/features/common/PendingTag';
 import { useUnit } from '@/sync/queries';
@@ -16,7 +17,7 @@ import { sizes, spacing } from '@/theme';
 
 import { ChainProgress } from '../ChainProgress';
 import { ChainStatusTag } from '../ChainStatusTag';
-import { describeCounter, joinDetails } from '../describeChain';
+import { describeCounter } from '../describeChain';
 import type { ChainActionProps } from '../props';
 import { useFitChain } from '../useFitChain';
 import { useIsChainPending } from '../useIsChainPending';

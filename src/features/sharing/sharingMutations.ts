@@ -1,11 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
-
-import { readBody } from '@/api/client';
 import type { Nickname } from '@/api/types';
-import { SHARE_CODE_LENGTH } from '@/domain/shareCode';
 import { useAccountMutation, useBikeMutation, useBikeRemovalMutation } from '@/sync/mutations';
-import { useIsOnline, useUser } from '@/sync/queries';
-import { useSyncEngine } from '@/sync/SessionContext';
+import { useUser } from '@/sync/queries';
 
 export type NicknameTarget = Pick<Nickname, 'targetType' | 'targetId'>;
 
@@ -19,19 +14,6 @@ export function useRevokeMember(bikeId: string) {
   return useBikeMutation((api, userId: string) =>
     api.DELETE('/v1/bikes/{bikeId}/members/{userId}', { params: { path: { bikeId, userId } } }),
   );
-}
-
-/** Looks up a complete code. Wrong codes are rate limited, so it does not refetch on focus. */
-export function useJoinPreview(code: string) {
-  const { api } = useSyncEngine();
-  const isOnline = useIsOnline();
-  return useQuery({
-    queryKey: ['joinPreview', code],
-    queryFn: () => readBody(api.POST('/v1/join/preview', { body: { code } })),
-    enabled: isOnline && code.length === SHARE_CODE_LENGTH,
-    refetchOnWindowFocus: false,
-    gcTime: 0,
-  });
 }
 
 export function useJoinBike() {

@@ -1,0 +1,3 @@
+import type { ChainKind } from '@/api/types';
+
+export const CHAIN_KINDS = ['wax', 'oil'] as const satisfies ChainKind[];
