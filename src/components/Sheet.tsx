@@ -1,6 +1,5 @@
 import BottomSheet, {
   BottomSheetFooter,
-  BottomSheetScrollView,
   type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
@@ -27,6 +26,7 @@ import { colors, radii, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Portal } from './Portal';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const ANIMATION = { duration: 220 };
@@ -148,35 +148,30 @@ export function Sheet({
             overDragResistanceFactor={0}
             keyboardBlurBehavior="restore"
             backgroundComponent={SheetBackground}
-            handleComponent={SheetGrip}
+            handleComponent={SheetDragHandle}
             footerComponent={SheetFooter}
             onChange={() => setHasOpened(true)}
             onClose={closeSheet}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <Column
-                gap="medium"
-                style={[styles.content, { paddingBottom: footerHeight + spacing.small }]}
-              >
-                <Row>
-                  <Column fill>
-                    <Text variant="title" role="heading">
-                      {title}
-                    </Text>
-                    {subtitle && <Text variant="secondary">{subtitle}</Text>}
-                  </Column>
-                  {/* A full-height sheet leaves no backdrop to tap. */}
-                  {isFullHeight && (
-                    <IconButton
-                      icon="close"
-                      accessibilityLabel={t('common.cancel')}
-                      onPress={dismissSheet}
-                    />
-                  )}
-                </Row>
-                {children}
-              </Column>
-            </BottomSheetScrollView>
+            <SheetScrollView footerHeight={footerHeight}>
+              <Row>
+                <Column fill>
+                  <Text variant="title" role="heading">
+                    {title}
+                  </Text>
+                  {subtitle && <Text variant="secondary">{subtitle}</Text>}
+                </Column>
+                {/* A full-height sheet leaves no backdrop to tap. */}
+                {isFullHeight && (
+                  <IconButton
+                    icon="close"
+                    accessibilityLabel={t('common.cancel')}
+                    onPress={dismissSheet}
+                  />
+                )}
+              </Row>
+              {children}
+            </SheetScrollView>
           </BottomSheet>
           {/* Absorbs a second tap on Save while the sheet slides out. */}
           {isClosing && (
@@ -192,8 +187,8 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, styles.background]} />;
 }
 
-function SheetGrip() {
-  return <View style={styles.grip} />;
+function SheetDragHandle() {
+  return <View style={styles.dragHandle} />;
 }
 
 function SheetFooter(props: BottomSheetFooterProps) {
@@ -209,7 +204,7 @@ const styles = StyleSheet.create({
     borderColor: colors.cardBorder,
     backgroundColor: colors.cardBackground,
   },
-  grip: {
+  dragHandle: {
     alignSelf: 'center',
     width: 36,
     height: 4,
@@ -217,7 +212,6 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     backgroundColor: colors.controlBorder,
   },
-  content: { paddingHorizontal: spacing.page },
   footer: { minHeight: spacing.small, backgroundColor: colors.cardBackground },
   footerContent: { padding: spacing.page, paddingTop: spacing.small },
 });

@@ -6,6 +6,7 @@ import { colors, fonts, spacing, typography } from '@/theme';
 
 import { Field, fieldStyles, type FieldProps } from './Field';
 import { SheetContext } from './Sheet';
+import { FocusedFieldContext } from './SheetScrollView';
 import { Text } from './Text';
 
 type InputHandle = Pick<TextInput, 'focus'> | null | undefined;
@@ -33,7 +34,9 @@ export function TextField({
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const handleRef = useRef<InputHandle>(null);
+  const boxRef = useRef<View>(null);
   const sheet = use(SheetContext);
+  const reportFocusedField = use(FocusedFieldContext);
   // A sheet follows the keyboard only for its own input component.
   const Input = sheet ? BottomSheetTextInput : TextInput;
 
@@ -46,6 +49,7 @@ export function TextField({
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <View
+        ref={boxRef}
         style={[
           fieldStyles.box,
           isFocused && fieldStyles.focused,
@@ -66,10 +70,12 @@ export function TextField({
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
           onFocus={(event) => {
             setIsFocused(true);
+            reportFocusedField?.(boxRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            reportFocusedField?.(null);
             onBlur?.(event);
           }}
           {...inputProps}
