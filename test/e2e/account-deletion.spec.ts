@@ -1,14 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { approveConsent, environment, expect, signIn, test } from './support';
+import { approveConsent, environment, expect, openTab, pressButton, signIn, test } from './support';
 
 const DELETION_NOTICE = 'Your account and all its data have been deleted.';
 
 async function deleteAccountInApp(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Delete everything' }).click();
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Delete everything');
   await page.getByLabel('Type DELETE to confirm').fill(' delete ');
-  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await pressButton(page, 'Delete for good');
 }
 
 test('Delete everything signs out, and the helper loses the bike', async ({
@@ -62,7 +62,7 @@ test.describe('without JavaScript', () => {
     await approveConsent(page, rider.athlete);
     await expect(page.getByText('You’re signed in as <b>x</b>')).toBeVisible();
     await page.getByLabel('Type DELETE to confirm').fill('DELETE');
-    await page.getByRole('button', { name: 'Delete everything' }).click();
+    await pressButton(page, 'Delete everything');
 
     await expect(page.getByRole('heading', { name: 'Your account is deleted' })).toBeVisible();
     await expect(rider.api.getAccount()).rejects.toThrow('401');

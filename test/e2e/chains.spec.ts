@@ -3,16 +3,20 @@ import { format } from 'date-fns/format';
 import { subHours } from 'date-fns/subHours';
 
 import type { NewChain } from '../../dev/sample-data/api-session';
-import { expect, getPastTimestamp, test, type Rider } from './support';
 import {
   chooseChainAction,
   closeSheetWith,
+  expect,
   getChainCard,
+  getPastTimestamp,
+  listDeliveredNotifications,
+  listScheduledNotifications,
   openChainsTab,
+  pickDate,
   pressButton,
-} from './support/chains';
-import { listDeliveredNotifications, listScheduledNotifications } from './support/notifications';
-import { pickDate } from './support/reminders';
+  test,
+  type Rider,
+} from './support';
 
 /** A Strava bike with Chain A fitted and Chain B on the shelf, both on a 300 km preset. */
 async function importRotation(rider: Rider, fittedChain: NewChain = {}, shelfChain: NewChain = {}) {

@@ -2,6 +2,9 @@ import {
   expect,
   expectDeliveredTitles,
   getBikeCard,
+  getButton,
+  openBike,
+  pressButton,
   pressSyncButton,
   signIn,
   test,
@@ -13,11 +16,11 @@ test('acceptance 1: a new account’s garage is empty and offers both add action
 }) => {
   await signIn(page, await strava.createAthlete({ firstName: 'Jo' }));
 
-  await page.getByRole('button', { name: 'Skip' }).click();
+  await pressButton(page, 'Skip');
 
   await expect(page.getByText('No bikes yet')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Import from Strava' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Add a bike by hand' })).toBeVisible();
+  await expect(getButton(page, 'Import from Strava')).toBeVisible();
+  await expect(getButton(page, 'Add a bike by hand')).toBeVisible();
 });
 
 test('acceptance 3: a synced 15 km ride takes a chain from 260 km to due', async ({
@@ -46,8 +49,8 @@ test('a wax is logged from the garage in two taps', async ({ page, rider }) => {
   });
   await signIn(page, rider.athlete);
 
-  await page.getByRole('button', { name: /^Log wax/ }).click();
-  await page.getByRole('button', { name: 'Save wax' }).click();
+  await pressButton(page, /^Log wax/);
+  await pressButton(page, 'Save wax');
 
   await expect(getBikeCard(page).getByText('0 / 300 km', { exact: true })).toBeVisible();
   await expect
@@ -57,21 +60,21 @@ test('a wax is logged from the garage in two taps', async ({ page, rider }) => {
 
 test('a bike is added by hand, renamed and deleted', async ({ page, rider }) => {
   await signIn(page, rider.athlete);
-  await page.getByRole('button', { name: 'Add a bike by hand' }).click();
+  await pressButton(page, 'Add a bike by hand');
   await page.getByLabel('Name', { exact: true }).fill('Tandem');
   await page.getByRole('radio', { name: 'Waxed' }).click();
-  await page.getByRole('button', { name: 'Save bike' }).click();
-  await page.getByRole('button', { name: /^Tandem/ }).click();
+  await pressButton(page, 'Save bike');
+  await openBike(page, 'Tandem');
 
-  await page.getByRole('button', { name: 'Bike options' }).click();
-  await page.getByRole('button', { name: 'Rename bike' }).click();
+  await pressButton(page, 'Bike options');
+  await pressButton(page, 'Rename bike');
   await page.getByLabel('Name', { exact: true }).fill('Cargo Bike');
-  await page.getByRole('button', { name: 'Save name' }).click();
+  await pressButton(page, 'Save name');
   await expect(page.getByRole('heading', { name: 'Cargo Bike' })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Bike options' }).click();
-  await page.getByRole('button', { name: 'Delete bike' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await pressButton(page, 'Bike options');
+  await pressButton(page, 'Delete bike');
+  await pressButton(page, 'Delete');
   await expect(page.getByText('No bikes yet')).toBeVisible();
   expect((await rider.api.getAccount()).bikeIds).toEqual([]);
 });

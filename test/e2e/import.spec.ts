@@ -1,4 +1,14 @@
-import { expect, getBikeCard, getPastTimestamp, pressSyncButton, signIn, test } from './support';
+import {
+  expect,
+  getBikeCard,
+  getButton,
+  getPastTimestamp,
+  openBike,
+  pressButton,
+  pressSyncButton,
+  signIn,
+  test,
+} from './support';
 
 test('acceptance 2: import needs a chain kind, and an oiled chain has a degrease counter', async ({
   page,
@@ -6,12 +16,12 @@ test('acceptance 2: import needs a chain kind, and an oiled chain has a degrease
 }) => {
   await signIn(page, await strava.createAthlete({ bikes: [{ name: 'Commuter' }] }));
   await page.getByRole('checkbox', { name: 'Commuter' }).click();
-  const saveButton = page.getByRole('button', { name: 'Add 1 bike' });
+  const saveButton = getButton(page, 'Add 1 bike');
   await expect(saveButton).toBeDisabled();
 
   await page.getByRole('radio', { name: 'Oiled' }).click();
   await saveButton.click();
-  await page.getByRole('button', { name: /^Commuter/ }).click();
+  await openBike(page, 'Commuter');
 
   await expect(page.getByRole('group', { name: 'Since degrease: 0 km' })).toBeVisible();
 });
@@ -35,13 +45,13 @@ test('rides from before an import are not added to its initial values', async ({
   }
   await rider.api.createPreset();
   await signIn(page, rider.athlete);
-  await page.getByRole('button', { name: 'Import from Strava' }).click();
+  await pressButton(page, 'Import from Strava');
   await page.getByRole('checkbox', { name: 'Road Bike' }).click();
   await page.getByRole('radio', { name: 'Waxed' }).click();
-  await page.getByRole('button', { name: /^Wax:/ }).click();
+  await pressButton(page, /^Wax:/);
   await page.getByRole('radio', { name: 'Hot wax' }).click();
   await page.getByLabel('Since last wax').fill('120');
-  await page.getByRole('button', { name: 'Add 1 bike' }).click();
+  await pressButton(page, 'Add 1 bike');
   await expect(getBikeCard(page)).toContainText('120 / 300 km');
   await rider.api.waitForStravaSync();
 
@@ -49,7 +59,7 @@ test('rides from before an import are not added to its initial values', async ({
   await pressSyncButton(page);
 
   await expect(getBikeCard(page)).toContainText('150 / 300 km');
-  await page.getByRole('button', { name: /^Road Bike/ }).click();
+  await openBike(page);
   await expect(page.getByText('4,030 km · Strava')).toBeVisible();
 });
 
@@ -61,11 +71,11 @@ test('a bike that is linked during import keeps its counter and gains Strava rid
   const bike = await rider.api.createBike({ chain: { distanceSinceApplyM: 100_000 } });
   await strava.addBike(rider.athlete.id, { name: 'Canyon', initialDistanceM: 900_000 });
   await signIn(page, rider.athlete);
-  await page.getByRole('button', { name: 'Import' }).click();
+  await pressButton(page, /^Import/);
   await page.getByRole('checkbox', { name: 'Canyon' }).click();
-  await page.getByRole('button', { name: /^Add as/ }).click();
-  await page.getByRole('button', { name: /^Link to Road Bike/ }).click();
-  await page.getByRole('button', { name: 'Add 1 bike' }).click();
+  await pressButton(page, /^Add as/);
+  await pressButton(page, /^Link to Road Bike/);
+  await pressButton(page, 'Add 1 bike');
   await expect(page.getByText('Imported 1 bike')).toBeVisible();
 
   await rider.addRide(await rider.api.getBike(bike.id), { distanceM: 30_000 });

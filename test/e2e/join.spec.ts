@@ -1,13 +1,24 @@
 import { readFile } from 'node:fs/promises';
 
-import { approveConsent, expect, openConsentPage, signIn, test } from './support';
-import { answerCameraPrompt, decodeQrCode, scanQrCode } from './support/qr-code';
-import { createSharedBike, getButton } from './support/sharing';
+import {
+  answerCameraPrompt,
+  approveConsent,
+  createSharedBike,
+  decodeQrCode,
+  expect,
+  getButton,
+  openBike,
+  openConsentPage,
+  pressButton,
+  scanQrCode,
+  signIn,
+  test,
+} from './support';
 
 async function openShareScreen(page, owner) {
   await signIn(page, owner.athlete);
-  await getButton(page, /^Road Bike/).click();
-  await getButton(page, 'Share bike').click();
+  await openBike(page);
+  await pressButton(page, 'Share bike');
   await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
 }
 
@@ -20,11 +31,11 @@ test('the rendered QR, decoded from a screenshot, joins the bike', async ({
   await rider.api.createBike();
   await openShareScreen(page, rider);
   await signIn(secondPage, secondRider.athlete);
-  await getButton(secondPage, /Join with their code/).click();
+  await pressButton(secondPage, /Join with their code/);
   await answerCameraPrompt(secondPage, 'accept');
 
   await scanQrCode(secondPage, await decodeQrCode(await page.screenshot()));
-  await getButton(secondPage, 'Confirm').click();
+  await pressButton(secondPage, 'Confirm');
 
   await expect(secondPage.getByRole('heading', { name: 'Road Bike' })).toBeVisible();
   await expect(getButton(page, 'Revoke Sam Okafor')).toBeVisible();
@@ -36,7 +47,7 @@ test('the sent QR image holds the join link', async ({ page, rider }) => {
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getButton(page, 'Send QR image').click(),
+    pressButton(page, 'Send QR image'),
   ]);
 
   const image = await readFile(await download.path());
@@ -53,8 +64,8 @@ test('the predecessor of a regenerated code matches no bike', async ({
   await openShareScreen(page, rider);
   await signIn(secondPage, secondRider.athlete);
 
-  await getButton(page, 'Regenerate').click();
-  await getButton(page, 'Regenerate code').click();
+  await pressButton(page, 'Regenerate');
+  await pressButton(page, 'Regenerate code');
   await expect(page.getByText('New code ready')).toBeVisible();
   await secondPage.goto(`/#join/${bike.shareCode}`);
 
@@ -66,7 +77,7 @@ test('the link of a joined bike leads to that bike', async ({ page, rider, secon
   await signIn(page, rider.athlete);
 
   await page.goto(`/#join/${bike.shareCode}`);
-  await getButton(page, 'Open bike').click();
+  await pressButton(page, 'Open bike');
 
   await expect(page.getByRole('heading', { name: 'Road Bike' })).toBeVisible();
 });
@@ -81,7 +92,7 @@ test('a link opens Join after the first sign-in of a new user, and only once', a
 
   await page.goto(`/#join/${bike.shareCode}`);
   await approveConsent(await openConsentPage(page), athlete);
-  await getButton(page, 'Confirm').click();
+  await pressButton(page, 'Confirm');
   await expect(page.getByRole('heading', { name: 'Road Bike' })).toBeVisible();
   await page.reload();
 

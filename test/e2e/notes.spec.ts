@@ -1,13 +1,21 @@
-import { expect, signIn, test } from './support';
-import { createSharedBike, getButton, getPendingTag, openTab } from './support/sharing';
+import {
+  createSharedBike,
+  expect,
+  getPendingTag,
+  openBike,
+  openTab,
+  pressButton,
+  signIn,
+  test,
+} from './support';
 
 async function saveNotesOffline(page, rider, text) {
   await signIn(page, rider.athlete);
-  await getButton(page, /^Road Bike/).click();
+  await openBike(page);
   await openTab(page, 'Notes');
   await page.context().setOffline(true);
   await page.getByLabel('Bike notes').fill(text);
-  await getButton(page, 'Save notes').click();
+  await pressButton(page, 'Save notes');
   await expect(getPendingTag(page)).toBeVisible();
 }
 
@@ -26,7 +34,7 @@ test('of two offline notes edits the last to arrive wins, and the other can be r
   await secondPage.context().setOffline(false);
 
   await expect(page.getByLabel('Bike notes')).toHaveValue('Seatpost 5 Nm');
-  await getButton(page, 'Notes changed by Sam Okafor').click();
+  await pressButton(page, 'Notes changed by Sam Okafor');
   await expect(page.getByRole('dialog')).toContainText('Saddle 742 mm');
   await expect(secondPage.getByLabel('Bike notes')).toHaveValue('Seatpost 5 Nm');
 });

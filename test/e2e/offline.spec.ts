@@ -1,9 +1,24 @@
 import type { Page } from '@playwright/test';
 
-import { checkScreen, environment, expect, signIn, test, type Rider } from './support';
-import { getBikeCard } from './support/garage';
-import { listDeliveredNotifications, setNotificationPermission } from './support/notifications';
-import { confirmRemoval, getEntry, openTimeline, requestRemoval } from './support/timeline';
+import {
+  checkScreen,
+  closeSheetWith,
+  confirmRemoval,
+  environment,
+  expect,
+  getBikeCard,
+  getEntry,
+  listDeliveredNotifications,
+  openBike,
+  openTab,
+  openTimeline,
+  pressButton,
+  requestRemoval,
+  setNotificationPermission,
+  signIn,
+  test,
+  type Rider,
+} from './support';
 
 const API_ROUTES = `${environment.apiUrl}/**`;
 const EVENTS_ROUTE = '**/v1/bikes/*/events';
@@ -33,26 +48,21 @@ async function restoreConnection(page: Page) {
   await page.context().setOffline(false);
 }
 
-async function submitSheet(page: Page, buttonName: string) {
-  await page.getByRole('button', { name: buttonName }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
-
 async function logWax(page: Page) {
-  await page.getByRole('button', { name: /^Log wax/ }).click();
-  await submitSheet(page, 'Save wax');
+  await pressButton(page, /^Log wax/);
+  await closeSheetWith(page, 'Save wax');
 }
 
 async function addDistance(page: Page, distance: string) {
-  await page.getByRole('button', { name: 'Add distance', exact: true }).click();
+  await pressButton(page, 'Add distance');
   await page.getByLabel('Distance', { exact: true }).fill(distance);
-  await submitSheet(page, 'Save distance');
+  await closeSheetWith(page, 'Save distance');
 }
 
 async function raiseFlag(page: Page, text: string) {
-  await page.getByRole('button', { name: 'Flag a problem' }).click();
+  await pressButton(page, 'Flag a problem');
   await page.getByLabel('What’s wrong?').fill(text);
-  await submitSheet(page, 'Raise flag');
+  await closeSheetWith(page, 'Raise flag');
 }
 
 test('a cold start shows everything before any request is answered', async ({ page, rider }) => {
@@ -69,10 +79,10 @@ test('a cold start shows everything before any request is answered', async ({ pa
   await expect(getBikeCard(page)).toContainText('265 / 300 km');
   await openTimeline(page);
   await expect(getEntry(page, 'Rode 45 km')).toBeVisible();
-  await page.getByRole('tab', { name: 'Notes' }).click();
+  await openTab(page, 'Notes');
   await expect(page.getByLabel('Bike notes')).toHaveValue('Saddle 74 cm');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('tab', { name: 'Presets' }).click();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Presets');
   await expect(page.getByText('Hot wax', { exact: true })).toBeVisible();
 });
 
@@ -83,14 +93,14 @@ test('offline writes survive a restart and arrive once, with their own times', a
 }) => {
   const { id: bikeId } = await createBike(rider);
   await signIn(page, rider.athlete);
-  await page.getByRole('button', { name: /^Road Bike/ }).click();
+  await openBike(page);
   await context.setOffline(true);
   const startMs = Date.now();
   await logWax(page);
   await raiseFlag(page, 'Rear brake rubs');
-  await page.getByRole('tab', { name: 'Notes' }).click();
+  await openTab(page, 'Notes');
   await page.getByLabel('Bike notes').fill('Saddle 74 cm');
-  await page.getByRole('button', { name: 'Save notes' }).click();
+  await pressButton(page, 'Save notes');
   await expect(page.getByText('Notes saved')).toBeVisible();
   const restartMs = Date.now();
 
@@ -116,7 +126,7 @@ test('a distance whose reply is lost is counted once', async ({ page, rider }) =
   const { id: bikeId } = await createBike(rider);
   await setNotificationPermission(page, 'granted');
   await signIn(page, rider.athlete);
-  await page.getByRole('button', { name: /^Road Bike/ }).click();
+  await openBike(page);
   const shownCounters = await page.evaluateHandle(() => {
     const counters = new Set<string | undefined>();
     const recordCounter = () => counters.add(/\d+(?=\s\/\s300)/.exec(document.body.innerText)?.[0]);
@@ -169,13 +179,13 @@ test('a revoked helper is told what was dropped, and their other write arrives',
   const ownBike = await createBike(helper, 'Commuter');
   await helper.api.joinBike(sharedBike);
   await signIn(page, helper.athlete);
-  await page.getByRole('button', { name: /^Road Bike/ }).click();
+  await openBike(page);
   await context.setOffline(true);
   await logWax(page);
   await addDistance(page, '12');
   await raiseFlag(page, 'Rear brake rubs');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: /^Commuter/ }).click();
+  await pressButton(page, 'Back');
+  await openBike(page, 'Commuter');
   await addDistance(page, '8');
 
   await rider.api.client.DELETE('/v1/bikes/{bikeId}/members/{userId}', {
@@ -186,8 +196,8 @@ test('a revoked helper is told what was dropped, and their other write arrives',
   const message = page.getByRole('alertdialog', { name: 'A bike has left your garage' });
   await expect(message).toContainText('• Waxed Chain A • Rode 12 km • Rear brake rubs');
   await checkScreen(page, 'lost-bike-dialog');
-  await message.getByRole('button', { name: 'OK' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(message, 'OK');
+  await pressButton(page, 'Back');
   await expect(page.getByTestId('bike-card')).toHaveText([/^Commuter/]);
   await expect.poll(async () => (await helper.api.getBike(ownBike.id)).odometerM).toBe(8000);
 });

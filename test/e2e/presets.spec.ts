@@ -1,11 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import { expect, signIn, test } from './support';
-
-async function savePreset(page: Page) {
-  await page.getByRole('button', { name: 'Save preset' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
+import { closeSheetWith, expect, openBike, openTab, pressButton, signIn, test } from './support';
 
 test('a 200 mi preset stores 321,869 m, also after it is saved untouched in km', async ({
   page,
@@ -13,20 +6,20 @@ test('a 200 mi preset stores 321,869 m, also after it is saved untouched in km',
 }) => {
   await rider.api.client.PATCH('/v1/me', { body: { unit: 'mi' } });
   await signIn(page, rider.athlete);
-  await page.getByRole('tab', { name: 'Presets' }).click();
+  await openTab(page, 'Presets');
 
-  await page.getByRole('button', { name: 'New preset' }).click();
+  await pressButton(page, 'New preset');
   await expect(page.getByLabel('Name', { exact: true })).toBeFocused();
   await page.getByLabel('Name', { exact: true }).fill('Race wax');
   await page.getByLabel('Reapply every').fill('200');
-  await savePreset(page);
+  await closeSheetWith(page, 'Save preset');
   expect((await rider.api.getAccount()).presets).toMatchObject([{ intervalM: 321_869 }]);
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('radio', { name: 'Kilometres' }).click();
-  await page.getByRole('tab', { name: 'Presets' }).click();
-  await page.getByRole('button', { name: /^Race wax.*322/ }).click();
-  await savePreset(page);
+  await openTab(page, 'Presets');
+  await pressButton(page, /^Race wax.*322/);
+  await closeSheetWith(page, 'Save preset');
   expect((await rider.api.getAccount()).presets).toMatchObject([{ intervalM: 321_869 }]);
 });
 
@@ -37,16 +30,16 @@ test('a typed distance of 622 mi states the limit in miles, and 621 mi is stored
   await rider.api.client.PATCH('/v1/me', { body: { unit: 'mi' } });
   const bike = await rider.api.createBike();
   await signIn(page, rider.athlete);
-  await page.getByRole('button', { name: /^Road Bike/ }).click();
-  await page.getByRole('button', { name: 'Add distance', exact: true }).click();
+  await openBike(page);
+  await pressButton(page, 'Add distance');
   const sheet = page.getByRole('dialog', { name: 'Add distance' });
 
   await sheet.getByLabel('Distance', { exact: true }).fill('622');
-  await sheet.getByRole('button', { name: 'Save distance' }).click();
+  await pressButton(sheet, 'Save distance');
   await expect(sheet.getByText('Enter a distance up to 621 mi')).toBeVisible();
 
   await sheet.getByLabel('Distance', { exact: true }).fill('621');
-  await sheet.getByRole('button', { name: 'Save distance' }).click();
+  await pressButton(sheet, 'Save distance');
   await expect.poll(async () => (await rider.api.getBike(bike.id)).odometerM).toBe(999_403);
 });
 
@@ -63,12 +56,12 @@ test('changing a preset from 300 to 250 km makes a chain at 240 km due, for its 
   await expect(secondPage.getByText('240 / 300 km')).toBeVisible();
   await signIn(page, rider.athlete);
 
-  await page.getByRole('tab', { name: 'Presets' }).click();
-  await page.getByRole('button', { name: /^Hot wax/ }).click();
+  await openTab(page, 'Presets');
+  await pressButton(page, /^Hot wax/);
   await page.getByLabel('Reapply every').fill('250');
-  await savePreset(page);
+  await closeSheetWith(page, 'Save preset');
 
-  await page.getByRole('tab', { name: 'Garage' }).click();
+  await openTab(page, 'Garage');
   await expect(page.getByText('Wax due', { exact: true })).toBeVisible();
   await expect(secondPage.getByText('Wax due', { exact: true })).toBeVisible();
 });
@@ -76,13 +69,13 @@ test('changing a preset from 300 to 250 km makes a chain at 240 km due, for its 
 test('a product found from the Log sheet becomes the chain’s preset', async ({ page, rider }) => {
   await rider.api.createBike({ chain: { kind: 'oil' } });
   await signIn(page, rider.athlete);
-  await page.getByRole('button', { name: /^Log oil/ }).click();
+  await pressButton(page, /^Log oil/);
 
-  await page.getByRole('button', { name: 'Lube: Choose' }).click();
-  await page.getByRole('button', { name: 'Search the catalogue' }).click();
+  await pressButton(page, 'Lube: Choose');
+  await pressButton(page, /^Search the catalogue/);
   await page.getByLabel('Brand or product').fill('Zéfal');
-  await page.getByRole('button', { name: /^Dry Lube Zefal/ }).click();
-  await page.getByRole('button', { name: 'Save oil' }).click();
+  await pressButton(page, /^Dry Lube Zefal/);
+  await pressButton(page, 'Save oil');
 
   await expect(page.getByText('0 / 150 km')).toBeVisible();
   expect((await rider.api.getAccount()).presets).toMatchObject([

@@ -5,20 +5,18 @@ import {
   expect,
   expectDeliveredTitles,
   getBikeCard,
+  getButton,
   getPastTimestamp,
   getReminderCard,
   listScheduledNotifications,
   openReminder,
   openReminders,
+  openTab,
   pickDate,
+  pressButton,
   test,
   type Rider,
 } from './support';
-import { openTab } from './support/sharing';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 /** Presses a button that queues a write, and waits for the server's response to it. */
 async function submitWrite(page: Page, buttonName: string) {
@@ -125,9 +123,7 @@ test('a deleted reminder’s check stays readable on the timeline', async ({ pag
 
   await expect(page.getByText('No reminders yet')).toBeVisible();
   await openTab(page, 'Timeline');
-  await expect(page.getByRole('button', { name: /^Checked tire wear/ })).toContainText(
-    'New rear tire',
-  );
+  await expect(getButton(page, /^Checked tire wear/)).toContainText('New rear tire');
 });
 
 test('a check entered 19 days and 400 km late counts from its own date', async ({

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-import { expect, signIn, test } from './support';
+import { expect, getButton, openTab, pressButton, signIn, test } from './support';
 
 /** The browser's stand-in for the share sheet downloads the file. */
 async function readSharedFile(button: Locator) {
@@ -17,10 +17,10 @@ test('acceptance 12: after switching to miles, a 16.09 km counter shows 10.0 mi'
   await signIn(page, rider.athlete);
   await expect(page.getByText('16.1 km since wax')).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('radio', { name: 'Miles' }).click();
 
-  await page.getByRole('tab', { name: 'Garage' }).click();
+  await openTab(page, 'Garage');
   await expect(page.getByText('10.0 mi since wax')).toBeVisible();
   await expect.poll(async () => (await rider.api.getAccount()).user.unit).toBe('mi');
 });
@@ -28,9 +28,9 @@ test('acceptance 12: after switching to miles, a 16.09 km counter shows 10.0 mi'
 test('Export my data shares the account as JSON', async ({ page, rider }) => {
   await rider.api.createBike({ name: 'Road Bike' });
   await signIn(page, rider.athlete);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
 
-  const json = await readSharedFile(page.getByRole('button', { name: 'Export my data' }));
+  const json = await readSharedFile(getButton(page, /^Export my data/));
 
   expect(JSON.parse(json)).toMatchObject({
     user: { displayName: 'Alex Rivera' },
@@ -42,9 +42,9 @@ test('the service history is CSV in which a formula stays text', async ({ page, 
   const bike = await rider.api.createBike({ name: 'Road Bike' });
   await rider.api.raiseFlag(bike.id, '=1+1');
   await signIn(page, rider.athlete);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
 
-  await page.getByRole('button', { name: 'Export service history' }).click();
+  await pressButton(page, /^Export service history/);
   const csv = await readSharedFile(
     page.getByRole('dialog').getByRole('button', { name: 'Road Bike' }),
   );

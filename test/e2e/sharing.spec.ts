@@ -1,5 +1,14 @@
-import { expect, listDeliveredNotifications, signIn, test } from './support';
-import { createSharedBike, getButton, openTab } from './support/sharing';
+import {
+  createSharedBike,
+  expect,
+  getButton,
+  listDeliveredNotifications,
+  openBike,
+  openTab,
+  pressButton,
+  signIn,
+  test,
+} from './support';
 
 async function toggleMute(page, name) {
   await openTab(page, 'Settings');
@@ -10,9 +19,9 @@ async function toggleMute(page, name) {
 }
 
 async function raiseFlag(page, text) {
-  await getButton(page, 'Flag a problem').click();
+  await pressButton(page, 'Flag a problem');
   await page.getByLabel('What’s wrong?').fill(text);
-  await Promise.all([page.waitForResponse('**/flags'), getButton(page, 'Raise flag').click()]);
+  await Promise.all([page.waitForResponse('**/flags'), pressButton(page, 'Raise flag')]);
 }
 
 test('acceptance 7: a helper joins with a lowercase code, and their wax shows under their name', async ({
@@ -25,17 +34,17 @@ test('acceptance 7: a helper joins with a lowercase code, and their wax shows un
   const code = bike.shareCode.toLowerCase();
   await signIn(secondPage, secondRider.athlete);
 
-  await getButton(secondPage, /Join with their code/).click();
+  await pressButton(secondPage, /Join with their code/);
   await secondPage
     .getByLabel('Share code')
     .pressSequentially(` ${code.slice(0, 3)}-${code.slice(3)} `);
-  await getButton(secondPage, 'Confirm').click();
+  await pressButton(secondPage, 'Confirm');
   await expect(secondPage.getByRole('heading', { name: 'Road Bike' })).toBeVisible();
-  await getButton(secondPage, /^Log wax/).click();
-  await getButton(secondPage, 'Save wax').click();
+  await pressButton(secondPage, /^Log wax/);
+  await pressButton(secondPage, 'Save wax');
 
   await signIn(page, rider.athlete);
-  await getButton(page, /^Road Bike/).click();
+  await openBike(page);
   await openTab(page, 'Timeline');
   await expect(getButton(page, /Waxed.*Sam Okafor/)).toBeVisible();
 });
@@ -49,16 +58,16 @@ test('acceptance 8: a revoked helper loses the bike, and their entries keep thei
   const bike = await createSharedBike(rider, [secondRider]);
   await secondRider.api.logEvent(bike.id, { kind: 'wax', chainId: bike.chains[0].id });
   await signIn(secondPage, secondRider.athlete);
-  await getButton(secondPage, /^Road Bike/).click();
+  await openBike(secondPage);
   await signIn(page, rider.athlete);
-  await getButton(page, /^Road Bike/).click();
+  await openBike(page);
 
-  await getButton(page, 'Share bike').click();
-  await getButton(page, 'Revoke Sam Okafor').click();
-  await getButton(page, 'Revoke access').click();
+  await pressButton(page, 'Share bike');
+  await pressButton(page, 'Revoke Sam Okafor');
+  await pressButton(page, 'Revoke access');
 
   await expect(secondPage.getByText('No bikes yet')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await openTab(page, 'Timeline');
   await expect(getButton(page, /Waxed.*Sam Okafor/)).toBeVisible();
 });
@@ -71,7 +80,7 @@ test('acceptance 9: a muted person’s flag shows on the card, and never alerts'
 }) => {
   await createSharedBike(rider, [secondRider]);
   await signIn(page, rider.athlete);
-  await getButton(page, /^Road Bike/).click();
+  await openBike(page);
   await signIn(secondPage, secondRider.athlete);
 
   await toggleMute(secondPage, 'Alex Rivera');
@@ -96,15 +105,15 @@ test('acceptance 10: a nickname shows only to the person who set it', async ({
 }) => {
   await createSharedBike(rider, [secondRider]);
   await signIn(secondPage, secondRider.athlete);
-  await getButton(secondPage, /^Road Bike/).click();
+  await openBike(secondPage);
 
-  await getButton(secondPage, 'Set a nickname').click();
+  await pressButton(secondPage, 'Set a nickname');
   await secondPage.getByRole('textbox', { name: 'Nickname' }).fill('Red one');
-  await getButton(secondPage, 'Save nickname').click();
+  await pressButton(secondPage, 'Save nickname');
 
   await expect(secondPage.getByRole('heading', { name: 'Red one (Road Bike)' })).toBeVisible();
   await signIn(page, rider.athlete);
-  await getButton(page, /^Road Bike/).click();
+  await openBike(page);
   await expect(page.getByRole('heading', { name: 'Road Bike', exact: true })).toBeVisible();
   await expect(page.getByText('Red one')).toHaveCount(0);
 });
@@ -119,7 +128,7 @@ test('a helper’s wax appears on the owner’s open screen without a refresh', 
     page.waitForEvent('console', (message) => message.text() === 'push: connected'),
     signIn(page, rider.athlete),
   ]);
-  await getButton(page, /^Road Bike/).click();
+  await openBike(page);
   await openTab(page, 'Timeline');
 
   await secondRider.api.logEvent(bike.id, { kind: 'wax', chainId: bike.chains[0].id });
@@ -144,19 +153,19 @@ test('two people with the same name stay separate in mutes, the timeline and mem
   const otherSamRow = page.getByRole('group', { name: 'Owns Town Bike' });
 
   await otherSamRow.getByRole('switch').click();
-  await getButton(otherSamRow, /^Nickname/).click();
+  await pressButton(otherSamRow, /^Nickname/);
   await page.getByRole('textbox', { name: 'Nickname' }).fill('Shop');
-  await getButton(page, 'Save nickname').click();
+  await pressButton(page, 'Save nickname');
 
   await expect(otherSamRow).toContainText('Shop (Sam Okafor)');
   await expect(otherSamRow.getByRole('switch')).toBeChecked();
   await expect(samRow.getByRole('switch')).not.toBeChecked();
   await openTab(page, 'Garage');
-  await getButton(page, /^Road Bike/).click();
+  await openBike(page);
   await openTab(page, 'Timeline');
   await expect(getButton(page, /42 km.*Shop \(Sam Okafor\)/)).toBeVisible();
   await expect(getButton(page, /Waxed.*Sam Okafor/)).not.toContainText('Shop');
-  await getButton(page, 'Share bike').click();
+  await pressButton(page, 'Share bike');
   await expect(getButton(page, 'Revoke Sam Okafor')).toBeVisible();
   await expect(getButton(page, 'Revoke Shop (Sam Okafor)')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import {
   endRateLimitPause,
   expect,
   getBikeCard,
+  getButton,
   openConsentPage,
   pressSyncButton,
   signIn,
@@ -79,7 +80,7 @@ test('a private ride counts once its permission is given', async ({ page, rider 
   await expect(page.getByText('No permission to see your Strava rides')).toBeVisible();
   await rider.addRide(bike, { distanceM: 30_000, isPrivate: true });
 
-  const consentPage = await openConsentPage(page, page.getByRole('button', { name: 'Ask again' }));
+  const consentPage = await openConsentPage(page, getButton(page, 'Ask again'));
   await approveConsent(consentPage, rider.athlete);
 
   await expect(getBikeCard(page)).toContainText('130 / 300 km');
@@ -91,7 +92,7 @@ test('import lists the bikes once the profile permission is given', async ({ pag
   await signIn(page, athlete, ['profile:read_all']);
   await expect(page.getByText('No permission to see your Strava profile')).toBeVisible();
 
-  const consentPage = await openConsentPage(page, page.getByRole('button', { name: 'Ask again' }));
+  const consentPage = await openConsentPage(page, getButton(page, 'Ask again'));
   await approveConsent(consentPage, athlete);
 
   await expect(page.getByRole('checkbox', { name: 'Commuter' })).toBeVisible();
@@ -105,7 +106,7 @@ test('Reconnect counts the rides since access was withdrawn', async ({ page, rid
   await pressSyncButton(page);
   await expect(getBikeCard(page)).toContainText('Distance has stopped updating');
 
-  const consentPage = await openConsentPage(page, page.getByRole('button', { name: 'Reconnect' }));
+  const consentPage = await openConsentPage(page, getButton(page, 'Reconnect'));
   await approveConsent(consentPage, rider.athlete);
 
   await expect(getBikeCard(page)).toContainText('130 / 300 km');

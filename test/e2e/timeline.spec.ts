@@ -1,14 +1,23 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getPastTimestamp, signIn, test, type Rider } from './support';
 import {
   confirmRemoval,
+  expect,
+  getButton,
   getEntry,
+  getPastTimestamp,
+  openBike,
+  openTab,
   openTimeline,
+  pickDate,
+  pressButton,
   requestRemoval,
   scrollUntilVisible,
+  signIn,
   swipeEntry,
-} from './support/timeline';
+  test,
+  type Rider,
+} from './support';
 
 async function importBike(rider: Rider, distanceSinceApplyM: number) {
   const { id: presetId } = await rider.api.createPreset();
@@ -19,7 +28,7 @@ async function importBike(rider: Rider, distanceSinceApplyM: number) {
 }
 
 async function expectFittedChain(page: Page, counter: string, splitCount: number) {
-  await page.getByRole('tab', { name: 'Chains' }).click();
+  await openTab(page, 'Chains');
   await expect(page.getByText(counter, { exact: true }).filter({ visible: true })).toBeVisible();
   await expect(page.getByRole('group', { name: `Quick link splits: ${splitCount}` })).toBeVisible();
 }
@@ -30,16 +39,16 @@ test('acceptance 6: removing a log restores the counter and the split count', as
 }) => {
   await importBike(rider, 275_000);
   await signIn(page, rider.athlete);
-  await page.getByRole('button', { name: /^Road Bike/ }).click();
-  await page.getByRole('button', { name: /^Log wax/ }).click();
+  await openBike(page);
+  await pressButton(page, /^Log wax/);
   await page.getByRole('checkbox', { name: /Quick link split/ }).click();
-  await page.getByRole('button', { name: 'Save wax' }).click();
+  await pressButton(page, 'Save wax');
   await expectFittedChain(page, '0 / 300 km', 4);
 
-  await page.getByRole('tab', { name: 'Timeline' }).click();
-  await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden();
+  await openTab(page, 'Timeline');
+  await expect(getButton(page, 'Undo')).toBeHidden();
   await swipeEntry(getEntry(page, 'Waxed Chain A'));
-  await page.getByRole('button', { name: 'Remove: Waxed Chain A' }).click();
+  await pressButton(page, 'Remove: Waxed Chain A');
   await confirmRemoval(page);
 
   await expect(page.getByText('Nothing logged yet')).toBeVisible();
@@ -56,10 +65,9 @@ test('a backdated wax keeps the later rides and shows the odometer of its day', 
   await rider.addRide(bike, { distanceM: 40_000, startAt: getPastTimestamp(1) });
   await signIn(page, rider.athlete);
 
-  await page.getByRole('button', { name: /^Log wax/ }).click();
-  await page.getByRole('button', { name: /^When, date/ }).click();
-  await page.locator('input[type=date]').fill(getPastTimestamp(3).slice(0, 10));
-  await page.getByRole('button', { name: 'Save wax' }).click();
+  await pressButton(page, /^Log wax/);
+  await pickDate(page, 'When', getPastTimestamp(3));
+  await pressButton(page, 'Save wax');
 
   await openTimeline(page);
   await expect(getEntry(page, 'Waxed Chain A')).toContainText('4,100 km');
@@ -81,8 +89,8 @@ test('a wax is removed after the later one that the app names, and leaves 315 km
 
   await requestRemoval(waxEntries.last());
   await expect(page.getByRole('alertdialog')).toContainText(/“Waxed Chain A” \(.+, 18:20\)/);
-  await page.getByRole('button', { name: 'Go to that entry' }).click();
-  await page.getByRole('button', { name: 'Remove entry' }).click();
+  await pressButton(page, 'Go to that entry');
+  await pressButton(page, 'Remove entry');
   await confirmRemoval(page);
   await expect(waxEntries).toHaveCount(1);
   await requestRemoval(waxEntries);

@@ -1,11 +1,15 @@
-import { checkScreen, expect, getPastTimestamp, test, type Rider } from '../support';
 import {
+  checkScreen,
   chooseChainAction,
   closeSheetWith,
+  expect,
   getChainCard,
+  getPastTimestamp,
   openChainsTab,
   pressButton,
-} from '../support/chains';
+  test,
+  type Rider,
+} from '../support';
 
 const WEEKLY_DISTANCES_KM = [142, 186, 96, 230, 204, 60, 172, 248, 188, 120];
 const LONG_BIKE_NAME = 'Specialized S-Works Tarmac SL8 Dura-Ace Di2 Team Replica 56c';
@@ -177,7 +181,7 @@ test('a helper’s view of an oiled chain', async ({ page, context, rider, secon
   await api.logEvent(bike.id, { kind: 'ride', distanceM: 96_000, at: getPastTimestamp(2) });
   await api.raiseFlag(bike.id, 'Front tire loses air');
   await rider.api.joinBike(bike);
-  await openChainsTab(page, rider, /^Town Bike/);
+  await openChainsTab(page, rider, 'Town Bike');
   await checkScreen(page, 'chains-oiled');
 
   await pressButton(page, 'Log degrease');
@@ -222,7 +226,7 @@ test('twelve chains with long names', async ({ page, rider }) => {
     totalDistanceM: 6_400_000,
   });
   await api.logEvent(bike.id, { kind: 'retire', chainId: retiredChain.id });
-  await openChainsTab(page, rider, /^The fast one/);
+  await openChainsTab(page, rider, 'The fast one');
   await checkScreen(page, 'chains-long');
 
   await pressButton(page, 'Log wax');

@@ -1,5 +1,4 @@
-import { checkScreen, expect, signIn, test } from '../support';
-import { createSharedBike, getButton } from '../support/sharing';
+import { checkScreen, createSharedBike, expect, getButton, signIn, test } from '../support';
 
 const LONG_TEXT =
   'The rear brake rubs when standing on the pedals, and the lever pulls almost to the bar after a long descent. It may need a bleed as well as new pads.';

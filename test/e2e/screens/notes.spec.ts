@@ -1,5 +1,13 @@
-import { checkScreen, expect, signIn, test } from '../support';
-import { createSharedBike, getButton, getPendingTag, openTab } from '../support/sharing';
+import {
+  checkScreen,
+  createSharedBike,
+  expect,
+  getButton,
+  getPendingTag,
+  openTab,
+  signIn,
+  test,
+} from '../support';
 
 const NOTES = 'Saddle height 742 mm\nTires 30 mm: 58 front, 61 rear\nChain length 114 links';
 const HELPER_NOTES = `${NOTES}\n\nSeatpost clamp is 5 Nm, no more.\nSpare hanger is in the blue drawer.`;

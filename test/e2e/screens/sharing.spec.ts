@@ -1,6 +1,14 @@
-import { checkScreen, expect, signIn, test } from '../support';
-import { answerCameraPrompt, scanQrCode } from '../support/qr-code';
-import { createSharedBike, getButton, openTab } from '../support/sharing';
+import {
+  answerCameraPrompt,
+  checkScreen,
+  createSharedBike,
+  expect,
+  getButton,
+  openTab,
+  scanQrCode,
+  signIn,
+  test,
+} from '../support';
 
 const LONG_NAME = 'Specialized S-Works Tarmac SL8 Dura-Ace Di2 Team Replica 56c';
 const LONG_NICKNAME = 'The fast red one with the deep wheels on';

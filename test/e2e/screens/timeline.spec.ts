@@ -1,14 +1,19 @@
 import type { Route } from '@playwright/test';
 
-import { checkScreen, expect, getPastTimestamp, signIn, test, type Rider } from '../support';
 import {
+  checkScreen,
   confirmRemoval,
+  expect,
   getEntry,
+  getPastTimestamp,
   openTimeline,
   requestRemoval,
   scrollUntilVisible,
+  signIn,
   swipeEntry,
-} from '../support/timeline';
+  test,
+  type Rider,
+} from '../support';
 
 async function createHistory({ api }: Rider, secondRider: Rider) {
   const { id: presetId } = await api.createPreset();

@@ -1,17 +1,15 @@
 export { expect } from '@playwright/test';
 
 export { getPastTimestamp } from '../../../dev/sample-data/dates';
-export { checkScreen } from './check-screen';
-export { endRateLimitPause, environment, test } from './fixtures';
-export { getBikeCard, pressSyncButton } from './garage';
-export {
-  expectDeliveredTitles,
-  launchFromNotification,
-  listDeliveredNotifications,
-  listScheduledNotifications,
-  setNotificationPermission,
-  tapNotification,
-} from './notifications';
-export type { Rider } from './rider';
-export { approveConsent, openConsentPage, signIn } from './sign-in';
-export { getReminderCard, openReminder, openReminders, pickDate } from './reminders';
+export * from './chains';
+export * from './check-screen';
+export * from './controls';
+export * from './fixtures';
+export * from './garage';
+export * from './notifications';
+export * from './qr-code';
+export * from './reminders';
+export * from './rider';
+export * from './sharing';
+export * from './sign-in';
+export * from './timeline';

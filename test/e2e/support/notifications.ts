@@ -25,10 +25,6 @@ export async function expectDeliveredTitles(page: Page, titles: string[]): Promi
     .toEqual(titles);
 }
 
-export async function tapNotification(page: Page, { target }: StoredNotification): Promise<void> {
-  await page.evaluate((tapped) => window.notificationCentre.tapNotification(tapped), target);
-}
-
 /** Restarts the app as a tap does when the app is closed. */
 export async function launchFromNotification(
   page: Page,

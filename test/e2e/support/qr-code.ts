@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
+import { pressButton } from './controls';
+
 /** Returns the text of the QR code in a PNG. */
 export async function decodeQrCode(image: Buffer): Promise<string> {
   // By default the library downloads its WebAssembly module.
@@ -16,10 +18,10 @@ export async function decodeQrCode(image: Buffer): Promise<string> {
 /** Answers the camera's permission prompt on the Join screen. */
 export async function answerCameraPrompt(page: Page, answer: 'accept' | 'dismiss'): Promise<void> {
   page.once('dialog', (dialog) => dialog[answer]());
-  await page.getByRole('button', { name: 'Scan a QR code' }).click();
+  await pressButton(page, 'Scan a QR code');
 }
 
 export async function scanQrCode(page: Page, text: string): Promise<void> {
   page.once('dialog', (dialog) => dialog.accept(text));
-  await page.getByRole('button', { name: 'Simulate a scan' }).click();
+  await pressButton(page, 'Simulate a scan');
 }

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Athlete } from '../../../dev/fake-strava/state';
+import { getButton } from './controls';
 
 /** Opens the app and signs in through its Sign-in screen and the consent page. */
 export async function signIn(
@@ -30,5 +31,5 @@ export async function approveConsent(
 }
 
 function getSignInButton(page: Page) {
-  return page.getByRole('button', { name: 'Continue with Strava' });
+  return getButton(page, 'Continue with Strava');
 }

@@ -1,8 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-export async function openTimeline(page: Page, bikeName: RegExp = /^Road Bike/): Promise<void> {
-  await page.getByRole('button', { name: bikeName }).click();
-  await page.getByRole('tab', { name: 'Timeline' }).click();
+import { openTab, pressButton } from './controls';
+import { openBike } from './garage';
+
+export async function openTimeline(page: Page): Promise<void> {
+  await openBike(page);
+  await openTab(page, 'Timeline');
 }
 
 /** The rows whose text starts with `title`, newest first. */
@@ -29,7 +32,7 @@ export async function requestRemoval(entry: Locator): Promise<void> {
 
 export async function confirmRemoval(page: Page): Promise<void> {
   const dialog = page.getByRole('alertdialog', { name: 'Remove this entry?' });
-  await dialog.getByRole('button', { name: 'Remove' }).click();
+  await pressButton(dialog, 'Remove');
   await expect(dialog).toBeHidden();
 }
 
