@@ -100,6 +100,10 @@ export class InMemoryServer {
     return this.requests.filter((request) => request.route === route);
   }
 
+  listRequestBodies(route: Route): RecordedRequest['body'][] {
+    return this.listRequests(route).map(({ body }) => body);
+  }
+
   /** Adds or replaces a bike, with a new revision so that the next sync returns it. */
   storeBike(bike: Bike): Bike {
     const previousRevision = this.bikes.find(({ id }) => id === bike.id)?.revision ?? 0;

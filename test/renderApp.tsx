@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import type { Account, Bike } from '@/api/types';
 import { App } from '@/App';
@@ -14,7 +14,8 @@ export async function renderApp({ bikes, account }: { bikes?: Bike[]; account?: 
   const services = createFakeServices(server);
   const { engine } = await startSession(services);
   await launchApp(services);
-  return { server, services, engine };
+  const listSentEvents = () => server.listRequestBodies('POST /v1/bikes/{bikeId}/events');
+  return { server, services, engine, listSentEvents };
 }
 
 export async function launchApp(services: AppServices) {
@@ -38,4 +39,9 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export async function enterText(label: string | RegExp, text: string) {
   await userEvent.paste(screen.getByLabelText(label), text);
+}
+
+export async function pickDate(fieldLabel: string, date: Date) {
+  await pressControl(new RegExp(`^${fieldLabel}, date`));
+  fireEvent(screen.getByTestId('date-picker'), 'change', date);
 }

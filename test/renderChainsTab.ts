@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import type { Account, Bike, Chain } from '@/api/types';
 
@@ -8,11 +8,7 @@ import { pressControl, renderApp } from './renderApp';
 export async function renderChainsTab(bike: Bike, account?: Account) {
   const app = await renderApp({ bikes: [bike], account });
   await pressControl(/^Road Bike/);
-  return {
-    ...app,
-    listSentEvents: () =>
-      app.server.listRequests('POST /v1/bikes/{bikeId}/events').map(({ body }) => body),
-  };
+  return app;
 }
 
 /** `buildShelfChain('B')` is a Ready "Chain B" with the id `chain-b`. */
@@ -28,9 +24,4 @@ export function buildShelfChain(suffix: string, overrides: Partial<Chain> = {}):
 /** Queries inside the card or sheet with this label. */
 export function getRegion(label: string) {
   return within(screen.getByLabelText(label));
-}
-
-export async function pickDate(date: Date) {
-  await pressControl('When, date: Today');
-  fireEvent(screen.getByTestId('date-picker'), 'change', date);
 }

@@ -23,8 +23,6 @@ export async function renderReminders(bike: Bike, account?: Account) {
   await pressControl(/^Reminders/, 'tab');
   return {
     ...app,
-    listSavedReminders: () => server.listRequests(SAVE_REMINDER_ROUTE).map(({ body }) => body),
-    listSentEvents: () =>
-      server.listRequests('POST /v1/bikes/{bikeId}/events').map(({ body }) => body),
+    listSavedReminders: () => server.listRequestBodies(SAVE_REMINDER_ROUTE),
   };
 }

@@ -32,7 +32,7 @@ export function createStravaError(name: keyof typeof ERRORS): HTTPException {
   return new HTTPException(status, { res });
 }
 
-/** The answer of Strava's proxy during an outage: HTML, not the JSON envelope. */
+/** The response of Strava's proxy during an outage: HTML, not the JSON envelope. */
 export function createOutageError(): HTTPException {
   const res = new Response('<html><body><h1>Temporarily unavailable</h1></body></html>', {
     headers: { 'Content-Type': 'text/html' },

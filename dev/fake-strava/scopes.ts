@@ -1,4 +1,4 @@
-/** Part of every grant; the athlete cannot untick it. */
+/** Part of every grant; the athlete cannot deselect it. */
 export const REQUIRED_SCOPE = 'read';
 
 export const SCOPE_DESCRIPTIONS = new Map([

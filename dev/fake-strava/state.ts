@@ -54,7 +54,7 @@ export interface Faults {
   isOverAthleteCapacity: boolean;
   /** Caps a listing page below the requested `per_page`. */
   maxPageSize: number | null;
-  /** The listing page that answers with an HTML error. */
+  /** The listing page that responds with an HTML error. */
   failingPageNumber: number | null;
   /** Replaces the six-hour lifetime. At 3,600 or less, every refresh rotates both tokens. */
   accessTokenLifetimeSeconds: number | null;

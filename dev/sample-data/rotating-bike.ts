@@ -1,4 +1,4 @@
-// A Strava bike whose waxed chains take turns.
+// A Strava bike whose waxed chains are rotated.
 
 import type { StravaControlClient } from '../fake-strava/control-client';
 import type { ApiSession, Bike, NewChain } from './api-session';

@@ -35,7 +35,7 @@ export function getServerCommand(environment: Environment): Command {
   };
 }
 
-/** Waits until the server answers, then subscribes it to the fake Strava's events. */
+/** Waits until the server responds, then subscribes it to the fake Strava's events. */
 export async function subscribeWebhook(
   { apiUrl, stravaUrl }: Environment,
   signal: AbortSignal,

@@ -60,10 +60,10 @@ export async function superviseCommands(
 
 /** Has no timeout, because the first build of the server takes minutes. */
 export async function waitForUrl(url: string, signal: AbortSignal): Promise<void> {
-  async function isAnswering(): Promise<boolean> {
+  async function isResponding(): Promise<boolean> {
     signal.throwIfAborted();
     const response = await fetch(url).catch(() => null);
     return response?.ok ?? false;
   }
-  await pWaitFor(isAnswering, { interval: POLL_INTERVAL_MS });
+  await pWaitFor(isResponding, { interval: POLL_INTERVAL_MS });
 }

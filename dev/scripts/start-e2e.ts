@@ -26,7 +26,7 @@ runScript(async () => {
       prepareWebExport(apiUrl),
       subscribeWebhook(environment, signal),
     ]);
-    // Playwright starts the tests once the app answers, so the app listens last.
+    // Playwright starts the tests once the app responds, so the app listens last.
     const appServer = createServer(sirv(siteDirectory, { single: true, dotfiles: true }));
     await once(appServer.listen({ host, port: appPort, signal }), 'listening');
   }).finally(fakeStrava.close);

@@ -9,7 +9,7 @@ export type RequestErrorCode = Schemas['ErrorCode'] | 'network' | 'unexpected';
 export class RequestError extends Error {
   constructor(
     readonly code: RequestErrorCode,
-    /** Null unless the API itself answered. */
+    /** Null unless the API itself responded. */
     readonly status: number | null,
     message: string,
   ) {
@@ -34,7 +34,7 @@ export function describeErrorCode(code: RequestErrorCode): string {
   return t(code in errorMessages ? `errors.${code}` : 'errors.unexpected');
 }
 
-/** Returns the user's words for any thrown value. */
+/** Returns the user-facing message for any thrown value. */
 export function describeError(error: unknown): string {
   if (error instanceof StorageError) return t('errors.storage');
   return describeErrorCode(getErrorCode(error));

@@ -1,5 +1,5 @@
-// A captive portal or a proxy can answer 200 with a body of its own. A body that replaces cached
-// data or takes a write out of the queue must therefore have the expected outline.
+// A captive portal or a proxy can return 200 with a body of its own. A body that replaces cached
+// data or dequeues a write must therefore have the expected structure.
 
 import { z } from 'zod';
 

@@ -12,7 +12,7 @@ export interface SheetAction {
   description?: string;
   isCritical?: boolean;
   isHidden?: boolean;
-  /** Disables the action and says why. */
+  /** Disables the action, and is shown as its description. */
   disabledReason?: string;
 }
 

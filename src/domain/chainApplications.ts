@@ -12,7 +12,7 @@ export interface Application {
   isDegreased: boolean;
 }
 
-/** The chain's preset, and the quick-link tick of its last application. */
+/** The chain's preset, and the `quickLinkSplit` of its last application. */
 export function getApplicationDefaults(
   bike: Bike,
   chain: Chain,

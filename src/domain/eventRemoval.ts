@@ -2,7 +2,7 @@ import type { Bike, ServiceEvent } from '@/api/types';
 
 import { compareNewestFirst } from './eventOrder';
 
-// These mirror the server's rules, so that the app can answer while offline.
+// These mirror the server's rules, so that the app can apply them while offline.
 
 export function canRemoveEvent(event: ServiceEvent, bike: Bike, userId: string): boolean {
   return bike.role === 'owner' || event.actorId === userId;

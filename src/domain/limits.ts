@@ -1,4 +1,4 @@
-// The server owns these limits; a test holds them equal to its OpenAPI document.
+// The server owns these limits; a test compares them with its OpenAPI document.
 
 /** Lengths count Unicode code points. */
 export const MAX_NAME_LENGTH = 60;

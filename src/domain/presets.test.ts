@@ -23,7 +23,7 @@ describe('findProductPreset', () => {
 });
 
 describe('listPresetChoices', () => {
-  test('leaves out presets of the other kind', () => {
+  test('omits presets of the other kind', () => {
     const oil = buildPreset({ id: 'preset-oil', kind: 'oil' });
     expect(listPresetChoices('oil', [buildPreset(), oil], buildBike())).toEqual([oil]);
   });

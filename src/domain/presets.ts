@@ -36,7 +36,7 @@ export function listPresetChoices(kind: ChainKind, ownPresets: Preset[], bike?: 
   return [...bikePresets, ...otherPresets].filter((preset) => preset.kind === kind);
 }
 
-/** Retired chains are left out: they never warn. */
+/** Retired chains are omitted: they never warn. */
 export function listPresetUsages(presetId: string, bikes: Bike[]): PresetUsage[] {
   const usesPreset = (chain: Chain) => chain.presetId === presetId && chain.state !== 'retired';
   return bikes

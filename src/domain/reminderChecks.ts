@@ -3,7 +3,7 @@ import type { Bike, Reminder, ServiceEvent } from '@/api/types';
 import type { EventInput, PendingWrite } from './pendingWrites/types';
 import { findReminderChain } from './reminderStatus';
 
-/** The event that ticks off `reminder`. A degrease names its chain, which may be swapped later. */
+/** The event that resets `reminder`. A degrease names its chain, which may be swapped later. */
 export function createCheckEvent(bike: Bike, reminder: Reminder): EventInput {
   const chain = findReminderChain(bike, reminder.type);
   return chain
@@ -11,7 +11,7 @@ export function createCheckEvent(bike: Bike, reminder: Reminder): EventInput {
     : { kind: 'check', reminderId: reminder.id };
 }
 
-/** The cached events that ticked off `reminder`, newest first. */
+/** The cached events that reset `reminder`, newest first. */
 export function listCheckEvents(bike: Bike, reminder: Reminder): ServiceEvent[] {
   const chain = findReminderChain(bike, reminder.type);
   return bike.events.filter((event) =>

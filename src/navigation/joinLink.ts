@@ -9,7 +9,7 @@ export interface PendingJoinLink {
   clearCode: () => void;
 }
 
-/** Holds the latest join link until it is cleared, so that it outlasts the sign-in. */
+/** Holds the latest join link until it is cleared, so that it persists through sign-in. */
 export function usePendingJoinLink(): PendingJoinLink {
   const { links } = useServices();
   const [code, setCode] = useState<string | null>(null);

@@ -47,7 +47,7 @@ test('another user sees nothing of the previous one’s', async () => {
   expect(await engine.cache.readValue('draft')).toBeNull();
 });
 
-test('a queue outlasts another user’s session, and is sent only with its own user’s token', async () => {
+test('a queue persists through another user’s session, and is sent only with its own user’s token', async () => {
   const { server, services, manager } = await expireSession();
   await startSession(services, SAM.id);
   await manager.signOut();

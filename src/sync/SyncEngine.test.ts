@@ -19,7 +19,7 @@ function mockEventHandler(server: InMemoryServer) {
   return handler;
 }
 
-function dropNextReply(server: InMemoryServer) {
+function dropNextResponse(server: InMemoryServer) {
   const commitEvent = server.handlers[CREATE_EVENT_ROUTE]!;
   return mockEventHandler(server).mockImplementationOnce((request) => {
     commitEvent(request);
@@ -38,14 +38,14 @@ describe('the write queue', () => {
     expect(nextEngine.snapshot?.bikesById['bike-1'].odometerM).toBe(45_000);
   });
 
-  test('a lost reply never counts the distance twice', async () => {
+  test('a lost response never counts the distance twice', async () => {
     const chains = [buildChain({ distanceSinceApplyM: 220_000 })];
     const { server, engine } = await startPhone([buildBike({ chains })]);
     const shownDistances = new Set();
     engine.changes.subscribe(() =>
       shownDistances.add(engine.snapshot?.bikesById['bike-1'].chains[0].distanceSinceApplyM),
     );
-    dropNextReply(server);
+    dropNextResponse(server);
 
     await enqueueAndSync(engine, buildRideWrite(45_000));
     await engine.requestSync();
@@ -55,7 +55,7 @@ describe('the write queue', () => {
 
   test('synced data that contains a write dequeues it', async () => {
     const { server, engine } = await startPhone();
-    dropNextReply(server).mockImplementation(() => createErrorResponse(503, 'unavailable'));
+    dropNextResponse(server).mockImplementation(() => createErrorResponse(503, 'unavailable'));
 
     await enqueueAndSync(engine, buildRideWrite(45_000));
     await engine.requestSync();
@@ -112,7 +112,7 @@ describe('a failed write', () => {
     ['200 with a portal’s JSON', () => new Response('{"captive":true}')],
     ['200 with null', () => new Response('null')],
     ['200 with no body', () => new Response('')],
-  ])('%s keeps it queued and holds back the next', async (_name, createResponse) => {
+  ])('%s keeps it queued and blocks the next', async (_name, createResponse) => {
     const { server, engine } = await startPhone();
     mockEventHandler(server).mockImplementationOnce(createResponse);
 
@@ -191,7 +191,7 @@ describe('a lost bike', () => {
 });
 
 describe('syncing', () => {
-  test('a portal’s answer to a sync keeps the cached bikes', async () => {
+  test('a captive portal’s response to a sync keeps the cached bikes', async () => {
     const { server, engine } = await startPhone();
     server.handlers['POST /v1/sync'] = () => ({ captive: true });
 

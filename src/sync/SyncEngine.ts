@@ -180,7 +180,7 @@ export class SyncEngine {
     return this.reportConnection('unreachable');
   }
 
-  /** Returns false when a write got a retryable response; it holds back those behind it. */
+  /** Returns false when a write got a retryable response; it blocks the later writes. */
   private async flushWriteQueue(): Promise<boolean> {
     for (let write = this.findNextWrite(); write; write = this.findNextWrite()) {
       try {

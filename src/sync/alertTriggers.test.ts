@@ -12,7 +12,7 @@ const WAX = { type: 'create_event', bikeId: 'bike-1', event: { kind: 'wax', chai
 const flushTasks = () => jest.advanceTimersByTimeAsync(0);
 
 /** A signed-in phone whose chain is at 200 km, with its forecast 7 days out. */
-async function startPhone({ permission = 'granted' } = {}) {
+async function startTriggers({ permission = 'granted' } = {}) {
   const server = new InMemoryServer([buildRiddenBike(200, RATE)]);
   const services = createFakeServices(server);
   services.notifications.permission = permission;
@@ -28,7 +28,7 @@ async function startPhone({ permission = 'granted' } = {}) {
 }
 
 test('a sync that crosses 90% delivers Due and cancels the forecast', async () => {
-  const { server, notifications, runSync } = await startPhone();
+  const { server, notifications, runSync } = await startTriggers();
 
   server.storeBike(buildRiddenBike(275, RATE));
   await runSync();
@@ -38,7 +38,7 @@ test('a sync that crosses 90% delivers Due and cancels the forecast', async () =
 });
 
 test('a higher stage replaces the lower one in the notification centre', async () => {
-  const { server, notifications, runSync } = await startPhone();
+  const { server, notifications, runSync } = await startTriggers();
   server.storeBike(buildRiddenBike(275, RATE));
   await runSync();
 
@@ -50,7 +50,7 @@ test('a higher stage replaces the lower one in the notification centre', async (
 });
 
 test('logging a wax offline replaces the old cycle’s forecast', async () => {
-  const { services, notifications, engine } = await startPhone();
+  const { services, notifications, engine } = await startTriggers();
   services.network.setConnected(false);
 
   await engine.enqueueWrites([WAX]);
@@ -60,7 +60,7 @@ test('logging a wax offline replaces the old cycle’s forecast', async () => {
 });
 
 test('logging a wax dismisses the delivered alert', async () => {
-  const { server, notifications, engine, runSync } = await startPhone();
+  const { server, notifications, engine, runSync } = await startTriggers();
   server.storeBike(buildRiddenBike(275, RATE));
   await runSync();
 
@@ -71,7 +71,7 @@ test('logging a wax dismisses the delivered alert', async () => {
 });
 
 test('syncs that change nothing make no native call', async () => {
-  const { notifications, runSync } = await startPhone();
+  const { notifications, runSync } = await startTriggers();
   jest.clearAllMocks();
 
   for (let syncCount = 0; syncCount < 20; syncCount += 1) {
@@ -86,7 +86,7 @@ test('syncs that change nothing make no native call', async () => {
 });
 
 test('a unit change rewrites the scheduled text', async () => {
-  const { notifications, engine, runSync } = await startPhone();
+  const { notifications, engine, runSync } = await startTriggers();
 
   await engine.enqueueWrites([{ type: 'set_unit', unit: 'mi' }]);
   await runSync();
@@ -97,13 +97,13 @@ test('a unit change rewrites the scheduled text', async () => {
 });
 
 test('nothing is scheduled while the permission is denied', async () => {
-  const { notifications } = await startPhone({ permission: 'denied' });
+  const { notifications } = await startTriggers({ permission: 'denied' });
 
   expect(notifications.scheduleNotification).not.toHaveBeenCalled();
 });
 
 test('granting the permission in system settings schedules what is ahead', async () => {
-  const { services, notifications } = await startPhone({ permission: 'denied' });
+  const { services, notifications } = await startTriggers({ permission: 'denied' });
 
   notifications.permission = 'granted';
   services.appState.setActive(true);
@@ -113,7 +113,7 @@ test('granting the permission in system settings schedules what is ahead', async
 });
 
 test('losing a bike cancels its alerts', async () => {
-  const { server, notifications, runSync } = await startPhone();
+  const { server, notifications, runSync } = await startTriggers();
 
   server.bikes = [];
   await runSync();
@@ -122,7 +122,7 @@ test('losing a bike cancels its alerts', async () => {
 });
 
 test('signing out cancels every alert', async () => {
-  const { notifications, manager } = await startPhone();
+  const { notifications, manager } = await startTriggers();
 
   await manager.signOut();
   await flushTasks();
@@ -131,7 +131,7 @@ test('signing out cancels every alert', async () => {
 });
 
 test('deleting the account cancels every alert', async () => {
-  const { server, notifications, manager } = await startPhone();
+  const { server, notifications, manager } = await startTriggers();
   server.handlers['DELETE /v1/me'] = () => undefined;
 
   await manager.deleteAccount(manager.session);
@@ -141,7 +141,7 @@ test('deleting the account cancels every alert', async () => {
 });
 
 test('the background task is registered only while a user is signed in', async () => {
-  const { services, manager } = await startPhone();
+  const { services, manager } = await startTriggers();
   expect(services.backgroundTask.registerTask).toHaveBeenCalledTimes(1);
   expect(services.backgroundTask.unregisterTask).not.toHaveBeenCalled();
 
@@ -151,7 +151,7 @@ test('the background task is registered only while a user is signed in', async (
 });
 
 test('a deletion elsewhere cancels the scheduled alerts', async () => {
-  const { server, notifications, runSync } = await startPhone();
+  const { server, notifications, runSync } = await startTriggers();
   server.handlers['POST /v1/sync'] = () => createErrorResponse(401, 'account_deleted');
 
   await runSync();
@@ -161,7 +161,7 @@ test('a deletion elsewhere cancels the scheduled alerts', async () => {
 
 describe('after the session expired', () => {
   async function startExpiredPhone() {
-    const phone = await startPhone();
+    const phone = await startTriggers();
     phone.server.handlers['POST /v1/sync'] = () => createErrorResponse(401, 'unauthorized');
     await phone.runSync();
     expect(phone.manager.session.status).toBe('expired');

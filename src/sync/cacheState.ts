@@ -24,7 +24,7 @@ export interface CacheState {
   bikes: ReadonlyMap<string, Bike>;
   /** Oldest first. */
   pendingWrites: PendingWrite[];
-  /** Those that the user has not been told of yet. */
+  /** Those that the user has not been notified of yet. */
   lostBikes: LostBike[];
 }
 

@@ -14,7 +14,7 @@ export function startSyncTriggers(engine: SyncEngine, services: AppServices): Su
   let failureCount = 0;
   let stravaPollCount = 0;
 
-  function getNextDelay(): number {
+  function getNextDelayMs(): number {
     if (failureCount > 0)
       return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), SYNC_INTERVAL_MS);
     const isPollingStrava =
@@ -28,7 +28,7 @@ export function startSyncTriggers(engine: SyncEngine, services: AppServices): Su
       engine.snapshot?.account.strava.status === 'syncing' ? stravaPollCount + 1 : 0;
     clearTimeout(timeout);
     if (services.appState.isActive())
-      timeout = setTimeout(() => engine.requestSync(), getNextDelay());
+      timeout = setTimeout(() => engine.requestSync(), getNextDelayMs());
   }
 
   const subscriptions = [

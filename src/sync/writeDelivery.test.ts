@@ -7,7 +7,7 @@ import { buildRideWrite, restartApp, startPhone } from '@test/startPhone';
 const FAULTS = [
   'none',
   'dropped_request',
-  'dropped_reply',
+  'dropped_response',
   'error_before_commit',
   'error_after_commit',
   'captive_portal',
@@ -36,7 +36,7 @@ function createFaultyFetch(server: InMemoryServer, faults: Fault[]) {
     if (fault === 'error_before_commit') return createErrorResponse(503, 'unavailable');
     if (fault === 'captive_portal') return new Response('{}');
     const response = await server.fetch(request);
-    if (fault === 'dropped_reply') throw new TypeError('Network request failed');
+    if (fault === 'dropped_response') throw new TypeError('Network request failed');
     return fault === 'error_after_commit' ? createErrorResponse(500, 'internal') : response;
   };
 }

@@ -11,7 +11,7 @@ import { INITIAL_STATE, STORAGE_KEY, type NotificationCentreState } from './stat
 
 const DELIVERY_INTERVAL_MS = 1_000;
 
-/** A phone's notification centre, kept in localStorage so that it outlives a reload. */
+/** A phone's notification centre, kept in localStorage so that it persists across a reload. */
 export class BrowserNotifications implements NotificationService {
   readonly changes = new Emitter();
   state: NotificationCentreState;

@@ -2,7 +2,7 @@ import type { Bike } from '@/api/types';
 
 import { listCycles, listReachedKeys } from './bikeCycles';
 import { findLatestMute, listKeysReachedAt, listMutedActionKeys } from './mutes';
-import { planCycle, settleRecord, type CyclePlan } from './planCycle';
+import { planCycle, markFiredStages, type CyclePlan } from './planCycle';
 import type { AlertContext, AlertCycle, BikeRecord, CycleRecord } from './types';
 
 /** An inactive cycle returns with an Undo, or when its chain is fitted again. */
@@ -56,7 +56,7 @@ function listInactiveRecords(
   const currentKeys = new Set(cycles.map(({ key }) => key));
   return records
     .filter(({ key }) => !currentKeys.has(key))
-    .map((record) => settleRecord(record, now))
+    .map((record) => markFiredStages(record, now))
     .filter(({ deliveredStages }) => deliveredStages.length > 0)
     .slice(0, MAX_INACTIVE_CYCLE_COUNT);
 }

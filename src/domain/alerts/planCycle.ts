@@ -61,7 +61,7 @@ export function planCycle(
 }
 
 /** Moves the stages whose fire time has passed to `deliveredStages`, and drops the other times. */
-export function settleRecord(record: CycleRecord, now: Date): CycleRecord {
+export function markFiredStages(record: CycleRecord, now: Date): CycleRecord {
   const firedStages = Object.entries(record.fireTimesMs)
     .filter(([, fireAtMs]) => fireAtMs <= now.getTime())
     .map(([stage]) => stage as AlertCandidate['stage']);
@@ -77,7 +77,7 @@ function listDeliveredCandidates(
   stored: CycleRecord,
   now: Date,
 ): AlertCandidate[] {
-  const { deliveredStages } = settleRecord(stored, now);
+  const { deliveredStages } = markFiredStages(stored, now);
   const hasCounterFallen = (cycle.usedRatio ?? 0) < (stored.usedRatio ?? 0);
   return cycle.candidates.filter(
     (candidate) =>

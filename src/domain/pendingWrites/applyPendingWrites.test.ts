@@ -119,7 +119,7 @@ test('a removal keeps the synced preset when the phone lacks the previous one', 
   expect(applyWrites(bike, buildRemoval('event-1')).chains[0].presetId).toBe('preset-wax');
 });
 
-test('ticking off the degrease reminder degreases the fitted chain', () => {
+test('a check of the degrease reminder degreases the fitted chain', () => {
   const reminders = [buildReminder({ type: 'degrease' })];
   const bike = buildBike({ chains: [OILED_CHAIN], reminders });
 
@@ -128,7 +128,7 @@ test('ticking off the degrease reminder degreases the fitted chain', () => {
   expect(chains[0].distanceSinceDegreaseM).toBe(0);
 });
 
-test('ticking off the degrease reminder after an unsent swap degreases the new chain', () => {
+test('a check of the degrease reminder after an unsent swap degreases the new chain', () => {
   const chains = [OILED_CHAIN, { ...OILED_CHAIN, id: 'chain-b', state: 'shelf' }];
 
   const bike = applyWrites(

@@ -51,7 +51,7 @@ function dependsOnEarlierWrites(write: PendingWrite): boolean {
   return write.type === 'remove_event' || write.type === 'resolve_flag';
 }
 
-/** Such an event may already be in the counters, if only its reply was lost. */
+/** Such an event may already be in the counters, if only its response was lost. */
 function precedesCachedEvents(event: ServiceEvent, bike: Bike): boolean {
   const oldestEvent = bike.events.at(-1);
   return bike.hasOlderEvents && (!oldestEvent || compareNewestFirst(event, oldestEvent) > 0);

@@ -76,7 +76,7 @@ function getInputFields(input: EventInput, bike: Bike, account: Account): EventF
     distanceM: input.distanceM ?? null,
     wearPercent: input.wearPercent ?? null,
     note: input.note ?? null,
-    // Ticking off the degrease reminder degreases the fitted chain.
+    // A check of the degrease reminder degreases the fitted chain.
     ...(reminder?.type === 'degrease' &&
       fittedChain?.kind === 'oil' && { kind: 'degrease', chainId: fittedChain.id }),
   };

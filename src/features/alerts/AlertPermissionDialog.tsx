@@ -6,7 +6,7 @@ import { useStoredValue } from '@/sync/useStoredValue';
 
 import { useNotificationPermission } from './useNotificationPermission';
 
-/** Says why alerts help before the system asks: once, when this phone first holds a bike. */
+/** Explains alerts before the system's prompt: once, when this phone first holds a bike. */
 export function AlertPermissionDialog() {
   const { t } = useTranslation();
   const hasBike = useSnapshot(({ bikesById }) => Object.keys(bikesById).length > 0);

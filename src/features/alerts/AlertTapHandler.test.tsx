@@ -56,7 +56,7 @@ test('a second tap returns from the tab that the rider switched to', async () =>
   expectOpenTab('Town Bike', 'Reminders');
 });
 
-test('a tap for a bike that is gone stays on the Garage', async () => {
+test('a tap for a removed bike stays on the Garage', async () => {
   const { services } = await renderApp({ bikes });
 
   await tapAlert(services, { bikeId: 'bike-9', tab: 'Chains' });

@@ -5,7 +5,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { useNotificationPermission } from './useNotificationPermission';
 
-/** Offers the way to turn alerts on. It renders nothing while they are on. */
+/** Requests the notification permission. It renders nothing while that is granted. */
 export function AlertsOffBanner() {
   const { t } = useTranslation();
   const { notifications } = useServices();

@@ -88,7 +88,7 @@ describe('when denied', () => {
     expect(notifications.openSystemSettings).toHaveBeenCalled();
   });
 
-  test('the banner goes when the app returns with the permission granted', async () => {
+  test('the banner is hidden when the app returns with the permission granted', async () => {
     const { services, notifications } = await renderWithPermission('denied');
     await pressControl('Settings', 'tab');
 

@@ -8,7 +8,7 @@ import { ErrorCard, SkeletonCards } from '@/components/StateCards';
 import { useEmittedValue } from '@/services/useEmittedValue';
 import { useSyncEngine } from '@/sync/SessionContext';
 
-/** Holds back its children until this phone has synced once. Later launches pass at once. */
+/** Renders its children once the cache holds a sync, which on later launches is immediately. */
 export function FirstSyncGate({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const engine = useSyncEngine();

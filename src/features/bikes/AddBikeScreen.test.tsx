@@ -11,7 +11,7 @@ async function openAddBike() {
   );
   server.handlers['POST /v1/bikes'] = createBike;
   await pressControl('Add a bike by hand');
-  const listSentBikes = () => server.listRequests('POST /v1/bikes').map(({ body }) => body);
+  const listSentBikes = () => server.listRequestBodies('POST /v1/bikes');
   return { services, createBike, listSentBikes };
 }
 
@@ -100,7 +100,7 @@ test('a retry repeats the failed request with the same ids', async () => {
   expect(secondRequest).toEqual(firstRequest);
 });
 
-test('the form closes when a sync brings a bike whose reply was lost', async () => {
+test('the form closes when a sync brings a bike whose response was lost', async () => {
   const { createBike } = await openAddBike();
   const storeBike = createBike.getMockImplementation();
   createBike.mockImplementationOnce((request) => {

@@ -44,7 +44,7 @@ export function AddBikeScreen({ navigation }: RootScreenProps<'AddBike'>) {
     field: { ref: chainRef, value: chain, onChange: setChain },
   } = useController({ control, name: 'chain' });
 
-  // Read from the cache, because a sync also brings a bike whose reply was lost.
+  // Read from the cache, because a sync also brings a bike whose response was lost.
   const savedName = useBike(bikeId)?.name;
   useEffect(() => {
     if (savedName) showToast({ message: t('bikes.add.saved', { name: savedName }) });

@@ -6,7 +6,7 @@ import { useBike } from '@/sync/queries';
 
 import { CurrentBikeContext } from './CurrentBikeContext';
 
-/** The root of a screen about one bike. It returns to the garage when that bike is gone. */
+/** The root of a screen about one bike. It returns to the garage when that bike is removed. */
 export function CurrentBikeProvider({ bikeId, children }: PropsWithChildren<{ bikeId: string }>) {
   const navigation = useNavigation();
   const bike = useBike(bikeId);

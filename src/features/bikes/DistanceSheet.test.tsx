@@ -1,16 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBike } from '@test/factories';
-import { enterText, pressControl, renderApp } from '@test/renderApp';
+import { enterText, pickDate, pressControl, renderApp } from '@test/renderApp';
 
 async function openDistanceSheet() {
-  const { server } = await renderApp({ bikes: [buildBike()] });
+  const app = await renderApp({ bikes: [buildBike()] });
   await pressControl(/^Road Bike/);
   await pressControl('Add distance');
-  return {
-    listSentEvents: () =>
-      server.listRequests('POST /v1/bikes/{bikeId}/events').map(({ body }) => body),
-  };
+  return app;
 }
 
 test('a decimal comma is stored as metres', async () => {
@@ -45,8 +42,7 @@ test('a distance on an earlier day is dated 12:00', async () => {
   const { listSentEvents } = await openDistanceSheet();
   await enterText('Distance', '40');
 
-  await pressControl('When, date: Today');
-  fireEvent(screen.getByTestId('date-picker'), 'change', new Date(2027, 0, 5));
+  await pickDate('When', new Date(2027, 0, 5));
   await pressControl('Save distance');
 
   expect(listSentEvents()).toMatchObject([{ at: new Date(2027, 0, 5, 12).toISOString() }]);

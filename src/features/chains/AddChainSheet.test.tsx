@@ -13,7 +13,7 @@ async function openAddSheet(chain = buildChain()) {
   server.handlers[ROUTE] = ({ body: { id, label } }) =>
     server.storeBike({ ...bike, chains: [chain, buildChain({ id, label, state: 'shelf' })] });
   await pressControl('Add chain');
-  return { server, listSentChains: () => server.listRequests(ROUTE).map(({ body }) => body) };
+  return { server, listSentChains: () => server.listRequestBodies(ROUTE) };
 }
 
 test('a new chain gets the next label and the settings of the fitted one', async () => {

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildBike, buildChain, buildSharedBike, getDaysAgo } from '@test/factories';
-import { advanceTime, pressControl } from '@test/renderApp';
-import { buildShelfChain, getRegion, pickDate, renderChainsTab } from '@test/renderChainsTab';
+import { advanceTime, pickDate, pressControl } from '@test/renderApp';
+import { buildShelfChain, getRegion, renderChainsTab } from '@test/renderChainsTab';
 
 const oiledChain = buildChain({ kind: 'oil', presetId: null, distanceSinceDegreaseM: 412_000 });
 
@@ -71,7 +71,7 @@ test('a fit can be backdated', async () => {
   await pressControl('More for Chain C');
   await pressControl(/Fit on an earlier date/);
 
-  await pickDate(new Date(2027, 0, 6));
+  await pickDate('When', new Date(2027, 0, 6));
   await pressControl('Fit chain');
 
   expect(listSentEvents()).toMatchObject([
@@ -85,7 +85,7 @@ test('a chain fitted in one step can be backdated afterwards', async () => {
   await pressControl('More for Chain B');
   await pressControl(/Fit on an earlier date/);
 
-  await pickDate(new Date(2027, 0, 6));
+  await pickDate('When', new Date(2027, 0, 6));
   await pressControl('Fit chain');
 
   expect(listSentEvents()[1]).toMatchObject({

@@ -9,8 +9,8 @@ import {
   buildPreset,
   getDaysAgo,
 } from '@test/factories';
-import { pressControl, renderApp } from '@test/renderApp';
-import { buildShelfChain, pickDate } from '@test/renderChainsTab';
+import { pickDate, pressControl, renderApp } from '@test/renderApp';
+import { buildShelfChain } from '@test/renderChainsTab';
 
 const presets = [
   buildPreset(),
@@ -25,27 +25,23 @@ beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScal
 
 /** Opens the sheet from the Garage. */
 async function openLogSheet(chains, events = []) {
-  const { server } = await renderApp({
+  const app = await renderApp({
     bikes: [buildBike({ chains, events, presets })],
     account: buildAccount({ presets }),
   });
   await pressControl(/^Log (wax|oil)/);
-  return server;
+  return app;
 }
 
-function listSentEvents(server) {
-  return server.listRequests('POST /v1/bikes/{bikeId}/events').map(({ body }) => body);
-}
-
-test('a wax takes two taps and repeats the last preset and quick-link tick', async () => {
-  const server = await openLogSheet(
+test('a wax takes two taps and repeats the last preset and quickLinkSplit', async () => {
+  const { listSentEvents } = await openLogSheet(
     [buildChain({ lastAppliedAt: getDaysAgo(1) })],
     [buildEvent({ quickLinkSplit: true })],
   );
 
   await pressControl('Save wax');
 
-  expect(listSentEvents(server)).toMatchObject([
+  expect(listSentEvents()).toMatchObject([
     { kind: 'wax', chainId: 'chain-a', presetId: 'preset-wax', quickLinkSplit: true },
   ]);
 });
@@ -59,31 +55,35 @@ test('the sheet says what the counter resets from', async () => {
 test('the reset line is hidden for a backdated log', async () => {
   await openLogSheet([dueChain]);
 
-  await pickDate(new Date(2027, 0, 5));
+  await pickDate('When', new Date(2027, 0, 5));
 
   expect(screen.queryByText(/goes from/)).toBeNull();
 });
 
 test('a wax on an earlier day is dated 20:00', async () => {
-  const server = await openLogSheet([dueChain]);
+  const { listSentEvents } = await openLogSheet([dueChain]);
 
-  await pickDate(new Date(2027, 0, 5));
+  await pickDate('When', new Date(2027, 0, 5));
   await pressControl('Save wax');
 
-  expect(listSentEvents(server)).toMatchObject([{ at: new Date(2027, 0, 5, 20).toISOString() }]);
+  expect(listSentEvents()).toMatchObject([{ at: new Date(2027, 0, 5, 20).toISOString() }]);
 });
 
 test('one save waxes every selected chain', async () => {
-  const server = await openLogSheet([dueChain, buildShelfChain('B'), buildShelfChain('C')]);
+  const { listSentEvents } = await openLogSheet([
+    dueChain,
+    buildShelfChain('B'),
+    buildShelfChain('C'),
+  ]);
 
   await pressControl('Chain C', 'checkbox');
   await pressControl('Save wax');
 
-  expect(listSentEvents(server)).toMatchObject([{ chainId: 'chain-a' }, { chainId: 'chain-c' }]);
+  expect(listSentEvents()).toMatchObject([{ chainId: 'chain-a' }, { chainId: 'chain-c' }]);
 });
 
 test('twelve chains are chosen from a list', async () => {
-  const server = await openLogSheet([
+  const { listSentEvents } = await openLogSheet([
     dueChain,
     ...[...'BCDEFGHIJKL'].map((suffix) => buildShelfChain(suffix)),
   ]);
@@ -92,7 +92,7 @@ test('twelve chains are chosen from a list', async () => {
   await pressControl('Chain L', 'checkbox');
   await pressControl('Save wax');
 
-  expect(listSentEvents(server)).toMatchObject([{ chainId: 'chain-a' }, { chainId: 'chain-l' }]);
+  expect(listSentEvents()).toMatchObject([{ chainId: 'chain-a' }, { chainId: 'chain-l' }]);
 });
 
 test('saving is disabled while no chain is selected', async () => {
@@ -110,45 +110,48 @@ test('a retired chain is not offered', async () => {
 });
 
 test('choosing another chain instead prefills its preset', async () => {
-  const server = await openLogSheet([dueChain, buildShelfChain('B', { presetId: 'preset-drip' })]);
+  const { listSentEvents } = await openLogSheet([
+    dueChain,
+    buildShelfChain('B', { presetId: 'preset-drip' }),
+  ]);
 
   await pressControl('Chain B', 'checkbox');
   await pressControl('Chain A · fitted', 'checkbox');
   await pressControl('Save wax');
 
-  expect(listSentEvents(server)).toMatchObject([{ chainId: 'chain-b', presetId: 'preset-drip' }]);
+  expect(listSentEvents()).toMatchObject([{ chainId: 'chain-b', presetId: 'preset-drip' }]);
 });
 
 test('a chosen preset is kept when another chain is selected', async () => {
-  const server = await openLogSheet([dueChain, buildShelfChain('B')]);
+  const { listSentEvents } = await openLogSheet([dueChain, buildShelfChain('B')]);
   await pressControl('Wax: Hot wax');
   await pressControl(/Drip wax/, 'radio');
 
   await pressControl('Chain B', 'checkbox');
   await pressControl('Save wax');
 
-  expect(listSentEvents(server)).toMatchObject([
+  expect(listSentEvents()).toMatchObject([
     { presetId: 'preset-drip' },
     { presetId: 'preset-drip' },
   ]);
 });
 
 test('choosing an oiled chain replaces the waxed selection and its preset', async () => {
-  const server = await openLogSheet([dueChain, buildShelfChain('B', oilFields)]);
+  const { listSentEvents } = await openLogSheet([dueChain, buildShelfChain('B', oilFields)]);
 
   await pressControl('Chain B', 'checkbox');
   await pressControl('Save oil');
 
-  expect(listSentEvents(server)).toMatchObject([
+  expect(listSentEvents()).toMatchObject([
     { kind: 'oil', chainId: 'chain-b', presetId: 'preset-oil' },
   ]);
 });
 
 test('"Degreased first" logs a degrease before the oil', async () => {
-  const server = await openLogSheet([buildChain(oilFields)]);
+  const { listSentEvents } = await openLogSheet([buildChain(oilFields)]);
 
   await pressControl('Degreased first', 'checkbox');
   await pressControl('Save oil');
 
-  expect(listSentEvents(server)).toMatchObject([{ kind: 'degrease' }, { kind: 'oil' }]);
+  expect(listSentEvents()).toMatchObject([{ kind: 'degrease' }, { kind: 'oil' }]);
 });

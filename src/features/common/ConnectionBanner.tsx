@@ -5,7 +5,7 @@ import { useConnection } from '@/sync/queries';
 
 import { RefusedWritesBanner } from './RefusedWritesBanner';
 
-/** Heads every screen that shows synced data. It renders nothing while online with no refusal. */
+/** The top of every screen with synced data. It renders nothing while online with no refusal. */
 export function ConnectionBanner() {
   return (
     <>
@@ -28,7 +28,7 @@ export function OfflineBanner() {
   );
 }
 
-/** Says why the action beside it is disabled. */
+/** The reason why the adjacent action is disabled. */
 export function ConnectionRequiredBanner() {
   const { t } = useTranslation();
   return <Banner icon="cloud-off-outline" message={t('common.connection.required')} />;

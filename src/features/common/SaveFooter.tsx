@@ -7,7 +7,7 @@ import { ConnectionRequiredBanner } from '@/features/common/ConnectionBanner';
 import { useIsOnline } from '@/sync/queries';
 
 interface SaveFooterProps extends Pick<ButtonProps, 'label' | 'isLoading' | 'onPress'> {
-  /** Disables the button and says why. */
+  /** Disables the button, and is shown above it. */
   disabledReason?: string;
   failure: Pick<BannerProps, 'message' | 'detail'> | null;
 }

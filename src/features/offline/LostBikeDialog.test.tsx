@@ -4,7 +4,7 @@ import { buildBike, buildSharedBike } from '@test/factories';
 import { launchApp, pressControl } from '@test/renderApp';
 import { buildRideWrite, enqueueAndSync, startPhone } from '@test/startPhone';
 
-/** The bike goes in a sync with no screen mounted, and the app is launched afterwards. */
+/** A sync removes the bike with no screen mounted, and the app is launched afterwards. */
 async function loseBikeInBackground(bike, ...writes) {
   const { server, services, engine } = await startPhone([bike]);
   server.bikes = [];

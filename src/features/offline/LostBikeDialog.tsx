@@ -6,7 +6,7 @@ import { NoticeDialog } from '@/components/NoticeDialog';
 import { useSnapshot } from '@/sync/queries';
 import { useSyncEngine } from '@/sync/SessionContext';
 
-/** Tells of each bike that a sync removed, whether or not the app was open at the time. */
+/** Reports each bike that a sync removed, whether or not the app was open at the time. */
 export function LostBikeDialog() {
   const { t } = useTranslation();
   const engine = useSyncEngine();

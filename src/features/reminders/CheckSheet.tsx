@@ -20,7 +20,7 @@ const schema = z.object({
   note: createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH),
 });
 
-/** Ticks off a reminder with a date and a note. */
+/** Logs a reminder's check with a date and a note. */
 export function CheckSheet({ bike, reminder, onClose }: ReminderSheetProps) {
   const { t } = useTranslation();
   const checkReminder = useCheckReminder(bike);

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildAccount, buildBike, buildChain, buildReminder, getDaysAgo } from '@test/factories';
 import { createErrorResponse } from '@test/InMemoryServer';
-import { advanceTime, enterText, pressControl } from '@test/renderApp';
+import { advanceTime, enterText, pickDate, pressControl } from '@test/renderApp';
 import { renderReminders, SAVE_REMINDER_ROUTE } from '@test/renderReminders';
 
 const milesAccount = buildAccount({ user: { ...buildAccount().user, unit: 'mi' } });
@@ -20,8 +20,7 @@ async function openExistingReminder() {
 }
 
 async function pickLastDoneDate(timestamp) {
-  await pressControl(/^Last done, date/);
-  fireEvent(screen.getByTestId('date-picker'), 'change', new Date(timestamp));
+  await pickDate('Last done', new Date(timestamp));
   await advanceTime();
 }
 

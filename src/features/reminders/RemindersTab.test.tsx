@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildBike, buildChain, buildReminder, buildSharedBike, getDaysAgo } from '@test/factories';
 import { createErrorResponse } from '@test/InMemoryServer';
-import { advanceTime, enterText, pressControl } from '@test/renderApp';
+import { advanceTime, enterText, pickDate, pressControl } from '@test/renderApp';
 import { renderReminders, SAVE_REMINDER_ROUTE } from '@test/renderReminders';
 
 const brakePads = buildReminder({ distanceSinceDoneM: 410_000 });
@@ -125,8 +125,7 @@ describe('Done', () => {
     const { listSentEvents } = await renderReminders(bike);
     await pressControl('Tick off with a date or note: Brake pads');
 
-    await pressControl('When, date: Today');
-    fireEvent(screen.getByTestId('date-picker'), 'change', new Date(2027, 0, 5));
+    await pickDate('When', new Date(2027, 0, 5));
     await enterText('Note (optional)', ' new pads ');
     await pressControl('Save as done');
 

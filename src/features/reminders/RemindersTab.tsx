@@ -68,7 +68,7 @@ export function RemindersTab() {
   );
 }
 
-/** The empty view makes the header's gap follow a banner, and only a banner. */
+/** With the empty view, the header's gap applies only when a banner is shown. */
 function ListHeader() {
   return (
     <>

@@ -9,10 +9,10 @@ import { findReminderChain } from '@/domain/reminderStatus';
 import { showErrorToast } from '@/features/common/showErrorToast';
 import { useLogEvents } from '@/features/common/useLogEvents';
 
-/** A check reorders the list, so the second tap of a double tap would tick off another reminder. */
+/** A check reorders the list, so the second tap of a double tap would reset another reminder. */
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-/** Returns a function that ticks off a reminder and confirms with a toast that offers Undo. */
+/** Returns a function that logs a reminder's check and confirms with a toast that offers Undo. */
 export function useCheckReminder(bike: Bike) {
   const { t } = useTranslation();
   const logEvents = useLogEvents(bike.id);

@@ -10,7 +10,7 @@ interface SettingsRowProps {
   label: string;
   description?: string;
   trailingIcon?: IconName;
-  /** Disables the row and says why. */
+  /** Disables the row, and is shown as its description. */
   disabledReason?: string;
   isCritical?: boolean;
   isLoading?: boolean;

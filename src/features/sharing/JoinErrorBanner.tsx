@@ -13,7 +13,7 @@ interface JoinErrorBannerProps {
   onRetry?: () => void;
 }
 
-/** Says why a code was refused, and offers the next step. */
+/** The reason why a code was refused, with the next action. */
 export function JoinErrorBanner({ code, error, onRetry }: JoinErrorBannerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

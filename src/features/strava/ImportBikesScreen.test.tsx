@@ -15,7 +15,7 @@ async function renderGarage(options) {
   const createBike = jest.fn(storeBike);
   server.handlers['GET /v1/strava/bikes'] = listStravaBikes;
   server.handlers['POST /v1/bikes'] = createBike;
-  const listSentBikes = () => server.listRequests('POST /v1/bikes').map(({ body }) => body);
+  const listSentBikes = () => server.listRequestBodies('POST /v1/bikes');
   return { server, services, listStravaBikes, createBike, storeBike, listSentBikes };
 }
 
@@ -180,7 +180,7 @@ describe('when the second of two bikes fails', () => {
   });
 });
 
-test('a bike whose reply was lost is shown as imported', async () => {
+test('a bike whose response was lost is shown as imported', async () => {
   const { createBike, storeBike } = await renderGarage();
   createBike.mockImplementationOnce((request) => {
     storeBike(request);

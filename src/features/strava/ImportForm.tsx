@@ -57,7 +57,7 @@ export function ImportForm({ bikes, query }: { bikes: StravaBike[]; query: Strav
   }
 
   function describeFailure() {
-    // A request whose reply was lost has succeeded if a sync then brings its bike.
+    // A request whose response was lost has succeeded if a sync then brings its bike.
     if (!failure || !isImportable(failure.selection)) return null;
     return {
       message: t('strava.import.failed', { name: failure.selection.name }),

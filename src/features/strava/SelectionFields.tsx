@@ -12,7 +12,7 @@ interface SelectionFieldsProps {
   index: number;
 }
 
-/** The fields of one ticked Strava bike. */
+/** The fields of one selected Strava bike. */
 export function SelectionFields({ control, index }: SelectionFieldsProps) {
   const selections = useWatch({ control, name: 'selections' });
   const {

@@ -10,7 +10,7 @@ import { useIsOnline } from '@/sync/queries';
 import { useAccessRequest, type AccessProblem } from './useAccessRequest';
 import type { StravaBikeQuery } from './useStravaBikes';
 
-/** Says why there is no Strava bike to list, and what to do about it. */
+/** The offline, no-access, loading, error or empty state of the Strava bike list. */
 export function StravaBikesFallback({ query }: { query: StravaBikeQuery }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -59,9 +59,9 @@ export function StravaBikesFallback({ query }: { query: StravaBikeQuery }) {
 }
 
 function AccessCard({ problem }: { problem: AccessProblem }) {
-  const { icon, title, cost, action, failureMessage } = useAccessRequest(problem);
+  const { icon, title, consequence, action, failureMessage } = useAccessRequest(problem);
   return (
-    <EmptyCard graphic={<IconTile icon={icon} tone="due" />} title={title} message={cost}>
+    <EmptyCard graphic={<IconTile icon={icon} tone="due" />} title={title} message={consequence}>
       {failureMessage && <ErrorBanner message={failureMessage} />}
       <Button variant="filled" {...action} />
     </EmptyCard>

@@ -35,10 +35,10 @@ test('a failed Strava sync says that it is retried', async () => {
 test.each([
   ['rides', 'Your rides aren’t counted.'],
   ['private_rides', 'Rides set to “Only You” aren’t counted.'],
-])('the missing permission %s shows its cost', async (permission, expectedCost) => {
+])('the missing permission %s shows its consequence', async (permission, expectedConsequence) => {
   await renderGarage({ missingPermissions: [permission] });
 
-  expect(screen.getByText(expectedCost)).toBeOnTheScreen();
+  expect(screen.getByText(expectedConsequence)).toBeOnTheScreen();
 });
 
 test('the garage omits the bike list permission, which only Import needs', async () => {

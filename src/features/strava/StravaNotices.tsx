@@ -12,7 +12,7 @@ import { useStravaState } from '@/sync/queries';
 import { useAccessRequest, type AccessProblem } from './useAccessRequest';
 
 interface StravaNoticesProps {
-  /** A permission whose absence costs nothing on this screen, or that the screen explains itself. */
+  /** A permission that this screen does not need, or that the screen explains itself. */
   ignoredPermission?: Schemas['StravaPermission'];
 }
 
@@ -55,9 +55,9 @@ function describeRetry(retryAt: string | null, now: Date): string {
 }
 
 function AccessBanner({ problem }: { problem: AccessProblem }) {
-  const { icon, title, cost, action, failureMessage } = useAccessRequest(problem);
+  const { icon, title, consequence, action, failureMessage } = useAccessRequest(problem);
   const offlineReason = useOfflineReason();
-  const detail = offlineReason ? `${cost}\n${offlineReason}` : cost;
+  const detail = offlineReason ? `${consequence}\n${offlineReason}` : consequence;
   return (
     <>
       <Banner icon={icon} tone="due" message={title} detail={detail} action={action} />

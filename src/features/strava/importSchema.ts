@@ -8,7 +8,7 @@ export type ImportInput = z.input<ImportSchema>;
 export type ImportOutput = z.output<ImportSchema>;
 export type ImportSelection = ImportOutput['selections'][number];
 
-/** One entry for each ticked Strava bike. It is complete with either a chain or a link target. */
+/** One entry for each selected Strava bike. It is complete with either a chain or a link target. */
 export function createImportSchema(unit: DistanceUnit) {
   const selectionSchema = z.object({
     stravaGearId: z.string(),

@@ -12,7 +12,7 @@ export type AccessProblem = Schemas['StravaPermission'] | 'withdrawn';
 interface AccessRequest {
   icon: IconName;
   title: string;
-  cost: string;
+  consequence: string;
   /** Opens Strava's consent page. */
   action: ButtonProps;
   /** Why the latest attempt failed. */
@@ -27,7 +27,7 @@ export function useAccessRequest(problem: AccessProblem): AccessRequest {
   return {
     icon: isWithdrawn ? 'link-variant-off' : 'lock-outline',
     title: t(`strava.accessProblem.${problem}.title`),
-    cost: t(`strava.accessProblem.${problem}.cost`),
+    consequence: t(`strava.accessProblem.${problem}.consequence`),
     action: {
       label: t(isWithdrawn ? 'strava.reconnect' : 'strava.askAgain'),
       isDisabled: !isOnline,

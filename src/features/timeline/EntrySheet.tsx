@@ -23,7 +23,7 @@ interface EntrySheetProps {
   onClose: () => void;
 }
 
-/** An entry's details, and the way to remove it without swiping. */
+/** An entry's details, with a Remove button as the alternative to swiping. */
 export function EntrySheet({ bike, event, onRemove, onClose }: EntrySheetProps) {
   const { t } = useTranslation();
   const now = useNow();

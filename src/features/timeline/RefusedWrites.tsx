@@ -27,7 +27,7 @@ interface RefusedWritesProps {
   onDiscard: (writeId: string) => void;
 }
 
-/** Heads the timeline, so that a refusal is in view whatever its date. */
+/** The top of the timeline, so that a refusal is in view whatever its date. */
 export function RefusedWrites({ bike, writes, onDiscard }: RefusedWritesProps) {
   const { t } = useTranslation();
   const now = useNow();

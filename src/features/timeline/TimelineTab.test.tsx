@@ -85,7 +85,7 @@ test('Resolve closes an open flag', async () => {
 describe('removal', () => {
   const EARLIER_WAX = buildEvent({ id: 'earlier', at: getDaysAgo(9), presetName: 'Old wax' });
 
-  test('the question says what the counter returns to', async () => {
+  test('the confirmation states what the counter returns to', async () => {
     const chains = [buildChain({ distanceSinceApplyM: 40_000 })];
     const events = [buildEvent({ prevCounters: { distanceSinceApplyM: 275_000 } })];
     await openTimeline(buildBike({ odometerM: 40_000, chains, events }));

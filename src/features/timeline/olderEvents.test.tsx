@@ -116,7 +116,7 @@ test('stale pages that would leave a gap are not shown', async () => {
   expect(listShownDistances()).toEqual([6, 5]);
 });
 
-test('an older entry that someone else removed goes at the next sync', async () => {
+test('an older entry that someone else removed is unlisted at the next sync', async () => {
   const { syncRides } = await openTimeline([4, 3, 2, 1]);
   await pressControl('Show older entries');
 

@@ -9,7 +9,6 @@ export const common = {
   ok: 'OK',
   pending: 'Pending',
   retry: 'Try again',
-  save: 'Save',
   undo: 'Undo',
   characterCount: '{{length, number}} / {{maxLength, number}}',
   deletedUser: 'Deleted user',

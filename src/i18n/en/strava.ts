@@ -12,19 +12,19 @@ export const strava = {
   accessProblem: {
     withdrawn: {
       title: 'Strava access was withdrawn',
-      cost: 'New rides aren’t counted until you reconnect.',
+      consequence: 'New rides aren’t counted until you reconnect.',
     },
     bike_list: {
       title: 'No permission to see your Strava profile',
-      cost: 'Your bike list is part of it, so no bike can be imported.',
+      consequence: 'Your bike list is part of it, so no bike can be imported.',
     },
     rides: {
       title: 'No permission to see your Strava rides',
-      cost: 'Your rides aren’t counted.',
+      consequence: 'Your rides aren’t counted.',
     },
     private_rides: {
       title: 'No permission to see private rides',
-      cost: 'Rides set to “Only You” aren’t counted.',
+      consequence: 'Rides set to “Only You” aren’t counted.',
     },
   },
   bikeList: {

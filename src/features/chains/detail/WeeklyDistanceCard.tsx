@@ -86,7 +86,7 @@ function WeeklyBars({ distancesM, width }: { distancesM: number[]; width: number
   const labelledIndexes = [distancesM.lastIndexOf(maxDistanceM), lastIndex];
   const barWidth = (width + BAR_GAP) / distancesM.length - BAR_GAP;
   const bars = distancesM.map((distanceM, index): barDataItem => ({
-    // In points. A week without rides keeps a stub, so that it still reads as a week.
+    // In points. A week without rides has a minimum height, so that it stays visible.
     value: Math.max((distanceM / maxDistanceM) * MAX_BAR_HEIGHT, 2),
     frontColor: index === lastIndex ? colors.brand : colors.brandMuted,
     topLabelComponent: () =>
