@@ -8,9 +8,6 @@ use axum::{
     },
     http::StatusCode,
 };
-use garde::Validate;
-use heck::ToLowerCamelCase;
-use itertools::Itertools;
 use serde::de::DeserializeOwned;
 use serde_json::Value;
 
@@ -24,13 +21,13 @@ pub struct Path<T>(pub T);
 #[from_request(via(axum::extract::Query), rejection(ApiError))]
 pub struct Query<T>(pub T);
 
-/// A JSON body that has passed its `garde` rules. An empty body is read as `{}`.
+/// A JSON body, whose field types check their own limits. An empty body is read as `{}`.
 pub struct ValidJson<T>(pub T);
 
 impl<S, T> FromRequest<S> for ValidJson<T>
 where
     S: Send + Sync,
-    T: DeserializeOwned + Validate<Context = ()>,
+    T: DeserializeOwned,
 {
     type Rejection = ApiError;
 
@@ -44,7 +41,6 @@ where
         reject_nul_characters("body", &json)?;
         let body: T = serde_path_to_error::deserialize(json)
             .map_err(|error| ApiError::invalid_input(error.to_string()))?;
-        body.validate()?;
         Ok(Self(body))
     }
 }
@@ -62,20 +58,6 @@ fn reject_nul_characters(field: &str, value: &Value) -> ApiResult<()> {
             .iter()
             .try_for_each(|(name, item)| reject_nul_characters(name, item)),
         _ => Ok(()),
-    }
-}
-
-impl From<garde::Report> for ApiError {
-    fn from(report: garde::Report) -> Self {
-        let mut messages = report.iter().map(|(path, error)| {
-            let field = path
-                .to_string()
-                .split('.')
-                .map(str::to_lower_camel_case)
-                .join(".");
-            format!("{field}: {error}")
-        });
-        Self::invalid_input(messages.join("; "))
     }
 }
 

@@ -4,7 +4,6 @@
 use axum::{Json, extract::State, response::Redirect};
 use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};
 use chrono::{DateTime, TimeDelta, Utc, serde::ts_seconds};
-use garde::Validate;
 use serde::{Deserialize, Serialize};
 use sha2::{Digest, Sha256};
 use url::Url;
@@ -171,9 +170,8 @@ async fn issue_code(
     Ok(code)
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
+#[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-#[garde(allow_unvalidated)]
 struct CreateSessionRequest {
     code: String,
     code_verifier: String,

@@ -1,5 +1,4 @@
 use axum::{Json, extract::State, http::StatusCode};
-use garde::Validate;
 use serde::Deserialize;
 use sqlx::{PgConnection, PgExecutor};
 use utoipa::ToSchema;
@@ -37,9 +36,8 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(update_bike, delete_bike))
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
+#[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-#[garde(allow_unvalidated)]
 struct CreateBikeRequest {
     id: Uuid,
     name: Name,
@@ -51,8 +49,7 @@ struct CreateBikeRequest {
     chain: CreateChainRequest,
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
-#[garde(allow_unvalidated)]
+#[derive(Deserialize, ToSchema)]
 struct UpdateBikeRequest {
     name: Name,
 }

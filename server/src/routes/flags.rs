@@ -1,5 +1,4 @@
 use axum::{Json, extract::State};
-use garde::Validate;
 use serde::Deserialize;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
@@ -28,8 +27,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(resolve_flag))
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
-#[garde(allow_unvalidated)]
+#[derive(Deserialize, ToSchema)]
 struct CreateFlagRequest {
     /// Identifies both the flag and its `flag` event.
     id: Uuid,
@@ -37,8 +35,7 @@ struct CreateFlagRequest {
     at: Timestamp,
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
-#[garde(allow_unvalidated)]
+#[derive(Deserialize, ToSchema)]
 struct ResolveFlagRequest {
     /// Identifies the `resolve` event.
     id: Uuid,

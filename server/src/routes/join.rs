@@ -1,5 +1,4 @@
 use axum::{Json, extract::State};
-use garde::Validate;
 use serde::{Deserialize, Serialize};
 use sqlx::{PgConnection, PgPool, PgTransaction};
 use utoipa::ToSchema;
@@ -30,8 +29,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(join_bike))
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
-#[garde(allow_unvalidated)]
+#[derive(Deserialize, ToSchema)]
 struct JoinRequest {
     /// As typed: case, spaces and dashes are ignored, 0 is read as O and 1 as I.
     code: String,

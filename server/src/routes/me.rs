@@ -1,5 +1,4 @@
 use axum::{Json, extract::State, response::NoContent};
-use garde::Validate;
 use serde::Deserialize;
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
@@ -20,8 +19,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(update_account, delete_account))
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
-#[garde(allow_unvalidated)]
+#[derive(Deserialize, ToSchema)]
 struct UpdateAccountRequest {
     unit: DistanceUnit,
 }

@@ -1,7 +1,6 @@
 //! A nickname is private: it changes no revision and sends no push message.
 
 use axum::{extract::State, response::NoContent};
-use garde::Validate;
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
@@ -31,8 +30,7 @@ struct NicknamePath {
     target_id: Uuid,
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
-#[garde(allow_unvalidated)]
+#[derive(Deserialize, ToSchema)]
 struct NicknameRequest {
     text: NicknameText,
 }

@@ -1,5 +1,4 @@
 use axum::{Json, extract::State};
-use garde::Validate;
 use serde::Deserialize;
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
@@ -24,8 +23,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(save_notes))
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
-#[garde(allow_unvalidated)]
+#[derive(Deserialize, ToSchema)]
 struct SaveNotesRequest {
     /// Identifies the edit.
     id: Uuid,

@@ -1,6 +1,5 @@
 use axum::{Json, extract::State, http::StatusCode};
 use chrono::Utc;
-use garde::Validate;
 use serde::Deserialize;
 use sqlx::{PgConnection, PgTransaction};
 use utoipa::ToSchema;
@@ -30,9 +29,8 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(save_preset, delete_preset))
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
+#[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-#[garde(allow_unvalidated)]
 struct SavePresetRequest {
     name: Name,
     /// A change clears the preset from the chains that use it.

@@ -1,5 +1,4 @@
 use axum::{Json, extract::State, http::StatusCode};
-use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
@@ -73,9 +72,8 @@ async fn list_strava_bikes(
     }))
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
+#[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-#[garde(allow_unvalidated)]
 struct StravaSyncRequest {
     /// Covers everything since the import instead of the last 35 days, on the caller's own bikes.
     full_history: Option<bool>,
@@ -107,9 +105,8 @@ async fn request_strava_sync(
     Ok(StatusCode::ACCEPTED)
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
+#[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-#[garde(allow_unvalidated)]
 struct StravaLinkRequest {
     strava_gear_id: GearId,
 }

@@ -1,7 +1,6 @@
 //! Strava's webhook. Events are unsigned, so one only queues a job that asks Strava what changed.
 
 use axum::{Json, extract::State};
-use garde::Validate;
 use secrecy::ExposeSecret;
 use serde::{Deserialize, Serialize};
 use subtle::ConstantTimeEq;
@@ -56,8 +55,7 @@ async fn confirm_subscription(
     }))
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
-#[garde(allow_unvalidated)]
+#[derive(Deserialize, ToSchema)]
 struct WebhookEvent {
     /// `activity` or `athlete`. Any other type is ignored.
     object_type: String,

@@ -1,6 +1,5 @@
 use axum::{Json, extract::State};
 use chrono::{TimeDelta, Utc};
-use garde::Validate;
 use serde::{Deserialize, Serialize};
 use sqlx::{Connection, PgConnection};
 use utoipa::ToSchema;
@@ -32,9 +31,8 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(sync_account))
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
+#[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-#[garde(allow_unvalidated)]
 struct SyncRequest {
     /// From the previous response. Without a readable token, every bike is returned.
     sync_token: Option<String>,

@@ -1,5 +1,4 @@
 use axum::{Json, extract::State};
-use garde::Validate;
 use serde::Deserialize;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
@@ -27,9 +26,8 @@ const MAX_CHAINS_PER_BIKE: i64 = 1000;
 /// The usual limit for 11 and 12 speed chains.
 const DEFAULT_WEAR_LIMIT_PERCENT: f64 = 0.5;
 
-#[derive(Deserialize, Validate, ToSchema)]
+#[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-#[garde(allow_unvalidated)]
 pub struct CreateChainRequest {
     id: Uuid,
     label: Name,

@@ -1,6 +1,5 @@
 use axum::{Json, extract::State};
 use chrono::{DateTime, TimeDelta, Utc};
-use garde::Validate;
 use serde::Deserialize;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
@@ -26,9 +25,8 @@ use crate::{
 };
 
 /// An omitted field keeps its value. A helper may send only `presetId`.
-#[derive(Deserialize, Validate, ToSchema)]
+#[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-#[garde(allow_unvalidated)]
 pub struct UpdateChainRequest {
     label: Option<Name>,
     /// A change clears the chain's preset.

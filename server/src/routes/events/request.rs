@@ -1,4 +1,3 @@
-use garde::Validate;
 use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -13,9 +12,8 @@ use crate::{
 };
 
 /// A field that does not apply to `kind` is ignored.
-#[derive(Deserialize, Validate, ToSchema)]
+#[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-#[garde(allow_unvalidated)]
 pub struct CreateEventRequest {
     id: Uuid,
     kind: LoggableEventKind,

@@ -2,7 +2,6 @@ mod last_degrease;
 mod last_done;
 
 use axum::{Json, extract::State};
-use garde::Validate;
 use serde::Deserialize;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
@@ -32,9 +31,8 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(save_reminder, delete_reminder))
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
+#[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-#[garde(allow_unvalidated)]
 struct SaveReminderRequest {
     #[serde(rename = "type")]
     reminder_type: ReminderType,
