@@ -1,6 +1,6 @@
 //! The Quietlink API server.
 
-pub mod background;
+mod background;
 pub mod config;
 pub mod crash_reports;
 pub mod db;
@@ -13,4 +13,4 @@ pub mod routes;
 pub mod server;
 pub mod state;
 pub mod strava;
-pub mod web;
+mod web;

@@ -10,7 +10,7 @@ use crate::{
     state::AppState,
     strava::{
         jobs::{ListingTrigger, queue_listings},
-        link::unlink_disconnected_bikes,
+        unlink::unlink_disconnected_bikes,
     },
 };
 

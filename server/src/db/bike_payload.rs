@@ -6,13 +6,15 @@ use itertools::Itertools;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{chains::load_chains, events::load_events, reminders::load_reminders};
+use super::{
+    chains::load_chains,
+    events::{EVENT_PAGE_QUERY_LIMIT, load_events, truncate_to_page},
+    reminders::load_reminders,
+};
 use crate::{
     domain::kinds::{ChainKind, MemberRole},
     models::{Bike, Flag, Member, Preset, StravaLinkStatus},
 };
-
-pub const EVENT_PAGE_SIZE: usize = 50;
 
 pub async fn load_bike(
     connection: &mut PgConnection,
@@ -61,7 +63,7 @@ pub async fn load_bikes(
     let presets = load_chain_presets(connection, bike_ids).await?;
     let flags = load_open_flags(connection, bike_ids).await?;
     let members = load_members(connection, bike_ids).await?;
-    let events = load_events(connection, bike_ids, None, EVENT_PAGE_SIZE as i64 + 1).await?;
+    let events = load_events(connection, bike_ids, None, EVENT_PAGE_QUERY_LIMIT).await?;
 
     let mut chains = RowsByBike::new(chains, |stored| (stored.chain.bike_id, stored.chain));
     let mut reminders = RowsByBike::new(reminders, |stored| {
@@ -80,8 +82,7 @@ pub async fn load_bikes(
             (Some(_), Some(_)) => StravaLinkStatus::ReconnectRequired,
         };
         let mut events = events.take_rows(row.id);
-        let has_older_events = events.len() > EVENT_PAGE_SIZE;
-        events.truncate(EVENT_PAGE_SIZE);
+        let has_older_events = truncate_to_page(&mut events);
         Bike {
             id: row.id,
             owner_id: row.owner_id,

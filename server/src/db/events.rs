@@ -8,6 +8,10 @@ use crate::{
     models::ServiceEvent,
 };
 
+const EVENT_PAGE_SIZE: usize = 50;
+/// The extra row shows whether older events exist.
+pub const EVENT_PAGE_QUERY_LIMIT: i64 = EVENT_PAGE_SIZE as i64 + 1;
+
 /// An event to insert. `recompute_bike` supplies its odometer and previous counters.
 #[derive(Debug)]
 pub struct NewEvent {
@@ -166,4 +170,11 @@ pub async fn load_events(
     )
     .fetch_all(connection)
     .await
+}
+
+/// Keeps one page of `events`, and returns whether older ones were dropped.
+pub fn truncate_to_page(events: &mut Vec<ServiceEvent>) -> bool {
+    let has_older_events = events.len() > EVENT_PAGE_SIZE;
+    events.truncate(EVENT_PAGE_SIZE);
+    has_older_events
 }

@@ -1,6 +1,8 @@
-//! Queries that routes and workers share.
+//! Queries that routes and workers share. To avoid deadlocks, every transaction locks rows in the
+//! order `users`, `bikes` (by id), `strava_connections`, `strava_jobs`.
 
 pub mod account;
+pub mod account_deletion;
 pub mod bike_payload;
 pub mod bike_write;
 pub mod chains;
@@ -18,6 +20,9 @@ use secrecy::ExposeSecret;
 use sqlx::{Connection, Executor, PgConnection, PgPool, postgres::PgPoolOptions};
 
 use crate::config::Config;
+
+/// Starts a transaction whose statements all read the same snapshot.
+pub const BEGIN_SNAPSHOT: &str = "begin isolation level repeatable read, read only";
 
 const MAX_CONNECTIONS: u32 = 16;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);

@@ -1,12 +1,7 @@
 use sqlx::{PgConnection, PgTransaction};
 use uuid::Uuid;
 
-use super::bike_write::{list_push_messages, send_push_messages};
-use crate::{
-    http::error::{ApiError, ApiResult, ErrorCode},
-    state::AppState,
-    strava::tokens::{load_tokens, spawn_grant_revocation},
-};
+use crate::http::error::{ApiError, ApiResult, ErrorCode};
 
 const MAX_BIKES_PER_ACCOUNT: i64 = 500;
 
@@ -18,7 +13,10 @@ pub async fn lock_user(transaction: &mut PgTransaction<'_>, user_id: Uuid) -> Ap
     Ok(())
 }
 
-async fn lock_user_if_exists(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<bool> {
+pub(super) async fn lock_user_if_exists(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> sqlx::Result<bool> {
     let user = sqlx::query!(
         "select id from users where id = $1 for no key update",
         user_id
@@ -72,34 +70,6 @@ pub async fn lock_shared_bike(
             format!("the caller shares no bike with user {other_user_id}"),
         )
     })?;
-    Ok(())
-}
-
-/// Deletes the account and all that it owns. Its entries on other users' bikes stay without an
-/// author, so no counter there changes. Repeating it succeeds.
-pub async fn delete_user(state: &AppState, user_id: Uuid) -> sqlx::Result<()> {
-    let tokens = load_tokens(state, user_id).await.unwrap_or_else(|error| {
-        tracing::warn!(error = format!("{error:#}"), "cannot load Strava tokens");
-        None
-    });
-    let mut transaction = state.pool.begin().await?;
-    if !lock_user_if_exists(&mut transaction, user_id).await? {
-        return Ok(());
-    }
-    let bike_ids = increment_related_bike_revisions(&mut transaction, user_id).await?;
-    let messages = list_push_messages(&mut transaction, &bike_ids, user_id).await?;
-    sqlx::query!("delete from bikes where owner_id = $1", user_id)
-        .execute(&mut *transaction)
-        .await?;
-    sqlx::query!("delete from users where id = $1", user_id)
-        .execute(&mut *transaction)
-        .await?;
-    transaction.commit().await?;
-
-    if let Some(tokens) = tokens {
-        spawn_grant_revocation(state, tokens);
-    }
-    send_push_messages(state, &messages).await;
     Ok(())
 }
 

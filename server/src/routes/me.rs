@@ -4,7 +4,7 @@ use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::{
-    db::users::delete_user,
+    db::account_deletion::delete_user,
     domain::kinds::DistanceUnit,
     http::{
         error::{ApiError, ApiResult},

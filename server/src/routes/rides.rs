@@ -8,7 +8,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use crate::{
-    db::{bike_write::require_member, recompute::load_bike_records},
+    db::{BEGIN_SNAPSHOT, bike_write::require_member, recompute::load_bike_records},
     domain::counters::compute_counters,
     http::{
         error::{ApiError, ApiResult},
@@ -100,10 +100,7 @@ async fn list_chain_rides(
     user: CurrentUser,
     Path((bike_id, chain_id)): Path<(Uuid, Uuid)>,
 ) -> ApiResult<Json<CounterRides>> {
-    let mut transaction = state
-        .pool
-        .begin_with("begin isolation level repeatable read, read only")
-        .await?;
+    let mut transaction = state.pool.begin_with(BEGIN_SNAPSHOT).await?;
     let access = require_member(&mut transaction, bike_id, user.id).await?;
     access.require_owner()?;
     let records = load_bike_records(&mut transaction, bike_id).await?;

@@ -9,6 +9,7 @@ use uuid::Uuid;
 use crate::{
     config::Config,
     db::{
+        BEGIN_SNAPSHOT,
         account::{AccountSnapshot, load_account},
         bike_payload::load_bikes,
     },
@@ -105,9 +106,7 @@ async fn load_changes(
         return Ok((snapshot, Vec::new()));
     }
 
-    let mut transaction = connection
-        .begin_with("begin isolation level repeatable read, read only")
-        .await?;
+    let mut transaction = connection.begin_with(BEGIN_SNAPSHOT).await?;
     let snapshot = load_account(&mut transaction, user_id)
         .await?
         .ok_or_else(ApiError::account_deleted)?;

@@ -29,7 +29,7 @@ const MAX_PAGE_COUNT: i64 = 150;
 const PAGE_TIMEOUT: Duration = Duration::from_secs(30);
 
 /// Reads the profile with tokens that are not stored yet.
-pub async fn fetch_athlete(state: &AppState, tokens: &Tokens) -> StravaResult<Athlete> {
+pub(super) async fn fetch_athlete(state: &AppState, tokens: &Tokens) -> StravaResult<Athlete> {
     require_quota(&state.pool).await?;
     send_request(state, build_request(state, "/athlete"), tokens).await
 }
@@ -45,12 +45,16 @@ pub async fn fetch_bikes(state: &AppState, user_id: Uuid) -> StravaResult<Vec<Ge
     Ok(athlete.bikes.unwrap_or_default())
 }
 
-pub async fn fetch_gear(state: &AppState, user_id: Uuid, gear_id: &GearId) -> StravaResult<Gear> {
+pub(super) async fn fetch_gear(
+    state: &AppState,
+    user_id: Uuid,
+    gear_id: &GearId,
+) -> StravaResult<Gear> {
     let path = format!("/gear/{}", gear_id.0);
     fetch_json(state, user_id, || build_request(state, &path)).await
 }
 
-pub async fn fetch_activity(
+pub(super) async fn fetch_activity(
     state: &AppState,
     user_id: Uuid,
     activity_id: i64,
@@ -60,7 +64,7 @@ pub async fn fetch_activity(
 }
 
 /// Returns every activity that started after `after`, or fails: there is no partial result.
-pub async fn fetch_activities(
+pub(super) async fn fetch_activities(
     state: &AppState,
     user_id: Uuid,
     after: DateTime<Utc>,

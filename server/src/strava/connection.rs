@@ -1,5 +1,4 @@
-//! Stores and removes an athlete's grant. To avoid deadlocks, every transaction locks rows in the
-//! order `users`, `bikes` (by id), `strava_connections`, `strava_jobs`.
+//! Stores and removes an athlete's grant.
 
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;

@@ -15,7 +15,7 @@ const MAX_ACTIVITY_JOBS_PER_ATHLETE: i64 = 20;
 
 #[derive(Debug, Clone, Copy, PartialEq, sqlx::Type)]
 #[sqlx(type_name = "strava_job_kind", rename_all = "snake_case")]
-pub enum JobKind {
+pub(super) enum JobKind {
     /// Reconciles all recent rides.
     Listing,
     /// Reconciles the one ride that a webhook event named.

@@ -1,12 +1,12 @@
 //! Everything that talks to Strava: OAuth, the API client and the sync worker.
 
 pub mod api;
-pub mod cipher;
+mod cipher;
 pub mod connection;
 pub mod error;
 pub mod jobs;
 pub mod link;
-pub mod oauth;
+mod oauth;
 mod quota;
 pub mod resources;
 pub mod scopes;
@@ -14,6 +14,7 @@ pub mod status;
 mod sync;
 mod token_response;
 pub mod tokens;
+pub mod unlink;
 pub mod worker;
 
 use std::time::Duration;

@@ -18,7 +18,7 @@ use super::{
     render_page,
 };
 use crate::{
-    db::users::delete_user,
+    db::account_deletion::delete_user,
     http::error::{ApiError, ApiResult},
     state::AppState,
     strava::{connection::connect_athlete, scopes::SIGN_IN_SCOPE, tokens::spawn_grant_revocation},

@@ -6,9 +6,8 @@ use uuid::Uuid;
 
 use crate::{
     db::{
-        bike_payload::EVENT_PAGE_SIZE,
         bike_write::require_member,
-        events::{EventCursor, load_events},
+        events::{EVENT_PAGE_QUERY_LIMIT, EventCursor, load_events, truncate_to_page},
     },
     http::{
         error::{ApiError, ApiResult},
@@ -53,15 +52,9 @@ pub async fn list_events(
         Some(event_id) => Some(load_cursor(&mut connection, bike_id, event_id).await?),
         None => None,
     };
-    let mut events = load_events(
-        &mut connection,
-        &[bike_id],
-        cursor,
-        EVENT_PAGE_SIZE as i64 + 1,
-    )
-    .await?;
-    let has_older_events = events.len() > EVENT_PAGE_SIZE;
-    events.truncate(EVENT_PAGE_SIZE);
+    let mut events =
+        load_events(&mut connection, &[bike_id], cursor, EVENT_PAGE_QUERY_LIMIT).await?;
+    let has_older_events = truncate_to_page(&mut events);
     Ok(Json(EventPage {
         events,
         has_older_events,

@@ -7,7 +7,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
-    db::{account::load_account, bike_payload::load_bikes, events::load_events},
+    db::{BEGIN_SNAPSHOT, account::load_account, bike_payload::load_bikes, events::load_events},
     domain::kinds::{EventKind, ReminderType},
     http::{
         error::{ApiError, ApiResult},
@@ -77,10 +77,7 @@ pub async fn export_account(
     State(state): State<AppState>,
     user: CurrentUser,
 ) -> ApiResult<Json<AccountExport>> {
-    let mut transaction = state
-        .pool
-        .begin_with("begin isolation level repeatable read, read only")
-        .await?;
+    let mut transaction = state.pool.begin_with(BEGIN_SNAPSHOT).await?;
     let snapshot = load_account(&mut transaction, user.id)
         .await?
         .ok_or_else(ApiError::account_deleted)?;

@@ -131,7 +131,7 @@ async fn no_total_spans_entered_degrease_date(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn linking_again_after_fold_counts_each_ride_once(pool: PgPool) {
+async fn linking_again_after_unlinking_counts_each_ride_once(pool: PgPool) {
     let (app, rider, bike) = start_with_bike(pool).await;
     rider.upload_ride(40_000, get_time_hours_ago(9));
     rider.upload_ride(20_000, get_time_hours_ago(2));
