@@ -1,4 +1,4 @@
-//! Daily upkeep. Each task selects the rows that are due by their own timestamps, so a run can be
+//! Daily tasks. Each selects the rows that are due by their own timestamps, so a run can be
 //! repeated, interrupted or started by several processes at once.
 
 use std::time::Duration;

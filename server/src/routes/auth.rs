@@ -48,7 +48,7 @@ struct SignInState {
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
-struct StartParameters {
+struct SignInQuery {
     /// One of `APP_REDIRECT_URIS`.
     #[param(value_type = String)]
     redirect_uri: Url,
@@ -61,18 +61,24 @@ struct StartParameters {
 
 /// Starts a sign-in, which ends at `redirectUri?code=`, or at `redirectUri?error=` with
 /// `access_denied`, `athlete_limit` or `strava_unavailable`.
-#[utoipa::path(get, path = "/v1/auth/strava/start", security(()), params(StartParameters), responses((status = SEE_OTHER, description = "Redirects to Strava's consent page")))]
+#[utoipa::path(
+    get,
+    path = "/v1/auth/strava/start",
+    security(()),
+    params(SignInQuery),
+    responses((status = SEE_OTHER, description = "Redirects to Strava's consent page")),
+)]
 async fn start_sign_in(
     State(state): State<AppState>,
-    Query(parameters): Query<StartParameters>,
+    Query(query): Query<SignInQuery>,
 ) -> ApiResult<Redirect> {
     let allowed_uris = &state.config.app_redirect_uris;
-    if !allowed_uris.contains(&parameters.redirect_uri) {
+    if !allowed_uris.contains(&query.redirect_uri) {
         return Err(ApiError::invalid_input(
             "redirectUri must be one of APP_REDIRECT_URIS",
         ));
     }
-    let digest = BASE64_URL_SAFE_NO_PAD.decode(&parameters.code_challenge);
+    let digest = BASE64_URL_SAFE_NO_PAD.decode(&query.code_challenge);
     if !digest.is_ok_and(|bytes| bytes.len() == Sha256::output_size()) {
         return Err(ApiError::invalid_input(
             "codeChallenge must be a SHA-256 digest in base64url without padding",
@@ -80,22 +86,22 @@ async fn start_sign_in(
     }
 
     let sign_in = SignInState {
-        redirect_uri: parameters.redirect_uri,
-        code_challenge: parameters.code_challenge,
+        redirect_uri: query.redirect_uri,
+        code_challenge: query.code_challenge,
         expires_at: Utc::now() + STATE_LIFETIME,
     };
     let authorize_url = state.strava.oauth.build_authorize_url(
         CALLBACK_PATH,
         SIGN_IN_SCOPE,
         &state.strava.cipher.encrypt_value(STATE_PURPOSE, &sign_in)?,
-        parameters.force_consent,
+        query.force_consent,
     );
     Ok(Redirect::to(authorize_url.as_str()))
 }
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
-struct CallbackParameters {
+struct CallbackQuery {
     state: String,
     code: Option<String>,
     scope: Option<String>,
@@ -103,10 +109,16 @@ struct CallbackParameters {
 }
 
 /// Strava redirects the browser here.
-#[utoipa::path(get, path = CALLBACK_PATH, security(()), params(CallbackParameters), responses((status = SEE_OTHER, description = "Redirects to the app")))]
+#[utoipa::path(
+    get,
+    path = CALLBACK_PATH,
+    security(()),
+    params(CallbackQuery),
+    responses((status = SEE_OTHER, description = "Redirects to the app")),
+)]
 async fn finish_sign_in(
     State(state): State<AppState>,
-    Query(callback): Query<CallbackParameters>,
+    Query(callback): Query<CallbackQuery>,
 ) -> ApiResult<Redirect> {
     let sign_in: SignInState = state
         .strava
@@ -126,7 +138,7 @@ async fn finish_sign_in(
 async fn process_callback(
     state: &AppState,
     sign_in: &SignInState,
-    callback: &CallbackParameters,
+    callback: &CallbackQuery,
 ) -> Result<String, &'static str> {
     let strava_code = match (callback.error.as_deref(), &callback.code) {
         (Some("access_denied"), _) => return Err("access_denied"),
@@ -187,7 +199,13 @@ struct Session {
 }
 
 /// Trades the single-use code for a session token.
-#[utoipa::path(post, path = "/v1/sessions", security(()), request_body = CreateSessionRequest, responses((status = OK, body = Session)))]
+#[utoipa::path(
+    post,
+    path = "/v1/sessions",
+    security(()),
+    request_body = CreateSessionRequest,
+    responses((status = OK, body = Session)),
+)]
 async fn create_session(
     State(state): State<AppState>,
     ValidJson(request): ValidJson<CreateSessionRequest>,

@@ -1,4 +1,4 @@
-use axum::{Json, extract::State, http::StatusCode};
+use axum::{Json, extract::State, response::NoContent};
 use serde::Deserialize;
 use sqlx::{PgConnection, PgExecutor};
 use utoipa::ToSchema;
@@ -55,7 +55,12 @@ struct UpdateBikeRequest {
 }
 
 /// Adds a bike with its first chain. Repeating an id changes nothing.
-#[utoipa::path(post, path = "/v1/bikes", request_body = CreateBikeRequest, responses((status = OK, body = Bike)))]
+#[utoipa::path(
+    post,
+    path = "/v1/bikes",
+    request_body = CreateBikeRequest,
+    responses((status = OK, body = Bike)),
+)]
 async fn create_bike(
     State(state): State<AppState>,
     user: CurrentUser,
@@ -121,7 +126,7 @@ async fn delete_bike(
     State(state): State<AppState>,
     user: CurrentUser,
     Path(bike_id): Path<Uuid>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     let mut transaction = state.pool.begin().await?;
     let access = lock_bike(&mut transaction, bike_id, user.id).await?;
     access.require_owner()?;
@@ -132,7 +137,7 @@ async fn delete_bike(
         .await?;
     transaction.commit().await?;
     send_push_messages(&state, &messages).await;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }
 
 /// A repeated request reads nothing, so it succeeds while Strava is unavailable.

@@ -10,7 +10,12 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(check_health))
 }
 
-#[utoipa::path(get, path = "/health", security(()), responses((status = OK, description = "The database answers")))]
+#[utoipa::path(
+    get,
+    path = "/health",
+    security(()),
+    responses((status = OK, description = "The database answers")),
+)]
 async fn check_health(State(state): State<AppState>) -> ApiResult<()> {
     sqlx::query("select 1")
         .execute(&state.pool)

@@ -51,7 +51,12 @@ struct SharedBike {
     is_member: bool,
 }
 
-#[utoipa::path(post, path = "/v1/join/preview", request_body = JoinRequest, responses((status = OK, body = JoinPreview)))]
+#[utoipa::path(
+    post,
+    path = "/v1/join/preview",
+    request_body = JoinRequest,
+    responses((status = OK, body = JoinPreview)),
+)]
 async fn preview_join(
     State(state): State<AppState>,
     user: CurrentUser,
@@ -78,7 +83,12 @@ async fn preview_join(
 }
 
 /// Makes the caller a helper on the bike that has this code. A member gets the bike unchanged.
-#[utoipa::path(post, path = "/v1/join", request_body = JoinRequest, responses((status = OK, body = Bike)))]
+#[utoipa::path(
+    post,
+    path = "/v1/join",
+    request_body = JoinRequest,
+    responses((status = OK, body = Bike)),
+)]
 async fn join_bike(
     State(state): State<AppState>,
     user: CurrentUser,
@@ -101,7 +111,9 @@ async fn join_bike(
     .execute(&mut *transaction)
     .await?;
     let access = lock_bike(&mut transaction, bike.id, user.id).await?;
-    Ok(Json(commit_bike_write(&state, transaction, access).await?))
+    commit_bike_write(&state, transaction, access)
+        .await
+        .map(Json)
 }
 
 /// Returns a transaction that holds the row locks of the user and of the bike with `typed_code`.

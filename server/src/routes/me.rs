@@ -24,7 +24,12 @@ struct UpdateAccountRequest {
     unit: DistanceUnit,
 }
 
-#[utoipa::path(patch, path = "/v1/me", request_body = UpdateAccountRequest, responses((status = OK, body = User)))]
+#[utoipa::path(
+    patch,
+    path = "/v1/me",
+    request_body = UpdateAccountRequest,
+    responses((status = OK, body = User)),
+)]
 async fn update_account(
     State(state): State<AppState>,
     user: CurrentUser,

@@ -16,7 +16,12 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 }
 
 /// Requires a bike shared with that user. Repeating it keeps the mute's start.
-#[utoipa::path(put, path = "/v1/mutes/{userId}", params(("userId" = Uuid, Path)), responses((status = NO_CONTENT)))]
+#[utoipa::path(
+    put,
+    path = "/v1/mutes/{userId}",
+    params(("userId" = Uuid, Path)),
+    responses((status = NO_CONTENT)),
+)]
 async fn mute_user(
     State(state): State<AppState>,
     user: CurrentUser,
@@ -37,7 +42,12 @@ async fn mute_user(
 }
 
 /// Sets the mute's `endedAt`, from which a phone that was offline learns what the mute covered.
-#[utoipa::path(delete, path = "/v1/mutes/{userId}", params(("userId" = Uuid, Path)), responses((status = NO_CONTENT)))]
+#[utoipa::path(
+    delete,
+    path = "/v1/mutes/{userId}",
+    params(("userId" = Uuid, Path)),
+    responses((status = NO_CONTENT)),
+)]
 async fn unmute_user(
     State(state): State<AppState>,
     user: CurrentUser,

@@ -36,7 +36,13 @@ struct NicknameRequest {
 }
 
 /// Requires a bike that the caller can see, or a user with whom they share one.
-#[utoipa::path(put, path = "/v1/nicknames/{targetType}/{targetId}", params(NicknamePath), request_body = NicknameRequest, responses((status = NO_CONTENT)))]
+#[utoipa::path(
+    put,
+    path = "/v1/nicknames/{targetType}/{targetId}",
+    params(NicknamePath),
+    request_body = NicknameRequest,
+    responses((status = NO_CONTENT)),
+)]
 async fn set_nickname(
     State(state): State<AppState>,
     user: CurrentUser,
@@ -68,7 +74,12 @@ async fn set_nickname(
     Ok(NoContent)
 }
 
-#[utoipa::path(delete, path = "/v1/nicknames/{targetType}/{targetId}", params(NicknamePath), responses((status = NO_CONTENT)))]
+#[utoipa::path(
+    delete,
+    path = "/v1/nicknames/{targetType}/{targetId}",
+    params(NicknamePath),
+    responses((status = NO_CONTENT)),
+)]
 async fn clear_nickname(
     State(state): State<AppState>,
     user: CurrentUser,

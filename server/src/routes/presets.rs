@@ -1,4 +1,4 @@
-use axum::{Json, extract::State, http::StatusCode};
+use axum::{Json, extract::State, response::NoContent};
 use chrono::Utc;
 use serde::Deserialize;
 use sqlx::{PgConnection, PgTransaction};
@@ -95,7 +95,7 @@ async fn delete_preset(
     State(state): State<AppState>,
     user: CurrentUser,
     Path(preset_id): Path<Uuid>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     let mut transaction = state.pool.begin().await?;
     lock_presets(&mut transaction, user.id).await?;
     sqlx::query!(
@@ -112,7 +112,7 @@ async fn delete_preset(
     .ok_or_else(|| ApiError::not_found("preset", preset_id))?;
     let bike_ids = detach_preset(&mut transaction, user.id, preset_id).await?;
     commit_and_push(&state, transaction, &bike_ids, user.id).await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }
 
 /// Excludes every write that could start to use one of the user's presets: the user's lock

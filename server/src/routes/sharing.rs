@@ -32,7 +32,12 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 }
 
 /// Replaces the share code. Current members keep their access.
-#[utoipa::path(post, path = "/v1/bikes/{bikeId}/share-code", params(("bikeId" = Uuid, Path)), responses((status = OK, body = Bike)))]
+#[utoipa::path(
+    post,
+    path = "/v1/bikes/{bikeId}/share-code",
+    params(("bikeId" = Uuid, Path)),
+    responses((status = OK, body = Bike)),
+)]
 async fn regenerate_share_code(
     State(state): State<AppState>,
     user: CurrentUser,
@@ -42,7 +47,9 @@ async fn regenerate_share_code(
     let access = lock_bike(&mut transaction, bike_id, user.id).await?;
     access.require_owner()?;
     replace_share_code(&mut transaction, bike_id).await?;
-    Ok(Json(commit_bike_write(&state, transaction, access).await?))
+    commit_bike_write(&state, transaction, access)
+        .await
+        .map(Json)
 }
 
 /// The owner revokes a helper, which also replaces the share code, or a helper leaves.

@@ -80,7 +80,12 @@ struct StravaSyncRequest {
 }
 
 /// Queues a sync for the owner of each linked bike that the caller can see.
-#[utoipa::path(post, path = "/v1/strava/sync", request_body = StravaSyncRequest, responses((status = ACCEPTED, description = "The sync is queued")))]
+#[utoipa::path(
+    post,
+    path = "/v1/strava/sync",
+    request_body = StravaSyncRequest,
+    responses((status = ACCEPTED, description = "The sync is queued")),
+)]
 async fn request_strava_sync(
     State(state): State<AppState>,
     user: CurrentUser,

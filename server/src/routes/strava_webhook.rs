@@ -22,7 +22,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
-struct HandshakeParameters {
+struct HandshakeQuery {
     #[serde(rename = "hub.challenge")]
     challenge: String,
     #[serde(rename = "hub.verify_token")]
@@ -40,13 +40,13 @@ struct WebhookHandshake {
     get,
     path = "/v1/strava/webhook/{secret}",
     security(()),
-    params(("secret" = String, Path), HandshakeParameters),
+    params(("secret" = String, Path), HandshakeQuery),
     responses((status = OK, body = WebhookHandshake)),
 )]
 async fn confirm_subscription(
     State(state): State<AppState>,
     Path(secret): Path<String>,
-    Query(handshake): Query<HandshakeParameters>,
+    Query(handshake): Query<HandshakeQuery>,
 ) -> ApiResult<Json<WebhookHandshake>> {
     require_secret(&state, &secret)?;
     require_secret(&state, &handshake.verify_token)?;

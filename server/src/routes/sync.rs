@@ -55,7 +55,12 @@ struct SyncResponse {
 }
 
 /// Returns the account and the changed bikes, read from one snapshot.
-#[utoipa::path(post, path = "/v1/sync", request_body = SyncRequest, responses((status = OK, body = SyncResponse)))]
+#[utoipa::path(
+    post,
+    path = "/v1/sync",
+    request_body = SyncRequest,
+    responses((status = OK, body = SyncResponse)),
+)]
 async fn sync_account(
     State(state): State<AppState>,
     claims: SessionClaims,

@@ -1,6 +1,6 @@
 //! Strava's OAuth endpoints. Nothing here reads or writes the database.
 
-use std::time::Duration;
+use std::{borrow::Cow, time::Duration};
 
 use anyhow::anyhow;
 use chrono::{DateTime, TimeDelta, Utc};
@@ -103,7 +103,7 @@ impl OAuthClient {
         let (url, _) = self
             .client
             .authorize_url(|| CsrfToken::new(state.to_owned()))
-            .set_redirect_uri(std::borrow::Cow::Owned(redirect_url))
+            .set_redirect_uri(Cow::Owned(redirect_url))
             .add_scope(Scope::new(scope.to_owned()))
             .add_extra_param("approval_prompt", approval_prompt)
             .url();

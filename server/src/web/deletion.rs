@@ -106,7 +106,7 @@ async fn start_sign_in(State(state): State<AppState>) -> PageResult {
 
 #[derive(Default, Deserialize)]
 #[serde(default)]
-struct CallbackParameters {
+struct CallbackQuery {
     state: String,
     /// Absent when the athlete denied access.
     code: Option<String>,
@@ -116,7 +116,7 @@ struct CallbackParameters {
 async fn finish_sign_in(
     State(state): State<AppState>,
     cookies: CookieJar,
-    Query(callback): Query<CallbackParameters>,
+    Query(callback): Query<CallbackQuery>,
 ) -> PageResult {
     DeletionSession::from_cookies(&state, &cookies)
         .filter(|session| session.has_csrf_token(&callback.state))
