@@ -1,25 +1,15 @@
-use quietlink_server::push::PushMessage;
-use serde_json::{Value, json};
+use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::support::{
-    TestApp, assert_error, assert_invalid_field, build_chain_body, list_field, merge_fields,
+    TestApp, assert_error, assert_invalid_field, build_bike_body, build_chain_body, list_field,
     read_success,
 };
 
-fn build_bike_body(fields: Value) -> Value {
-    let chain = build_chain_body(Uuid::new_v4(), json!({}));
-    merge_fields(
-        json!({ "id": Uuid::new_v4(), "name": "Gravel", "chain": chain }),
-        fields,
-    )
-}
-
 #[sqlx::test]
 async fn new_bike_has_its_odometer_and_fitted_chain(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let body = build_bike_body(json!({ "odometerM": 4_000_000 }));
 
     let payload = read_success(owner.post("/v1/bikes", body).await);
@@ -30,8 +20,7 @@ async fn new_bike_has_its_odometer_and_fitted_chain(pool: PgPool) {
 
 #[sqlx::test]
 async fn simultaneous_repeats_create_one_bike(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let body = build_bike_body(json!({}));
 
     let (first, second) = tokio::join!(
@@ -59,8 +48,7 @@ async fn bike_id_of_another_user_conflicts(pool: PgPool) {
 
 #[sqlx::test]
 async fn refused_chain_stores_no_bike(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let chain = build_chain_body(Uuid::new_v4(), json!({ "presetId": Uuid::new_v4() }));
 
     let response = owner
@@ -76,19 +64,7 @@ async fn bike_limit_counts_joined_bikes(pool: PgPool) {
     let app = TestApp::new(pool);
     let (_, shared_bike) = app.create_owner_and_bike().await;
     let user = app.create_helper(shared_bike, "Sam").await;
-    sqlx::query(
-        "with bike as (
-             insert into bikes (id, owner_id, name, share_code, initial_odometer_m)
-             select gen_random_uuid(), $1, 'Bike', translate(lpad(n::text, 6, 'Z'), '01', 'AB'), 0
-             from generate_series(1, 498) n
-             returning id
-         )
-         insert into memberships (bike_id, user_id, role) select id, $1, 'owner' from bike",
-    )
-    .bind(user.id)
-    .execute(&app.state.pool)
-    .await
-    .unwrap();
+    app.insert_bikes(&user, 498).await;
     user.create_bike().await;
 
     let response = user.post("/v1/bikes", build_bike_body(json!({}))).await;
@@ -98,8 +74,7 @@ async fn bike_limit_counts_joined_bikes(pool: PgPool) {
 
 #[sqlx::test]
 async fn rename_stores_trimmed_name(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
 
     let response = owner
         .patch(&bike.build_path(""), json!({ "name": " Gravel " }))
@@ -111,20 +86,12 @@ async fn rename_stores_trimmed_name(pool: PgPool) {
 #[sqlx::test]
 async fn delete_removes_bike_and_notifies_members(pool: PgPool) {
     let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
-    let helper = app.create_helper(bike, "Sam").await;
+    let (owner, helper, bike) = app.create_shared_bike().await;
     helper.log_event(bike, json!({ "kind": "wax" })).await;
-    app.push_sender.take_messages();
 
-    owner
-        .delete(&bike.build_path(""))
-        .await
-        .assert_status_no_content();
+    let deletion = owner.delete(&bike.build_path("")).expect_success();
+    let recipients = app.record_push_recipients(deletion).await;
 
-    let expected = PushMessage {
-        user_id: helper.id,
-        bike_id: bike.id,
-    };
-    assert!(app.push_sender.take_messages().contains(&expected));
+    assert!(recipients.contains(&helper.id));
     assert_eq!(helper.sync_account().await["bikeIds"], json!([]));
 }

@@ -7,8 +7,7 @@ use crate::support::{TestApp, assert_error, build_chain_body, list_field, read_s
 
 #[sqlx::test]
 async fn new_chain_starts_on_shelf_with_initial_values(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let fields = json!({ "distanceSinceApplyM": 400_000, "quickLinkSplits": 3 });
 
     let chain_id = owner.create_chain(bike, fields).await;
@@ -22,8 +21,7 @@ async fn new_chain_starts_on_shelf_with_initial_values(pool: PgPool) {
 
 #[sqlx::test]
 async fn total_distance_defaults_to_larger_initial_distance(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let fields = json!({ "kind": "oil", "distanceSinceApplyM": 50, "distanceSinceDegreaseM": 400 });
 
     let chain_id = owner.create_chain(bike, fields).await;
@@ -36,20 +34,18 @@ async fn total_distance_defaults_to_larger_initial_distance(pool: PgPool) {
 
 #[sqlx::test]
 async fn repeated_chain_id_changes_nothing(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
-    let before = owner.sync_bike(bike).await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
+    let expected_bike = owner.sync_bike(bike).await;
     let body = build_chain_body(bike.chain_id, json!({ "label": "Other" }));
 
     let response = owner.post(&bike.build_path("/chains"), body).await;
 
-    assert_eq!(read_success(response), before);
+    assert_eq!(read_success(response), expected_bike);
 }
 
 #[sqlx::test]
 async fn chain_id_of_another_bike_conflicts(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let body = build_chain_body(owner.create_bike().await.chain_id, json!({}));
 
     let response = owner.post(&bike.build_path("/chains"), body).await;
@@ -101,8 +97,7 @@ async fn bike_holds_at_most_1000_chains(pool: PgPool) {
 
 #[sqlx::test]
 async fn edit_with_unchanged_kind_and_preset_adds_no_event(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let body = json!({ "label": "A", "wearLimitPercent": 0.75, "kind": "wax", "presetId": null });
 
     let payload = read_success(owner.patch_chain(bike, bike.chain_id, body).await);
@@ -114,8 +109,7 @@ async fn edit_with_unchanged_kind_and_preset_adds_no_event(pool: PgPool) {
 
 #[sqlx::test]
 async fn null_preset_and_new_kind_each_clear_preset(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let preset_id = owner.create_preset(json!({})).await;
 
     for body in [json!({ "presetId": null }), json!({ "kind": "oil" })] {
@@ -130,12 +124,8 @@ async fn null_preset_and_new_kind_each_clear_preset(pool: PgPool) {
 
 #[sqlx::test]
 async fn omitted_preset_is_kept(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
-    let preset_id = owner.create_preset(json!({})).await;
-    let bike = owner
-        .create_bike_with_chain(json!({ "presetId": preset_id }))
-        .await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
+    let (bike, preset_id) = owner.create_bike_with_preset().await;
 
     let response = owner
         .patch_chain(bike, bike.chain_id, json!({ "label": "A" }))
@@ -149,8 +139,7 @@ async fn omitted_preset_is_kept(pool: PgPool) {
 
 #[sqlx::test]
 async fn kind_changes_before_preset_in_one_edit(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let preset_id = owner.create_preset(json!({ "kind": "oil" })).await;
     let body = json!({ "kind": "oil", "presetId": preset_id });
 
@@ -165,22 +154,20 @@ async fn kind_changes_before_preset_in_one_edit(pool: PgPool) {
 
 #[sqlx::test]
 async fn edit_with_preset_of_other_kind_stores_nothing(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let wax_preset_id = owner.create_preset(json!({})).await;
-    let before = owner.sync_bike(bike).await;
+    let expected_bike = owner.sync_bike(bike).await;
     let body = json!({ "label": "A", "kind": "oil", "presetId": wax_preset_id });
 
     let response = owner.patch_chain(bike, bike.chain_id, body).await;
 
     assert_error(&response, 422, "chain_kind_mismatch");
-    assert_eq!(owner.sync_bike(bike).await, before);
+    assert_eq!(owner.sync_bike(bike).await, expected_bike);
 }
 
 #[sqlx::test]
 async fn unused_chain_can_be_deleted(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
 
     let response = owner
         .delete(&bike.build_path(&format!("/chains/{}", bike.chain_id)))
@@ -191,23 +178,21 @@ async fn unused_chain_can_be_deleted(pool: PgPool) {
 
 #[sqlx::test]
 async fn ridden_chain_cannot_be_deleted(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     owner.log_ride(bike, 1000, Utc::now()).await;
-    let before = owner.sync_bike(bike).await;
+    let expected_bike = owner.sync_bike(bike).await;
 
     let response = owner
         .delete(&bike.build_path(&format!("/chains/{}", bike.chain_id)))
         .await;
 
     assert_error(&response, 409, "chain_has_history");
-    assert_eq!(owner.sync_bike(bike).await, before);
+    assert_eq!(owner.sync_bike(bike).await, expected_bike);
 }
 
 #[sqlx::test]
 async fn simultaneous_fits_leave_one_chain_fitted(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let first_id = owner.create_chain(bike, json!({})).await;
     let second_id = owner.create_chain(bike, json!({})).await;
 

@@ -1,16 +1,8 @@
 use std::process::Command;
 
-use quietlink_server::config::{Config, append_path};
+use quietlink_server::config::append_path;
 
-use crate::support::DEFAULT_VARIABLES;
-
-fn parse_config(overrides: &[(&str, &str)]) -> anyhow::Result<Config> {
-    let variables = DEFAULT_VARIABLES.iter().chain(overrides);
-    let variables: std::collections::HashMap<_, _> = variables
-        .map(|(name, value)| (name.to_string(), value.to_string()))
-        .collect();
-    Config::from_variables(variables)
-}
+use crate::support::parse_config;
 
 #[test]
 fn missing_variable_is_named() {

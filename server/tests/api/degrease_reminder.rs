@@ -4,7 +4,8 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::support::{
-    TestApp, TestBike, TestUser, assert_error, get_time_days_ago, list_field, read_success,
+    TestApp, TestBike, TestUser, assert_error, get_time_days_ago, list_field, parse_value,
+    read_success,
 };
 
 /// Returns a bike whose fitted oiled chain is 400 km from its degrease, and its reminder's id.
@@ -12,7 +13,7 @@ async fn create_oiled_bike(owner: &TestUser) -> (TestBike, Uuid) {
     let chain = json!({ "kind": "oil", "distanceSinceDegreaseM": 400_000 });
     let bike = owner.create_bike_with_chain(chain).await;
     let reminder_id = &owner.sync_bike(bike).await["reminders"][0]["id"];
-    (bike, reminder_id.as_str().unwrap().parse().unwrap())
+    (bike, parse_value(reminder_id))
 }
 
 async fn fit_new_chain(owner: &TestUser, bike: TestBike, kind: &str) {
@@ -25,8 +26,7 @@ async fn fit_new_chain(owner: &TestUser, bike: TestBike, kind: &str) {
 
 #[sqlx::test]
 async fn only_first_oiled_chain_adds_reminder(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
 
     owner.create_chain(bike, json!({ "kind": "oil" })).await;
     owner.create_chain(bike, json!({ "kind": "oil" })).await;
@@ -38,8 +38,7 @@ async fn only_first_oiled_chain_adds_reminder(pool: PgPool) {
 
 #[sqlx::test]
 async fn added_reminder_is_300_miles_for_owner_who_uses_miles(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     read_success(owner.patch("/v1/me", json!({ "unit": "mi" })).await);
 
     let (bike, reminder_id) = create_oiled_bike(&owner).await;
@@ -50,8 +49,7 @@ async fn added_reminder_is_300_miles_for_owner_who_uses_miles(pool: PgPool) {
 
 #[sqlx::test]
 async fn change_to_oil_adds_reminder(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
 
     let response = owner
         .patch_chain(bike, bike.chain_id, json!({ "kind": "oil" }))
@@ -62,8 +60,7 @@ async fn change_to_oil_adds_reminder(pool: PgPool) {
 
 #[sqlx::test]
 async fn deleted_reminder_is_not_recreated(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let (bike, reminder_id) = create_oiled_bike(&owner).await;
     read_success(
         owner
@@ -78,8 +75,7 @@ async fn deleted_reminder_is_not_recreated(pool: PgPool) {
 
 #[sqlx::test]
 async fn reminder_follows_fitted_chain(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let (bike, reminder_id) = create_oiled_bike(&owner).await;
     let before = owner.sync_reminder(bike, reminder_id).await;
 
@@ -92,8 +88,7 @@ async fn reminder_follows_fitted_chain(pool: PgPool) {
 
 #[sqlx::test]
 async fn check_degreases_only_fitted_chain(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let (bike, reminder_id) = create_oiled_bike(&owner).await;
     fit_new_chain(&owner, bike, "oil").await;
 
@@ -109,8 +104,7 @@ async fn check_degreases_only_fitted_chain(pool: PgPool) {
 
 #[sqlx::test]
 async fn check_queued_before_swap_degreases_previous_chain(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let (bike, reminder_id) = create_oiled_bike(&owner).await;
     fit_new_chain(&owner, bike, "oil").await;
 
@@ -125,24 +119,22 @@ async fn check_queued_before_swap_degreases_previous_chain(pool: PgPool) {
 
 #[sqlx::test]
 async fn waxed_chain_pauses_reminder(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let (bike, reminder_id) = create_oiled_bike(&owner).await;
     fit_new_chain(&owner, bike, "wax").await;
-    let before = owner.sync_bike(bike).await;
+    let expected_bike = owner.sync_bike(bike).await;
 
     let check = json!({ "kind": "check", "reminderId": reminder_id });
     let response = owner.post_event(bike, check).await;
 
-    assert_eq!(before["reminders"][0]["isPaused"], true);
+    assert_eq!(expected_bike["reminders"][0]["isPaused"], true);
     assert_error(&response, 422, "reminder_paused");
-    assert_eq!(owner.sync_bike(bike).await, before);
+    assert_eq!(owner.sync_bike(bike).await, expected_bike);
 }
 
 #[sqlx::test]
 async fn entered_values_describe_fitted_chain(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let (bike, reminder_id) = create_oiled_bike(&owner).await;
     let done_at = get_time_days_ago(100);
     let fields = json!({ "type": "degrease", "lastDoneAt": done_at, "distanceSinceDoneM": 7000 });
@@ -156,8 +148,7 @@ async fn entered_values_describe_fitted_chain(pool: PgPool) {
 
 #[sqlx::test]
 async fn entered_date_after_chain_creation_counts_only_later_rides(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let (bike, reminder_id) = create_oiled_bike(&owner).await;
     owner.log_ride(bike, 100_000, Utc::now()).await;
     let fields = json!({ "type": "degrease", "lastDoneAt": Utc::now() });
@@ -170,8 +161,7 @@ async fn entered_date_after_chain_creation_counts_only_later_rides(pool: PgPool)
 
 #[sqlx::test]
 async fn entered_date_before_chain_creation_keeps_initial_distance(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let (bike, reminder_id) = create_oiled_bike(&owner).await;
     let fields = json!({ "type": "degrease", "lastDoneAt": get_time_days_ago(30) });
 
@@ -182,8 +172,7 @@ async fn entered_date_before_chain_creation_keeps_initial_distance(pool: PgPool)
 
 #[sqlx::test]
 async fn entered_date_does_not_apply_to_another_chain(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let (bike, reminder_id) = create_oiled_bike(&owner).await;
     let fields = json!({ "type": "degrease", "lastDoneAt": get_time_days_ago(100) });
     read_success(owner.put_reminder(bike, reminder_id, fields).await);
@@ -199,8 +188,7 @@ async fn entered_date_does_not_apply_to_another_chain(pool: PgPool) {
 
 #[sqlx::test]
 async fn entered_distance_cannot_replace_logged_degrease(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let (bike, reminder_id) = create_oiled_bike(&owner).await;
     owner.log_event(bike, json!({ "kind": "degrease" })).await;
 

@@ -5,13 +5,12 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::support::{
-    TestApp, assert_error, assert_invalid_field, get_time_days_ago, read_success,
+    TestApp, assert_error, assert_invalid_field, get_time_days_ago, parse_value, read_success,
 };
 
 #[sqlx::test]
 async fn wax_resets_counter_and_counts_split(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     owner.log_ride(bike, 275_000, get_time_days_ago(1)).await;
 
     let wax = json!({ "kind": "wax", "quickLinkSplit": true });
@@ -27,8 +26,7 @@ async fn wax_resets_counter_and_counts_split(pool: PgPool) {
 
 #[sqlx::test]
 async fn retried_ride_counts_once(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     owner.log_ride(bike, 220_000, get_time_days_ago(1)).await;
     let ride = json!({ "id": Uuid::new_v4(), "kind": "ride", "distanceM": 45_000 });
 
@@ -41,8 +39,7 @@ async fn retried_ride_counts_once(pool: PgPool) {
 
 #[sqlx::test]
 async fn simultaneous_repeats_count_once(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let ride = json!({ "id": Uuid::new_v4(), "kind": "ride", "distanceM": 45_000 });
 
     let requests = (0..4).map(|_| owner.post_event(bike, ride.clone()).into_future());
@@ -54,57 +51,49 @@ async fn simultaneous_repeats_count_once(pool: PgPool) {
 
 #[sqlx::test]
 async fn event_id_of_another_bike_conflicts(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let wax_id = owner
         .log_event(owner.create_bike().await, json!({ "kind": "wax" }))
         .await;
-    let before = owner.sync_account().await;
+    let expected_account = owner.sync_account().await;
 
     let response = owner
         .post_event(bike, json!({ "id": wax_id, "kind": "wax" }))
         .await;
 
     assert_error(&response, 409, "id_conflict");
-    assert_eq!(owner.sync_account().await, before);
+    assert_eq!(owner.sync_account().await, expected_account);
 }
 
 #[sqlx::test]
 async fn chain_and_reminder_of_another_bike_are_refused(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let other_bike = owner.create_bike().await;
     let reminder_id = owner.create_reminder(other_bike, json!({})).await;
-    let before = owner.sync_account().await;
+    let expected_account = owner.sync_account().await;
     let wax = json!({ "kind": "wax", "chainId": other_bike.chain_id });
     let check = json!({ "kind": "check", "reminderId": reminder_id });
 
     assert_invalid_field(&owner.post_event(bike, wax).await, "chainId");
     assert_invalid_field(&owner.post_event(bike, check).await, "reminderId");
-    assert_eq!(owner.sync_account().await, before);
+    assert_eq!(owner.sync_account().await, expected_account);
 }
 
 #[sqlx::test]
 async fn future_time_is_stored_as_now(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let started_at = Utc::now();
     let wax = json!({ "kind": "wax", "at": started_at + TimeDelta::days(2) });
 
     let payload = read_success(owner.post_event(bike, wax).await);
 
-    let at: DateTime<Utc> = payload["events"][0]["at"]
-        .as_str()
-        .unwrap()
-        .parse()
-        .unwrap();
+    let at: DateTime<Utc> = parse_value(&payload["events"][0]["at"]);
     assert!((started_at..=Utc::now()).contains(&at), "got {at}");
 }
 
 #[sqlx::test]
 async fn field_of_another_kind_is_ignored(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
 
     let payload = read_success(
         owner
@@ -117,22 +106,20 @@ async fn field_of_another_kind_is_ignored(pool: PgPool) {
 
 #[sqlx::test]
 async fn oil_and_degrease_are_refused_on_waxed_chain(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
-    let before = owner.sync_bike(bike).await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
+    let expected_bike = owner.sync_bike(bike).await;
 
     for kind in ["oil", "degrease"] {
         let response = owner.post_event(bike, json!({ "kind": kind })).await;
         assert_error(&response, 422, "chain_kind_mismatch");
     }
 
-    assert_eq!(owner.sync_bike(bike).await, before);
+    assert_eq!(owner.sync_bike(bike).await, expected_bike);
 }
 
 #[sqlx::test]
 async fn either_kind_is_accepted_before_change_of_kind(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     read_success(
         owner
             .patch_chain(bike, bike.chain_id, json!({ "kind": "oil" }))
@@ -153,20 +140,18 @@ async fn either_kind_is_accepted_before_change_of_kind(pool: PgPool) {
 
 #[sqlx::test]
 async fn fit_after_retirement_is_refused(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
-    let before = read_success(owner.post_event(bike, json!({ "kind": "retire" })).await);
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
+    let expected_bike = read_success(owner.post_event(bike, json!({ "kind": "retire" })).await);
 
     let response = owner.post_event(bike, json!({ "kind": "fit" })).await;
 
     assert_error(&response, 422, "chain_retired");
-    assert_eq!(owner.sync_bike(bike).await, before);
+    assert_eq!(owner.sync_bike(bike).await, expected_bike);
 }
 
 #[sqlx::test]
 async fn fit_dated_before_retirement_is_accepted(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let spare_id = owner.create_chain(bike, json!({})).await;
     owner.log_ride(bike, 40_000, get_time_days_ago(1)).await;
     owner
@@ -200,8 +185,7 @@ async fn typed_distance_is_refused_on_linked_bike(pool: PgPool) {
 
 #[sqlx::test]
 async fn wear_measurement_appears_on_chain(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
 
     let measurement = json!({ "kind": "measure_wear", "wearPercent": 0.25 });
     let payload = read_success(owner.post_event(bike, measurement).await);

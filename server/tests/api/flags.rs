@@ -15,8 +15,7 @@ fn post_resolve(user: &TestUser, bike: TestBike, flag_id: Uuid, resolve_id: Uuid
 
 #[sqlx::test]
 async fn retried_flag_is_stored_once_with_its_own_time(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let at = get_time_days_ago(1);
     let body = json!({ "id": Uuid::new_v4(), "text": "Creaks", "at": at });
 
@@ -29,8 +28,7 @@ async fn retried_flag_is_stored_once_with_its_own_time(pool: PgPool) {
 
 #[sqlx::test]
 async fn resolve_closes_flag_and_copies_its_text(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let flag_id = owner.create_flag(bike, "Creaks").await;
 
     let payload = read_success(post_resolve(&owner, bike, flag_id, Uuid::new_v4()).await);
@@ -42,8 +40,7 @@ async fn resolve_closes_flag_and_copies_its_text(pool: PgPool) {
 
 #[sqlx::test]
 async fn removing_resolve_reopens_flag(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let flag_id = owner.create_flag(bike, "Creaks").await;
     let resolve_id = Uuid::new_v4();
     read_success(post_resolve(&owner, bike, flag_id, resolve_id).await);
@@ -55,20 +52,18 @@ async fn removing_resolve_reopens_flag(pool: PgPool) {
 
 #[sqlx::test]
 async fn second_resolve_changes_nothing(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let flag_id = owner.create_flag(bike, "Creaks").await;
-    let before = read_success(post_resolve(&owner, bike, flag_id, Uuid::new_v4()).await);
+    let expected_bike = read_success(post_resolve(&owner, bike, flag_id, Uuid::new_v4()).await);
 
     let response = post_resolve(&owner, bike, flag_id, Uuid::new_v4()).await;
 
-    assert_eq!(read_success(response), before);
+    assert_eq!(read_success(response), expected_bike);
 }
 
 #[sqlx::test]
 async fn retried_second_resolve_leaves_reopened_flag_open(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let flag_id = owner.create_flag(bike, "Creaks").await;
     let (first_id, second_id) = (Uuid::new_v4(), Uuid::new_v4());
     read_success(post_resolve(&owner, bike, flag_id, first_id).await);
@@ -82,20 +77,18 @@ async fn retried_second_resolve_leaves_reopened_flag_open(pool: PgPool) {
 
 #[sqlx::test]
 async fn resolve_of_removed_flag_changes_nothing(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let flag_id = owner.create_flag(bike, "Creaks").await;
-    let before = read_success(owner.remove_event(bike, flag_id).await);
+    let expected_bike = read_success(owner.remove_event(bike, flag_id).await);
 
     let response = post_resolve(&owner, bike, flag_id, Uuid::new_v4()).await;
 
-    assert_eq!(read_success(response), before);
+    assert_eq!(read_success(response), expected_bike);
 }
 
 #[sqlx::test]
 async fn removing_flag_removes_its_resolve(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let flag_id = owner.create_flag(bike, "Creaks").await;
     read_success(post_resolve(&owner, bike, flag_id, Uuid::new_v4()).await);
 
@@ -106,26 +99,24 @@ async fn removing_flag_removes_its_resolve(pool: PgPool) {
 
 #[sqlx::test]
 async fn flag_arriving_after_its_removal_is_discarded(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let flag_id = Uuid::new_v4();
-    let before = read_success(owner.remove_event(bike, flag_id).await);
+    let expected_bike = read_success(owner.remove_event(bike, flag_id).await);
 
     let body = json!({ "id": flag_id, "text": "Creaks", "at": Utc::now() });
     let response = owner.post(&bike.build_path("/flags"), body).await;
 
-    assert_eq!(read_success(response), before);
+    assert_eq!(read_success(response), expected_bike);
 }
 
 #[sqlx::test]
 async fn flag_of_another_bike_is_not_found(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let flag_id = owner.create_flag(owner.create_bike().await, "Creaks").await;
-    let before = owner.sync_account().await;
+    let expected_account = owner.sync_account().await;
 
     let response = post_resolve(&owner, bike, flag_id, Uuid::new_v4()).await;
 
     assert_error(&response, 404, "not_found");
-    assert_eq!(owner.sync_account().await, before);
+    assert_eq!(owner.sync_account().await, expected_account);
 }

@@ -11,9 +11,8 @@ use crate::support::{
 
 #[sqlx::test]
 async fn invalid_distance_is_refused(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
-    let before = owner.sync_bike(bike).await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
+    let expected_bike = owner.sync_bike(bike).await;
 
     for distance_m in [
         json!(0),
@@ -27,13 +26,12 @@ async fn invalid_distance_is_refused(pool: PgPool) {
         assert_invalid_field(&owner.post_event(bike, ride).await, "distanceM");
     }
 
-    assert_eq!(owner.sync_bike(bike).await, before);
+    assert_eq!(owner.sync_bike(bike).await, expected_bike);
 }
 
 #[sqlx::test]
 async fn distance_limits_are_inclusive(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
 
     owner.log_ride(bike, 1, Utc::now()).await;
     owner.log_ride(bike, 1_000_000, Utc::now()).await;
@@ -43,9 +41,8 @@ async fn distance_limits_are_inclusive(pool: PgPool) {
 
 #[sqlx::test]
 async fn invalid_event_names_its_field(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
-    let before = owner.sync_bike(bike).await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
+    let expected_bike = owner.sync_bike(bike).await;
     let cases = [
         ("id:", json!({ "id": "1" })),
         ("kind:", json!({ "kind": "change_kind" })),
@@ -68,13 +65,12 @@ async fn invalid_event_names_its_field(pool: PgPool) {
         assert_invalid_field(&owner.post_event(bike, event).await, expected_field);
     }
 
-    assert_eq!(owner.sync_bike(bike).await, before);
+    assert_eq!(owner.sync_bike(bike).await, expected_bike);
 }
 
 #[sqlx::test]
 async fn blank_nested_text_names_its_path(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let chain = build_chain_body(Uuid::new_v4(), json!({ "label": " " }));
     let body = json!({ "id": Uuid::new_v4(), "name": "Gravel", "chain": chain });
 
@@ -83,8 +79,7 @@ async fn blank_nested_text_names_its_path(pool: PgPool) {
 
 #[sqlx::test]
 async fn blank_optional_text_is_absent(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     owner.create_reminder(bike, json!({ "label": "" })).await;
 
     let payload = read_success(
@@ -99,8 +94,7 @@ async fn blank_optional_text_is_absent(pool: PgPool) {
 
 #[sqlx::test]
 async fn nul_character_is_refused(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let body = json!({ "id": Uuid::new_v4(), "text": "a\0b" });
 
     assert_invalid_field(&owner.put(&bike.build_path("/notes"), body).await, "text");
@@ -109,8 +103,7 @@ async fn nul_character_is_refused(pool: PgPool) {
 
 #[sqlx::test]
 async fn length_counts_code_points(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let rename_bike =
         |length| owner.patch(&bike.build_path(""), json!({ "name": "🚲".repeat(length) }));
 
@@ -120,16 +113,14 @@ async fn length_counts_code_points(pool: PgPool) {
 
 #[sqlx::test]
 async fn malformed_path_id_names_its_parameter(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
 
     assert_invalid_field(&owner.delete("/v1/bikes/1").await, "bikeId");
 }
 
 #[sqlx::test]
 async fn body_over_256_kb_is_refused(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let body = json!({ "id": Uuid::new_v4(), "text": "x".repeat(256 * 1024) });
 
     let response = owner.put(&bike.build_path("/notes"), body).await;
@@ -139,8 +130,7 @@ async fn body_over_256_kb_is_refused(pool: PgPool) {
 
 #[sqlx::test]
 async fn body_with_only_optional_fields_can_be_omitted(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let user = app.create_user("Alex").await;
+    let user = TestApp::new(pool).create_user("Alex").await;
 
     for path in ["/v1/sync", "/v1/strava/sync"] {
         let response = user.request(Method::POST, path).await;
@@ -150,8 +140,7 @@ async fn body_with_only_optional_fields_can_be_omitted(pool: PgPool) {
 
 #[sqlx::test]
 async fn omitted_body_names_its_required_field(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let user = app.create_user("Alex").await;
+    let user = TestApp::new(pool).create_user("Alex").await;
 
     assert_invalid_field(&user.request(Method::PATCH, "/v1/me").await, "unit");
 }

@@ -1,20 +1,19 @@
 use chrono::{DateTime, Utc};
 use quietlink_server::models::Mute;
-use serde_json::{from_value, json};
+use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::support::{TestApp, TestBike, TestUser, assert_error, find_by_id};
+use crate::support::{TestApp, TestBike, TestUser, assert_error, find_by_id, parse_value};
 
 async fn sync_mutes(user: &TestUser) -> Vec<Mute> {
-    from_value(user.sync_account().await["mutes"].take()).unwrap()
+    parse_value(&user.sync_account().await["mutes"])
 }
 
 /// Decides as a phone does, from one sync, whether a flag arrived during a mute.
 async fn is_flag_muted(user: &TestUser, bike: TestBike, flag_id: Uuid) -> bool {
     let flags = &user.sync_bike(bike).await["flags"];
-    let received_at: DateTime<Utc> =
-        from_value(find_by_id(flags, flag_id)["receivedAt"].clone()).unwrap();
+    let received_at: DateTime<Utc> = parse_value(&find_by_id(flags, flag_id)["receivedAt"]);
     let mutes = sync_mutes(user).await;
     mutes
         .iter()

@@ -34,19 +34,19 @@ async fn nickname_must_have_1_to_40_characters(pool: PgPool) {
 async fn nickname_requires_visible_target(pool: PgPool) {
     let app = TestApp::new(pool);
     let (owner, bike) = app.create_owner_and_bike().await;
-    let stranger = app.create_user("Kim").await;
+    let non_member = app.create_user("Kim").await;
 
     assert_error(
-        &stranger.put_nickname("bike", bike.id, "Red one").await,
+        &non_member.put_nickname("bike", bike.id, "Red one").await,
         403,
         "not_a_member",
     );
     assert_error(
-        &stranger.put_nickname("user", owner.id, "Boss").await,
+        &non_member.put_nickname("user", owner.id, "Boss").await,
         404,
         "not_found",
     );
-    assert_eq!(stranger.sync_account().await["nicknames"], json!([]));
+    assert_eq!(non_member.sync_account().await["nicknames"], json!([]));
 }
 
 #[sqlx::test]

@@ -4,7 +4,8 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::support::{
-    TestApp, TestBike, TestUser, assert_error, assert_invalid_field, list_field, read_success,
+    TestApp, TestBike, TestUser, assert_error, assert_invalid_field, list_field, parse_value,
+    read_success,
 };
 
 fn post_wax(user: &TestUser, bike: TestBike, preset_id: Uuid) -> TestRequest {
@@ -13,9 +14,7 @@ fn post_wax(user: &TestUser, bike: TestBike, preset_id: Uuid) -> TestRequest {
 
 #[sqlx::test]
 async fn helper_preset_is_copied_to_owner(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
-    let helper = app.create_helper(bike, "Sam").await;
+    let (owner, helper, bike) = TestApp::new(pool).create_shared_bike().await;
     let preset_id = helper.create_preset(json!({})).await;
 
     let payload = read_success(post_wax(&helper, bike, preset_id).await);
@@ -26,9 +25,7 @@ async fn helper_preset_is_copied_to_owner(pool: PgPool) {
 
 #[sqlx::test]
 async fn helper_preset_is_matched_to_identical_preset(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
-    let helper = app.create_helper(bike, "Sam").await;
+    let (owner, helper, bike) = TestApp::new(pool).create_shared_bike().await;
     let owner_preset_id = owner.create_preset(json!({})).await;
     let helper_preset_id = helper.create_preset(json!({})).await;
 
@@ -39,9 +36,7 @@ async fn helper_preset_is_matched_to_identical_preset(pool: PgPool) {
 
 #[sqlx::test]
 async fn helper_can_name_preset_previously_used_on_bike(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
-    let helper = app.create_helper(bike, "Sam").await;
+    let (owner, helper, bike) = TestApp::new(pool).create_shared_bike().await;
     let preset_id = owner.create_preset(json!({})).await;
     read_success(post_wax(&owner, bike, preset_id).await);
     read_success(
@@ -57,9 +52,7 @@ async fn helper_can_name_preset_previously_used_on_bike(pool: PgPool) {
 
 #[sqlx::test]
 async fn helper_cannot_name_other_preset_of_owner(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
-    let helper = app.create_helper(bike, "Sam").await;
+    let (owner, helper, bike) = TestApp::new(pool).create_shared_bike().await;
     let preset_id = owner.create_preset(json!({})).await;
     owner
         .create_bike_with_chain(json!({ "presetId": preset_id }))
@@ -71,8 +64,7 @@ async fn helper_cannot_name_other_preset_of_owner(pool: PgPool) {
 
 #[sqlx::test]
 async fn wax_with_oil_preset_is_refused(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let preset_id = owner.create_preset(json!({ "kind": "oil" })).await;
 
     let response = post_wax(&owner, bike, preset_id).await;
@@ -85,15 +77,9 @@ async fn wax_with_oil_preset_is_refused(pool: PgPool) {
 async fn log_with_deleted_preset_keeps_only_its_name(pool: PgPool) {
     let app = TestApp::new(pool);
     let owner = app.create_user("Alex").await;
-    let preset_id = owner.create_preset(json!({})).await;
-    let bike = owner
-        .create_bike_with_chain(json!({ "presetId": preset_id }))
-        .await;
+    let (bike, preset_id) = owner.create_bike_with_preset().await;
     let helper = app.create_helper(bike, "Sam").await;
-    owner
-        .delete(&format!("/v1/presets/{preset_id}"))
-        .await
-        .assert_status_no_content();
+    owner.delete_preset(preset_id).await;
 
     let payload = read_success(post_wax(&helper, bike, preset_id).await);
 
@@ -103,8 +89,7 @@ async fn log_with_deleted_preset_keeps_only_its_name(pool: PgPool) {
 
 #[sqlx::test]
 async fn log_with_preset_that_changed_kind_keeps_only_its_name(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let preset_id = owner.create_preset(json!({})).await;
     read_success(owner.put_preset(preset_id, json!({ "kind": "oil" })).await);
 
@@ -116,8 +101,7 @@ async fn log_with_preset_that_changed_kind_keeps_only_its_name(pool: PgPool) {
 
 #[sqlx::test]
 async fn event_keeps_name_after_preset_is_renamed(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let preset_id = owner.create_preset(json!({})).await;
     read_success(post_wax(&owner, bike, preset_id).await);
 
@@ -135,20 +119,13 @@ async fn event_keeps_name_after_preset_is_renamed(pool: PgPool) {
 
 #[sqlx::test]
 async fn removing_event_does_not_restore_deleted_preset(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
-    let deleted_id = owner.create_preset(json!({})).await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
+    let (bike, deleted_id) = owner.create_bike_with_preset().await;
     let other_id = owner.create_preset(json!({ "name": "Drip wax" })).await;
-    let bike = owner
-        .create_bike_with_chain(json!({ "presetId": deleted_id }))
-        .await;
     let wax_id = owner
         .log_event(bike, json!({ "kind": "wax", "presetId": other_id }))
         .await;
-    owner
-        .delete(&format!("/v1/presets/{deleted_id}"))
-        .await
-        .assert_status_no_content();
+    owner.delete_preset(deleted_id).await;
 
     let payload = read_success(owner.remove_event(bike, wax_id).await);
 
@@ -157,8 +134,7 @@ async fn removing_event_does_not_restore_deleted_preset(pool: PgPool) {
 
 #[sqlx::test]
 async fn simultaneous_log_and_deletion_leave_no_preset(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
 
     for _ in 0..10 {
         let preset_id = owner.create_preset(json!({})).await;
@@ -176,14 +152,11 @@ async fn simultaneous_log_and_deletion_leave_no_preset(pool: PgPool) {
 #[sqlx::test]
 async fn removing_change_of_kind_restores_preset_of_previous_kind(pool: PgPool) {
     let owner = TestApp::new(pool).create_user("Alex").await;
-    let wax_preset_id = owner.create_preset(json!({})).await;
+    let (bike, wax_preset_id) = owner.create_bike_with_preset().await;
     let oil_preset_id = owner.create_preset(json!({ "kind": "oil" })).await;
-    let bike = owner
-        .create_bike_with_chain(json!({ "presetId": wax_preset_id }))
-        .await;
     let edit = json!({ "kind": "oil", "presetId": oil_preset_id });
     let edited = read_success(owner.patch_chain(bike, bike.chain_id, edit).await);
-    let change_id = edited["events"][1]["id"].as_str().unwrap().parse().unwrap();
+    let change_id = parse_value(&edited["events"][1]["id"]);
 
     let payload = read_success(owner.remove_event(bike, change_id).await);
 

@@ -1,4 +1,3 @@
-use quietlink_server::push::PushMessage;
 use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
@@ -7,8 +6,7 @@ use crate::support::{TestApp, assert_error, assert_invalid_field, list_field, re
 
 #[sqlx::test]
 async fn saved_preset_appears_in_sync(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
     let fields = json!({ "intervalM": 321_869, "catalogId": "generic-hot-wax" });
 
     let preset = read_success(owner.put_preset(Uuid::new_v4(), fields).await);
@@ -20,8 +18,7 @@ async fn saved_preset_appears_in_sync(pool: PgPool) {
 
 #[sqlx::test]
 async fn unknown_catalog_id_is_refused(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
 
     let response = owner
         .put_preset(Uuid::new_v4(), json!({ "catalogId": "unknown" }))
@@ -37,7 +34,7 @@ async fn preset_of_another_user_cannot_be_changed(pool: PgPool) {
     let owner = app.create_user("Alex").await;
     let other_user = app.create_user("Kim").await;
     let preset_id = owner.create_preset(json!({})).await;
-    let before = owner.sync_account().await;
+    let expected_account = owner.sync_account().await;
 
     let edit = other_user
         .put_preset(preset_id, json!({ "name": "Mine" }))
@@ -46,42 +43,30 @@ async fn preset_of_another_user_cannot_be_changed(pool: PgPool) {
 
     assert_error(&edit, 409, "id_conflict");
     assert_error(&deletion, 404, "not_found");
-    assert_eq!(owner.sync_account().await, before);
+    assert_eq!(owner.sync_account().await, expected_account);
 }
 
 #[sqlx::test]
 async fn new_interval_reaches_helpers(pool: PgPool) {
     let app = TestApp::new(pool);
     let owner = app.create_user("Alex").await;
-    let preset_id = owner.create_preset(json!({})).await;
-    let bike = owner
-        .create_bike_with_chain(json!({ "presetId": preset_id }))
-        .await;
+    let (bike, preset_id) = owner.create_bike_with_preset().await;
     let helper = app.create_helper(bike, "Sam").await;
-    let sync_body = json!({ "syncToken": helper.sync_account().await["syncToken"] });
-    app.push_sender.take_messages();
+    let previous_sync = helper.sync_account().await;
 
-    read_success(
-        owner
-            .put_preset(preset_id, json!({ "intervalM": 250_000 }))
-            .await,
-    );
+    let edit = owner.put_preset(preset_id, json!({ "intervalM": 250_000 }));
+    let recipients = app.record_push_recipients(edit).await;
 
-    let expected = PushMessage {
-        user_id: helper.id,
-        bike_id: bike.id,
-    };
-    assert!(app.push_sender.take_messages().contains(&expected));
-    let changes = read_success(helper.post("/v1/sync", sync_body).await);
+    assert!(recipients.contains(&helper.id));
+    let changes = helper.sync_changes(&previous_sync).await;
     assert_eq!(changes["bikes"][0]["presets"][0]["intervalM"], 250_000);
 }
 
 #[sqlx::test]
 async fn edit_leaves_unrelated_bike_unchanged(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let preset_id = owner.create_preset(json!({})).await;
-    let before = owner.sync_bike(bike).await;
+    let expected_bike = owner.sync_bike(bike).await;
 
     read_success(
         owner
@@ -89,17 +74,13 @@ async fn edit_leaves_unrelated_bike_unchanged(pool: PgPool) {
             .await,
     );
 
-    assert_eq!(owner.sync_bike(bike).await, before);
+    assert_eq!(owner.sync_bike(bike).await, expected_bike);
 }
 
 #[sqlx::test]
 async fn change_of_kind_clears_preset_from_chains(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
-    let preset_id = owner.create_preset(json!({})).await;
-    let bike = owner
-        .create_bike_with_chain(json!({ "presetId": preset_id }))
-        .await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
+    let (bike, preset_id) = owner.create_bike_with_preset().await;
 
     read_success(owner.put_preset(preset_id, json!({ "kind": "oil" })).await);
 
@@ -109,17 +90,10 @@ async fn change_of_kind_clears_preset_from_chains(pool: PgPool) {
 
 #[sqlx::test]
 async fn deletion_assigns_no_preset_to_chains(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let owner = app.create_user("Alex").await;
-    let preset_id = owner.create_preset(json!({})).await;
-    let bike = owner
-        .create_bike_with_chain(json!({ "presetId": preset_id }))
-        .await;
+    let owner = TestApp::new(pool).create_user("Alex").await;
+    let (bike, preset_id) = owner.create_bike_with_preset().await;
 
-    owner
-        .delete(&format!("/v1/presets/{preset_id}"))
-        .await
-        .assert_status_no_content();
+    owner.delete_preset(preset_id).await;
 
     let payload = owner.sync_bike(bike).await;
     assert_eq!(list_field(&payload["chains"], "presetId"), json!([null]));

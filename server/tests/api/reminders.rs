@@ -19,8 +19,7 @@ async fn log_check(user: &TestUser, bike: TestBike, reminder_id: Uuid, days_ago:
 
 #[sqlx::test]
 async fn new_reminder_starts_now(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     owner.log_ride(bike, 100_000, get_time_days_ago(1)).await;
 
     let reminder_id = owner.create_reminder(bike, json!({})).await;
@@ -32,8 +31,7 @@ async fn new_reminder_starts_now(pool: PgPool) {
 
 #[sqlx::test]
 async fn last_done_date_takes_its_odometer_from_rides(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     owner.log_ride(bike, 100_000, get_time_days_ago(70)).await;
     owner.log_ride(bike, 40_000, get_time_days_ago(1)).await;
     let done_at = get_time_days_ago(61);
@@ -50,8 +48,7 @@ async fn last_done_date_takes_its_odometer_from_rides(pool: PgPool) {
 
 #[sqlx::test]
 async fn entered_distance_includes_stored_rides_and_grows_past_limit(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     owner.log_ride(bike, 40_000, get_time_days_ago(1)).await;
     let fields = json!({ "lastDoneAt": get_time_days_ago(90), "distanceSinceDoneM": 900_000 });
     let reminder_id = owner.create_reminder(bike, fields).await;
@@ -64,8 +61,7 @@ async fn entered_distance_includes_stored_rides_and_grows_past_limit(pool: PgPoo
 
 #[sqlx::test]
 async fn entered_distance_applies_after_check(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let reminder_id = owner.create_reminder(bike, json!({})).await;
     log_check(&owner, bike, reminder_id, 2).await;
     owner.log_ride(bike, 40_000, get_time_days_ago(1)).await;
@@ -78,8 +74,7 @@ async fn entered_distance_applies_after_check(pool: PgPool) {
 
 #[sqlx::test]
 async fn check_resets_only_its_reminder(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let front_id = owner
         .create_reminder(bike, json!({ "label": "Front" }))
         .await;
@@ -98,25 +93,23 @@ async fn check_resets_only_its_reminder(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn removing_check_restores_reminder_after_untouched_save(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+async fn removing_check_restores_reminder_after_unchanged_save(pool: PgPool) {
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let fields = json!({ "lastDoneAt": get_time_days_ago(90), "distanceSinceDoneM": 900_000 });
     let reminder_id = owner.create_reminder(bike, fields).await;
-    let before = owner.sync_reminder(bike, reminder_id).await;
+    let expected_reminder = owner.sync_reminder(bike, reminder_id).await;
     let check_id = log_check(&owner, bike, reminder_id, 1).await;
     let current_values = owner.sync_reminder(bike, reminder_id).await;
     read_success(owner.put_reminder(bike, reminder_id, current_values).await);
 
     let payload = read_success(owner.remove_event(bike, check_id).await);
 
-    assert_eq!(payload["reminders"][0], before);
+    assert_eq!(payload["reminders"][0], expected_reminder);
 }
 
 #[sqlx::test]
 async fn current_date_truncated_to_milliseconds_changes_nothing(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let reminder_id = owner.create_reminder(bike, json!({})).await;
     let checked_at = "2025-03-01T20:00:00.123456Z";
     let check = json!({ "kind": "check", "reminderId": reminder_id, "at": checked_at });
@@ -130,23 +123,21 @@ async fn current_date_truncated_to_milliseconds_changes_nothing(pool: PgPool) {
 
 #[sqlx::test]
 async fn last_done_date_before_latest_check_is_refused(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let reminder_id = owner.create_reminder(bike, json!({})).await;
     log_check(&owner, bike, reminder_id, 1).await;
-    let before = owner.sync_bike(bike).await;
+    let expected_bike = owner.sync_bike(bike).await;
 
     let fields = json!({ "label": "Front", "lastDoneAt": get_time_days_ago(2) });
     let response = owner.put_reminder(bike, reminder_id, fields).await;
 
     assert_error(&response, 409, "later_event_exists");
-    assert_eq!(owner.sync_bike(bike).await, before);
+    assert_eq!(owner.sync_bike(bike).await, expected_bike);
 }
 
 #[sqlx::test]
-async fn switch_turned_off_keeps_its_value(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+async fn disabled_limit_keeps_its_value(pool: PgPool) {
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let reminder_id = owner.create_reminder(bike, json!({})).await;
 
     let fields = json!({ "useDistance": false, "distanceM": null, "useTime": true, "days": 60 });
@@ -158,8 +149,7 @@ async fn switch_turned_off_keeps_its_value(pool: PgPool) {
 
 #[sqlx::test]
 async fn reminder_requires_enabled_limit_with_value(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let cases = [
         ("useDistance", json!({ "useDistance": false })),
         ("distanceM", json!({ "distanceM": null })),
@@ -191,8 +181,7 @@ async fn database_rejects_reminder_without_enabled_limit(pool: PgPool) {
 
 #[sqlx::test]
 async fn check_of_deleted_reminder_is_accepted_and_readable(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let reminder_id = owner
         .create_reminder(bike, json!({ "label": "Front" }))
         .await;
@@ -212,19 +201,18 @@ async fn check_of_deleted_reminder_is_accepted_and_readable(pool: PgPool) {
 
 #[sqlx::test]
 async fn reminder_id_of_another_bike_conflicts(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let reminder_id = owner
         .create_reminder(owner.create_bike().await, json!({}))
         .await;
-    let before = owner.sync_account().await;
+    let expected_account = owner.sync_account().await;
 
     let response = owner
         .put_reminder(bike, reminder_id, json!({ "label": "Front" }))
         .await;
 
     assert_error(&response, 409, "id_conflict");
-    assert_eq!(owner.sync_account().await, before);
+    assert_eq!(owner.sync_account().await, expected_account);
 }
 
 #[sqlx::test]

@@ -26,8 +26,7 @@ async fn bike_rides_start_at_given_time_newest_first(pool: PgPool) {
 
 #[sqlx::test]
 async fn invalid_start_time_is_refused(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
 
     let response = owner
         .get(&bike.build_path("/rides?since=-9999-01-01T00:00:00Z"))
@@ -38,8 +37,7 @@ async fn invalid_start_time_is_refused(pool: PgPool) {
 
 #[sqlx::test]
 async fn chain_rides_are_those_in_current_counter(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     owner.log_ride(bike, 10_000, Utc::now()).await;
     owner.log_event(bike, json!({ "kind": "wax" })).await;
     owner.log_ride(bike, 20_000, Utc::now()).await;
@@ -57,8 +55,7 @@ async fn chain_rides_are_those_in_current_counter(pool: PgPool) {
 
 #[sqlx::test]
 async fn chain_rides_include_initial_distance_until_first_application(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let fields = json!({ "distanceSinceApplyM": 120_000 });
     let chain_id = owner.create_chain(bike, fields).await;
     let path = bike.build_path(&format!("/chains/{chain_id}/rides"));

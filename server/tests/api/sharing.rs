@@ -7,17 +7,17 @@ use crate::support::{TestApp, assert_error, find_by_id, read_success};
 async fn regenerated_code_replaces_its_predecessor(pool: PgPool) {
     let app = TestApp::new(pool);
     let (owner, bike) = app.create_owner_and_bike().await;
-    let guest = app.create_user("Sam").await;
+    let invitee = app.create_user("Sam").await;
     let previous_code = owner.get_share_code(bike).await;
 
     let body = read_success(owner.post(&bike.build_path("/share-code"), json!({})).await);
 
     assert_error(
-        &guest.post_join(&previous_code).await,
+        &invitee.post_join(&previous_code).await,
         404,
         "invalid_share_code",
     );
-    guest
+    invitee
         .post_join(body["shareCode"].as_str().unwrap())
         .await
         .assert_status_ok();

@@ -41,8 +41,7 @@ async fn pages_cover_events_with_equal_times_exactly_once(pool: PgPool) {
 
 #[sqlx::test]
 async fn removed_event_is_valid_cursor(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let (owner, bike) = app.create_owner_and_bike().await;
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let older_id = owner.log_ride(bike, 1000, get_time_days_ago(2)).await;
     let cursor_id = owner.log_ride(bike, 1000, get_time_days_ago(1)).await;
     read_success(owner.remove_event(bike, cursor_id).await);

@@ -23,10 +23,7 @@ impl Fixture {
     }
 
     pub async fn with_owner(app: &TestApp, owner: TestUser) -> Self {
-        let preset_id = owner.create_preset(json!({})).await;
-        let bike = owner
-            .create_bike_with_chain(json!({ "presetId": preset_id }))
-            .await;
+        let (bike, preset_id) = owner.create_bike_with_preset().await;
         let helper = app.create_helper(bike, "Sam").await;
         let record_ids = BTreeMap::from([
             ("{presetId}", preset_id),

@@ -122,16 +122,16 @@ async fn revoked_helper_is_refused_on_every_route(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn stranger_is_refused_on_every_route(pool: PgPool) {
+async fn non_member_is_refused_on_every_route(pool: PgPool) {
     let app = TestApp::new(pool);
     let fixture = Fixture::new(&app).await;
-    let (stranger, _) = app.create_owner_and_bike().await;
+    let (non_member, _) = app.create_owner_and_bike().await;
 
     assert_forbidden(
         &app,
         &fixture,
         list_bike_routes(),
-        &stranger,
+        &non_member,
         "not_a_member",
     )
     .await;

@@ -4,9 +4,9 @@ use sqlx::PgPool;
 use uuid::Uuid;
 use wiremock::ResponseTemplate;
 
-use super::{REVOKE_PATH, browser::Browser, wait_for_revoked_token};
+use super::{browser::Browser, wait_for_revoked_token};
 use crate::{
-    strava::support::{ATHLETE_ID, ROAD_GEAR_ID, StravaApp, UNBOUNDED_DELAY},
+    strava::support::{ATHLETE_ID, REVOKE_PATH, ROAD_GEAR_ID, StravaApp, UNBOUNDED_DELAY},
     support::{TestApp, TestBike, TestUser, assert_error, get_time_days_ago, read_success},
 };
 
@@ -163,11 +163,11 @@ async fn next_sync_removes_name_of_deleted_former_helper(pool: PgPool) {
     let (owner, helper, bike) = TestApp::new(pool).create_shared_bike().await;
     helper.create_flag(bike, "Creak").await;
     owner.revoke_helper(bike, &helper).await;
-    let request = json!({ "syncToken": owner.sync_account().await["syncToken"] });
+    let previous_sync = owner.sync_account().await;
 
     delete_account(&helper).await;
 
-    let event = &read_success(owner.post("/v1/sync", request).await)["bikes"][0]["events"][0];
+    let event = &owner.sync_changes(&previous_sync).await["bikes"][0]["events"][0];
     assert_eq!(
         (&event["note"], &event["actorName"]),
         (&json!("Creak"), &Value::Null)

@@ -4,9 +4,7 @@ mod browser;
 mod effects;
 mod pages;
 
-use crate::strava::support::{StravaApp, parse_form, wait_until};
-
-const REVOKE_PATH: &str = "/oauth/revoke";
+use crate::strava::support::{REVOKE_PATH, StravaApp, parse_form, wait_until};
 
 /// A revocation runs in the background, so it can arrive after the response.
 async fn wait_for_revoked_token(app: &StravaApp) -> String {

@@ -42,7 +42,7 @@ async fn confirmation_word_ignores_case_and_spaces(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn second_submission_shows_written_confirmation(pool: PgPool) {
+async fn second_submission_shows_deleted_page(pool: PgPool) {
     let (_, _, browser) = open_confirmation_form(pool).await;
     browser.submit_form("DELETE").await;
 

@@ -97,7 +97,7 @@ async fn imported_bike_has_ride_history_from_35_days_before_its_creation(pool: P
 
     let payload = rider.user.sync_bike(bike).await;
 
-    let created_at: DateTime<Utc> = payload["createdAt"].as_str().unwrap().parse().unwrap();
+    let created_at: DateTime<Utc> = parse_value(&payload["createdAt"]);
     assert_eq!(
         payload["rideHistoryStartAt"],
         json!(created_at - TimeDelta::days(35))

@@ -154,7 +154,7 @@ async fn shutdown_finishes_grant_revocation(pool: PgPool) {
     let (app, rider) = start_with_rider(pool).await;
     let server = ServerProcess::spawn(&app);
     let delayed_failure = ResponseTemplate::new(503).set_delay(Duration::from_millis(500));
-    let _override = app.strava.override_path("/oauth/revoke", delayed_failure);
+    let _override = app.strava.override_path(REVOKE_PATH, delayed_failure);
     let session_keys = &app.api.state.session_keys;
     let deletion = reqwest::Client::new()
         .delete(format!("{}/v1/me", server.base_url))
@@ -163,5 +163,5 @@ async fn shutdown_finishes_grant_revocation(pool: PgPool) {
 
     server.terminate();
 
-    assert_eq!(app.strava.count_requests("/oauth/deauthorize").await, 1);
+    assert_eq!(app.strava.count_requests(DEAUTHORIZE_PATH).await, 1);
 }

@@ -117,15 +117,11 @@ async fn repeated_listing_changes_no_revision_and_sends_no_push(pool: PgPool) {
 async fn new_ride_is_pushed_to_every_member(pool: PgPool) {
     let (app, rider, bike) = start_with_bike(pool).await;
     let helper = app.api.create_helper(bike, "Sam").await;
-    app.api.push_sender.take_messages();
-
     rider.upload_ride(40_000, get_time_days_ago(1));
-    rider.sync_strava().await;
 
-    let messages = app.api.push_sender.take_messages();
-    let user_ids: Vec<_> = messages.iter().map(|message| message.user_id).collect();
-    assert_eq!(user_ids.len(), 2);
-    assert!(user_ids.contains(&rider.user.id) && user_ids.contains(&helper.id));
+    let recipients = app.api.record_push_recipients(rider.sync_strava()).await;
+
+    assert_eq!(recipients, [rider.user.id, helper.id].into());
 }
 
 #[sqlx::test]

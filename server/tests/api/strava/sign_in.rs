@@ -130,12 +130,12 @@ async fn new_display_name_reaches_other_members(pool: PgPool) {
     let (app, rider) = start_with_rider(pool).await;
     let (owner, bike) = app.api.create_owner_and_bike().await;
     app.api.add_helper(bike, &rider.user).await;
-    let sync_request = json!({ "syncToken": owner.sync_account().await["syncToken"] });
+    let previous_sync = owner.sync_account().await;
     rider.update_athlete(|athlete| athlete.profile["lastname"] = json!(" Berg\0 "));
 
     app.create_session(ATHLETE_ID).await;
 
-    let changes = read_success(owner.post("/v1/sync", sync_request).await);
+    let changes = owner.sync_changes(&previous_sync).await;
     assert_eq!(
         changes["bikes"][0]["members"][1]["displayName"],
         "Mira Berg"

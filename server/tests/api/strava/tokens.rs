@@ -16,7 +16,7 @@ async fn expire_access_token(rider: &Rider) -> usize {
 
 async fn revoke_grant(rider: &Rider, revoke_status: u16) {
     let response = ResponseTemplate::new(revoke_status);
-    let _guard = rider.app.strava.override_path("/oauth/revoke", response);
+    let _guard = rider.app.strava.override_path(REVOKE_PATH, response);
     let state = &rider.app.api.state;
     let tokens = load_tokens(state, rider.user.id).await.unwrap().unwrap();
     state.strava.oauth.revoke_grant(&tokens).await;
@@ -110,11 +110,11 @@ async fn revocation_sends_refresh_token_with_basic_authentication(pool: PgPool) 
 
     revoke_grant(&rider, 200).await;
 
-    let request = &app.strava.list_requests("/oauth/revoke").await[0];
+    let request = &app.strava.list_requests(REVOKE_PATH).await[0];
     let expected_header = "Basic MTIzNDp0ZXN0LWNsaWVudC1zZWNyZXQ=";
     assert_eq!(request.headers["authorization"], expected_header);
     assert_eq!(parse_form(&request.body)["token"], "refresh-70012345-1");
-    assert_eq!(app.strava.count_requests("/oauth/deauthorize").await, 0);
+    assert_eq!(app.strava.count_requests(DEAUTHORIZE_PATH).await, 0);
 }
 
 #[sqlx::test]
@@ -124,7 +124,7 @@ async fn failed_revocation_deauthorizes_with_refreshed_access_token(pool: PgPool
 
     revoke_grant(&rider, 503).await;
 
-    let request = &app.strava.list_requests("/oauth/deauthorize").await[0];
+    let request = &app.strava.list_requests(DEAUTHORIZE_PATH).await[0];
     assert_eq!(
         parse_form(&request.body)["access_token"],
         "access-70012345-3"

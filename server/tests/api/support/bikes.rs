@@ -1,12 +1,12 @@
 //! Builds bikes and their records. A `fields` argument is merged over the request's defaults.
 
-use axum_test::{TestRequest, TestResponse};
-use chrono::{DateTime, SubsecRound, TimeDelta, Utc};
+use axum_test::TestRequest;
+use chrono::{DateTime, Utc};
 use quietlink_server::db::recompute::recompute_bike;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestApp, TestUser, assert_error, read_success};
+use super::{TestApp, TestUser, find_by_id, merge_fields, read_success};
 
 #[derive(Debug, Clone, Copy)]
 pub struct TestBike {
@@ -34,7 +34,7 @@ impl TestUser {
             chain_id: Uuid::new_v4(),
         };
         let chain = build_chain_body(bike.chain_id, chain_fields);
-        let body = json!({ "id": bike.id, "name": "Road Bike", "chain": chain });
+        let body = build_bike_body(json!({ "id": bike.id, "chain": chain }));
         read_success(self.post("/v1/bikes", body).await);
         bike
     }
@@ -94,21 +94,6 @@ impl TestUser {
         id
     }
 
-    /// Builds the request for the 300 km preset "Hot wax".
-    pub fn put_preset(&self, preset_id: Uuid, fields: Value) -> TestRequest {
-        let defaults = json!({ "name": "Hot wax", "kind": "wax", "intervalM": 300_000 });
-        self.put(
-            &format!("/v1/presets/{preset_id}"),
-            merge_fields(defaults, fields),
-        )
-    }
-
-    pub async fn create_preset(&self, fields: Value) -> Uuid {
-        let id = Uuid::new_v4();
-        read_success(self.put_preset(id, fields).await);
-        id
-    }
-
     /// Builds the request for a 1,000 km tire reminder.
     pub fn put_reminder(&self, bike: TestBike, reminder_id: Uuid, fields: Value) -> TestRequest {
         let defaults = json!({
@@ -133,20 +118,22 @@ impl TestApp {
         (owner, bike)
     }
 
-    /// Makes `user` a helper without going through a share code.
-    pub async fn add_helper(&self, bike: TestBike, user: &TestUser) {
-        sqlx::query("insert into memberships (bike_id, user_id, role) values ($1, $2, 'helper')")
-            .bind(bike.id)
-            .bind(user.id)
-            .execute(&self.state.pool)
-            .await
-            .unwrap();
-    }
-
-    pub async fn create_helper(&self, bike: TestBike, display_name: &str) -> TestUser {
-        let helper = self.create_user(display_name).await;
-        self.add_helper(bike, &helper).await;
-        helper
+    /// Inserts bikes without chains, in one statement.
+    pub async fn insert_bikes(&self, owner: &TestUser, bike_count: i32) {
+        sqlx::query(
+            "with created as (
+                insert into bikes (id, owner_id, name, share_code, initial_odometer_m)
+                select gen_random_uuid(), $1, 'Bike', translate(number::text, '01', 'OI'), 0
+                from generate_series(100001, 100000 + $2) number
+                returning id
+            )
+            insert into memberships (bike_id, user_id, role) select id, $1, 'owner' from created",
+        )
+        .bind(owner.id)
+        .bind(bike_count)
+        .execute(&self.state.pool)
+        .await
+        .unwrap();
     }
 
     /// Stores a ride as the Strava worker does.
@@ -173,49 +160,12 @@ impl TestApp {
     }
 }
 
+pub fn build_bike_body(fields: Value) -> Value {
+    let chain = build_chain_body(Uuid::new_v4(), json!({}));
+    let defaults = json!({ "id": Uuid::new_v4(), "name": "Road Bike", "chain": chain });
+    merge_fields(defaults, fields)
+}
+
 pub fn build_chain_body(id: Uuid, fields: Value) -> Value {
     merge_fields(json!({ "id": id, "label": "Chain", "kind": "wax" }), fields)
-}
-
-pub fn merge_fields(mut defaults: Value, fields: Value) -> Value {
-    for (name, value) in fields.as_object().unwrap() {
-        defaults[name] = value.clone();
-    }
-    defaults
-}
-
-#[track_caller]
-pub fn find_by_id(items: &Value, id: Uuid) -> &Value {
-    let item = items
-        .as_array()
-        .unwrap()
-        .iter()
-        .find(|item| item["id"] == json!(id));
-    item.unwrap_or_else(|| panic!("no item has id {id} in {items}"))
-}
-
-/// Returns the array of each item's `field`.
-#[track_caller]
-pub fn list_field(items: &Value, field: &str) -> Value {
-    items
-        .as_array()
-        .unwrap()
-        .iter()
-        .map(|item| item[field].clone())
-        .collect()
-}
-
-#[track_caller]
-pub fn assert_invalid_field(response: &TestResponse, expected_field: &str) {
-    assert_error(response, 422, "invalid_input");
-    let message = response.json::<Value>()["message"].to_string();
-    assert!(
-        message.contains(expected_field),
-        "expected {expected_field} in {message}"
-    );
-}
-
-/// In whole seconds, so that the instant is returned unchanged.
-pub fn get_time_days_ago(day_count: i64) -> DateTime<Utc> {
-    Utc::now().trunc_subsecs(0) - TimeDelta::days(day_count)
 }

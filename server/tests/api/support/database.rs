@@ -1,7 +1,7 @@
 use axum_test::{TestRequest, TestResponse};
 use sqlx::AssertSqlSafe;
 
-use super::TestApp;
+use super::{TestApp, wait_until};
 
 impl TestApp {
     /// Returns every row of every table as text, in a stable order.
@@ -50,11 +50,12 @@ impl TestApp {
     pub async fn wait_until_blocked(&self) {
         let statement = "select from pg_stat_activity
             where datname = current_database() and wait_event_type = 'Lock'";
-        while sqlx::query(statement)
-            .fetch_optional(&self.state.pool)
-            .await
-            .unwrap()
-            .is_none()
-        {}
+        wait_until(async || {
+            let row = sqlx::query(statement)
+                .fetch_optional(&self.state.pool)
+                .await;
+            row.unwrap().is_some()
+        })
+        .await;
     }
 }

@@ -54,6 +54,22 @@ impl TestUser {
 }
 
 impl TestApp {
+    /// Makes `user` a helper without going through a share code.
+    pub async fn add_helper(&self, bike: TestBike, user: &TestUser) {
+        sqlx::query("insert into memberships (bike_id, user_id, role) values ($1, $2, 'helper')")
+            .bind(bike.id)
+            .bind(user.id)
+            .execute(&self.state.pool)
+            .await
+            .unwrap();
+    }
+
+    pub async fn create_helper(&self, bike: TestBike, display_name: &str) -> TestUser {
+        let helper = self.create_user(display_name).await;
+        self.add_helper(bike, &helper).await;
+        helper
+    }
+
     /// Returns the owner "Alex", the helper "Sam" and their bike.
     pub async fn create_shared_bike(&self) -> (TestUser, TestUser, TestBike) {
         let (owner, bike) = self.create_owner_and_bike().await;

@@ -1,7 +1,7 @@
-use std::{net::SocketAddr, sync::Arc};
+use std::{collections::HashMap, net::SocketAddr, sync::Arc};
 
 use axum::http::Method;
-use axum_test::{TestRequest, TestResponse, TestServer};
+use axum_test::{TestRequest, TestServer};
 use chrono::Utc;
 use quietlink_server::{
     config::Config, http::build_router, push::PostgresPushSender, state::AppState,
@@ -10,7 +10,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::recording_push_sender::RecordingPushSender;
+use super::{read_success, recording_push_sender::RecordingPushSender};
 
 pub const DEFAULT_VARIABLES: &[(&str, &str)] = &[
     ("DATABASE_URL", "postgres://unused"),
@@ -28,6 +28,16 @@ pub const DEFAULT_VARIABLES: &[(&str, &str)] = &[
     ("STRAVA_API_URL", "http://127.0.0.1:0/api/v3"),
 ];
 
+/// A blank override unsets the variable.
+pub fn parse_config(overrides: &[(&str, &str)]) -> anyhow::Result<Config> {
+    let variables: HashMap<_, _> = DEFAULT_VARIABLES
+        .iter()
+        .chain(overrides)
+        .map(|(name, value)| (name.to_string(), value.to_string()))
+        .collect();
+    Config::from_variables(variables)
+}
+
 pub struct TestApp {
     pub server: Arc<TestServer>,
     pub state: AppState,
@@ -40,12 +50,7 @@ impl TestApp {
     }
 
     pub fn with_variables(pool: PgPool, overrides: &[(&str, &str)]) -> Self {
-        let variables: std::collections::HashMap<_, _> = DEFAULT_VARIABLES
-            .iter()
-            .chain(overrides)
-            .map(|(name, value)| (name.to_string(), value.to_string()))
-            .collect();
-        let config = Config::from_variables(variables).unwrap();
+        let config = parse_config(overrides).unwrap();
         let postgres_sender = Arc::new(PostgresPushSender::new(pool.clone()));
         let push_sender = Arc::new(RecordingPushSender::new(postgres_sender));
         let state = AppState::new(config, pool, push_sender.clone()).unwrap();
@@ -116,21 +121,10 @@ impl TestUser {
     pub async fn sync_account(&self) -> Value {
         read_success(self.post("/v1/sync", json!({})).await)
     }
-}
 
-#[track_caller]
-pub fn read_success(response: TestResponse) -> Value {
-    response.assert_status_ok();
-    response.json()
-}
-
-#[track_caller]
-pub fn assert_error(response: &TestResponse, expected_status: u16, expected_code: &str) {
-    let body: Value = response.json();
-    let actual = (response.status_code().as_u16(), body["code"].as_str());
-    assert_eq!(
-        actual,
-        (expected_status, Some(expected_code)),
-        "body: {body}"
-    );
+    /// Returns the body of a sync with the token of `previous_sync`.
+    pub async fn sync_changes(&self, previous_sync: &Value) -> Value {
+        let body = json!({ "syncToken": previous_sync["syncToken"] });
+        read_success(self.post("/v1/sync", body).await)
+    }
 }

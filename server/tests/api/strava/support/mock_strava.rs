@@ -10,10 +10,14 @@ use chrono::{DateTime, TimeDelta, Utc};
 use serde_json::{Value, json};
 use wiremock::{Mock, MockServer, Request, ResponseTemplate, matchers::any};
 
+use super::parse_value;
+
 pub const ROAD_GEAR_ID: &str = "b1";
 pub const COMMUTER_GEAR_ID: &str = "b2";
 pub const FULL_SCOPE: &str = "read activity:read_all profile:read_all";
 pub const TOKEN_PATH: &str = "/oauth/token";
+pub const REVOKE_PATH: &str = "/oauth/revoke";
+pub const DEAUTHORIZE_PATH: &str = "/oauth/deauthorize";
 pub const ATHLETE_PATH: &str = "/api/athlete";
 pub const LISTING_PATH: &str = "/api/athlete/activities";
 
@@ -115,7 +119,7 @@ pub fn parse_form(bytes: &[u8]) -> HashMap<String, String> {
 }
 
 pub fn parse_start_date(activity: &Value) -> DateTime<Utc> {
-    activity["start_date"].as_str().unwrap().parse().unwrap()
+    parse_value(&activity["start_date"])
 }
 
 fn route_request(athletes: &mut MockAthletes, request: &Request) -> ResponseTemplate {

@@ -61,10 +61,7 @@ impl Rider {
 /// Requests to the server.
 impl Rider {
     pub fn post_import(&self, gear_id: &str, fields: Value) -> TestRequest {
-        let defaults = json!({
-            "id": Uuid::new_v4(), "name": "Imported", "stravaGearId": gear_id,
-            "chain": build_chain_body(Uuid::new_v4(), json!({})),
-        });
+        let defaults = build_bike_body(json!({ "stravaGearId": gear_id }));
         self.user.post("/v1/bikes", merge_fields(defaults, fields))
     }
 

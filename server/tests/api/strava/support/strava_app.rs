@@ -7,7 +7,7 @@ use serde_json::{Value, json};
 use sqlx::{AssertSqlSafe, PgPool};
 use url::Url;
 
-use super::{MockStrava, Rider, TestApp, TestUser, parse_start_date, read_success};
+use super::{MockStrava, Rider, TestApp, TestUser, parse_start_date, parse_value, read_success};
 
 pub const ATHLETE_ID: i64 = 70_012_345;
 pub const OTHER_ATHLETE_ID: i64 = 70_054_321;
@@ -85,7 +85,7 @@ impl StravaApp {
     pub async fn sign_in_athlete(&self, athlete_id: i64) -> Rider {
         let session = self.create_session(athlete_id).await;
         let user = TestUser {
-            id: session["userId"].as_str().unwrap().parse().unwrap(),
+            id: parse_value(&session["userId"]),
             token: session["token"].as_str().unwrap().to_owned(),
             server: self.api.server.clone(),
         };
