@@ -31,6 +31,9 @@ async fn report_low_quota(rider: &Rider) {
         .insert_header("X-ReadRateLimit-Usage", "3,800");
     let _guard = rider.app.strava.override_path(ATHLETE_PATH, response);
     read_success(rider.user.get("/v1/strava/bikes").await);
+    // The pause ends at midnight UTC, which can fall inside the test.
+    let extension = "update strava_quota set polls_paused_until = polls_paused_until + '1 hour'";
+    rider.app.api.execute_sql(extension).await;
 }
 
 #[sqlx::test]
@@ -119,7 +122,7 @@ async fn low_quota_defers_polls_until_window_ends(pool: PgPool) {
     assert_eq!(app.run_jobs().await, 0);
     assert_eq!(rider.get_strava_state().await["status"], "rate_limited");
 
-    app.advance_time(TimeDelta::days(1)).await;
+    app.advance_time(TimeDelta::hours(25)).await;
     assert_eq!(app.run_jobs().await, 1);
 }
 

@@ -1,4 +1,4 @@
-//! A Strava that omits every optional field and header. The mock's activities are always minimal.
+//! A Strava that omits every optional field and header. `upload_activity` omits them by default.
 
 use chrono::Utc;
 use quietlink_server::strava::tokens::load_tokens;

@@ -29,9 +29,13 @@ impl Rider {
         self.app.strava.update_athlete(self.athlete_id, update)
     }
 
-    /// Uploads a ride on the road bike and returns its activity id.
+    /// Uploads a ride on the road bike and returns its activity id. Its local time is fixed, or
+    /// a `start_at` that happens to be 00:00:01 would count as a hidden start time.
     pub fn upload_ride(&self, distance_m: i64, start_at: DateTime<Utc>) -> i64 {
-        self.upload_activity(json!({ "distance": distance_m, "start_date": start_at }))
+        self.upload_activity(json!({
+            "distance": distance_m, "start_date": start_at,
+            "start_date_local": start_at.format("%FT12:00:00Z").to_string(),
+        }))
     }
 
     /// `fields` are merged over a 10 km ride on the road bike that starts now.
