@@ -19,6 +19,7 @@ pub mod worker;
 
 use std::time::Duration;
 
+use tokio::sync::Semaphore;
 use tokio_util::task::TaskTracker;
 
 use crate::config::Config;
@@ -27,12 +28,16 @@ use oauth::OAuthClient;
 
 /// Shorter than the app's own timeout, so that the app receives the error.
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(10);
+/// A refresh holds a pooled connection while it waits for Strava, and its job's lease renewal waits
+/// on a second one. Without a limit, a stalled Strava would leave none for requests.
+const MAX_CONCURRENT_REFRESHES: usize = 3;
 
 pub struct StravaClient {
     pub oauth: OAuthClient,
     pub cipher: Cipher,
     http: reqwest::Client,
     token_tasks: TaskTracker,
+    refresh_permits: Semaphore,
 }
 
 impl StravaClient {
@@ -47,6 +52,7 @@ impl StravaClient {
             cipher: Cipher::new(&config.token_encryption_key),
             http,
             token_tasks: TaskTracker::new(),
+            refresh_permits: Semaphore::new(MAX_CONCURRENT_REFRESHES),
         })
     }
 

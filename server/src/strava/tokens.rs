@@ -76,6 +76,11 @@ async fn refresh_and_store_tokens(
     user_id: Uuid,
     stale_tokens: Tokens,
 ) -> StravaResult<Tokens> {
+    let permits = &state.strava.refresh_permits;
+    let _permit = permits
+        .acquire()
+        .await
+        .context("refresh_permits is closed")?;
     let mut transaction = state.pool.begin().await?;
     let encrypted_tokens = sqlx::query_scalar!(
         "select encrypted_tokens from strava_connections where user_id = $1 for no key update",

@@ -1,4 +1,5 @@
 use chrono::TimeDelta;
+use futures_util::future::join_all;
 use quietlink_server::strava::tokens::load_tokens;
 use serde_json::json;
 use sqlx::PgPool;
@@ -129,4 +130,26 @@ async fn failed_revocation_deauthorizes_with_refreshed_access_token(pool: PgPool
         parse_form(&request.body)["access_token"],
         "access-70012345-3"
     );
+}
+
+#[sqlx::test]
+async fn stalled_refreshes_leave_connections_for_other_requests(pool: PgPool) {
+    let (app, rider) = start_with_rider(pool.clone()).await;
+    expire_access_token(&rider).await;
+    // Holds the row lock, as a refresh does while it waits for Strava.
+    let mut transaction = pool.begin().await.unwrap();
+    let lock = sqlx::query("select from strava_connections for no key update");
+    lock.execute(&mut *transaction).await.unwrap();
+    let requests = (0..pool.options().get_max_connections())
+        .map(|_| rider.user.get("/v1/strava/bikes").into_future());
+
+    let (_, response) = tokio::join!(join_all(requests), async {
+        app.api.wait_until_blocked().await;
+        let bike = rider.user.create_bike().await;
+        let response = rider.user.post_event(bike, json!({ "kind": "wax" })).await;
+        transaction.commit().await.unwrap();
+        response
+    });
+
+    response.assert_status_ok();
 }
