@@ -5,7 +5,8 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::support::{
-    TestApp, assert_error, assert_invalid_field, get_time_days_ago, parse_value, read_success,
+    TestApp, assert_error, assert_invalid_field, get_time_days_ago, list_field, parse_value,
+    read_success,
 };
 
 #[sqlx::test]
@@ -126,15 +127,15 @@ async fn either_kind_is_accepted_before_change_of_kind(pool: PgPool) {
             .await,
     );
 
-    for kind in ["wax", "oil"] {
-        owner
-            .log_event(bike, json!({ "kind": kind, "at": get_time_days_ago(1) }))
-            .await;
+    for (kind, days_ago) in [("wax", 2), ("oil", 1)] {
+        let fields = json!({ "kind": kind, "at": get_time_days_ago(days_ago) });
+        owner.log_event(bike, fields).await;
     }
 
+    let events = &owner.sync_bike(bike).await["events"];
     assert_eq!(
-        owner.sync_chain(bike, bike.chain_id).await["applicationCount"],
-        2
+        list_field(events, "kind"),
+        json!(["change_kind", "oil", "wax"])
     );
 }
 
