@@ -1,6 +1,7 @@
 //! An athlete's stored tokens: encrypted at rest, and refreshed under the connection's row lock.
 
 use anyhow::Context;
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{
@@ -42,6 +43,27 @@ pub async fn load_tokens(state: &AppState, user_id: Uuid) -> anyhow::Result<Opti
     .flatten()
     .map(|text| decrypt_tokens(state, user_id, &text))
     .transpose()
+}
+
+/// Returns the deleted tokens, if they are readable. It waits for a refresh in progress, so they
+/// are the ones that Strava still accepts.
+pub async fn delete_strava_connection(
+    state: &AppState,
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> sqlx::Result<Option<Tokens>> {
+    let encrypted_tokens = sqlx::query_scalar!(
+        "delete from strava_connections where user_id = $1 returning encrypted_tokens",
+        user_id,
+    )
+    .fetch_optional(connection)
+    .await?
+    .flatten();
+    Ok(encrypted_tokens.and_then(|text| {
+        decrypt_tokens(state, user_id, &text)
+            .inspect_err(|error| tracing::warn!(%error, "cannot read deleted Strava tokens"))
+            .ok()
+    }))
 }
 
 /// Runs in its own task, so that no response waits for Strava.

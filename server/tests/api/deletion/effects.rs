@@ -6,8 +6,13 @@ use wiremock::ResponseTemplate;
 
 use super::{browser::Browser, wait_for_revoked_token};
 use crate::{
-    strava::support::{ATHLETE_ID, REVOKE_PATH, ROAD_GEAR_ID, StravaApp, UNBOUNDED_DELAY},
-    support::{TestApp, TestBike, TestUser, assert_error, get_time_days_ago, read_success},
+    strava::support::{
+        ATHLETE_ID, OVERLAP_DELAY, REVOKE_PATH, ROAD_GEAR_ID, StravaApp, TOKEN_PATH,
+        UNBOUNDED_DELAY, start_with_rider,
+    },
+    support::{
+        TestApp, TestBike, TestUser, assert_error, get_time_days_ago, read_success, wait_until,
+    },
 };
 
 async fn delete_account(user: &TestUser) {
@@ -191,6 +196,23 @@ async fn deletion_revokes_grant_whatever_strava_answers(pool: PgPool) {
             format!("refresh-{ATHLETE_ID}-1")
         );
     }
+}
+
+#[sqlx::test]
+async fn deletion_during_refresh_revokes_rotated_token(pool: PgPool) {
+    let (app, rider) = start_with_rider(pool).await;
+    rider.update_athlete(|athlete| athlete.token_delay = OVERLAP_DELAY);
+
+    // The server verifies this event with a refresh.
+    tokio::join!(rider.deliver_deauthorization_event(), async {
+        wait_until(async || app.strava.count_requests(TOKEN_PATH).await == 2).await;
+        delete_account(&rider.user).await;
+    });
+
+    assert_eq!(
+        wait_for_revoked_token(&app).await,
+        format!("refresh-{ATHLETE_ID}-2")
+    );
 }
 
 #[sqlx::test]
