@@ -8,6 +8,11 @@ import { InMemoryServer } from './InMemoryServer';
 import { startSession } from './startSession';
 
 export const CREATE_EVENT_ROUTE = 'POST /v1/bikes/{bikeId}/events';
+export const WAX_WRITE: Write = {
+  type: 'create_event',
+  bikeId: 'bike-1',
+  event: { kind: 'wax', chainId: 'chain-a' },
+};
 
 /** A server, and a phone on which Alex is signed in and synced, with no component mounted. */
 export async function startPhone(bikes = [buildBike()]) {

@@ -1,7 +1,5 @@
-import { buildBike } from '@test/factories';
-import { createFakeServices } from '@test/fakes/services';
-import { createErrorResponse, InMemoryServer } from '@test/InMemoryServer';
-import { startSession } from '@test/startSession';
+import { createErrorResponse } from '@test/InMemoryServer';
+import { startPhone } from '@test/startPhone';
 
 import { SESSION_KEY, UNIT_KEY } from './SessionManager';
 
@@ -20,15 +18,12 @@ function refuseDeletedAccount() {
 }
 
 async function setUpPhone() {
-  const server = new InMemoryServer([buildBike()]);
-  const services = createFakeServices(server);
-  const { manager, engine } = await startSession(services);
+  const phone = await startPhone();
+  const { server, services, manager } = phone;
   const database = await services.openDatabase();
+
   return {
-    server,
-    services,
-    manager,
-    engine,
+    ...phone,
     async requestDeletion(handler) {
       server.handlers['DELETE /v1/me'] = handler;
       await manager.deleteAccount(manager.session).catch(() => {});

@@ -2,12 +2,12 @@ import { buildRiddenBike, getDaysAhead } from '@test/alertPlanner';
 import { SAM } from '@test/factories';
 import { createFakeServices } from '@test/fakes/services';
 import { createErrorResponse, InMemoryServer } from '@test/InMemoryServer';
+import { WAX_WRITE } from '@test/startPhone';
 import { startSession } from '@test/startSession';
 
 import { startAlertTriggers } from './alertTriggers';
 
 const RATE = { rateMPerDay: 10_000 };
-const WAX = { type: 'create_event', bikeId: 'bike-1', event: { kind: 'wax', chainId: 'chain-a' } };
 
 const flushTasks = () => jest.advanceTimersByTimeAsync(0);
 
@@ -53,7 +53,7 @@ test('logging a wax offline replaces the old cycle’s forecast', async () => {
   const { services, notifications, engine } = await startTriggers();
   services.network.setConnected(false);
 
-  await engine.enqueueWrites([WAX]);
+  await engine.enqueueWrites([WAX_WRITE]);
   await flushTasks();
 
   expect(notifications.listScheduled()).toMatchObject([{ fireAtMs: getDaysAhead(27).getTime() }]);
@@ -64,7 +64,7 @@ test('logging a wax dismisses the delivered alert', async () => {
   server.storeBike(buildRiddenBike(275, RATE));
   await runSync();
 
-  await engine.enqueueWrites([WAX]);
+  await engine.enqueueWrites([WAX_WRITE]);
   await runSync();
 
   expect(notifications.listPresented()).toEqual([]);

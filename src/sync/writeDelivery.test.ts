@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import type { PendingWrite, Write } from '@/domain/pendingWrites/types';
 import { createErrorResponse, type InMemoryServer } from '@test/InMemoryServer';
-import { buildRideWrite, restartApp, startPhone } from '@test/startPhone';
+import { buildRideWrite, restartApp, startPhone, WAX_WRITE } from '@test/startPhone';
 
 const FAULTS = [
   'none',
@@ -17,7 +17,7 @@ type Fault = (typeof FAULTS)[number];
 const writeArbitrary: fc.Arbitrary<Write> = fc.oneof(
   fc.integer({ min: 1, max: 100_000 }).map((distanceM) => buildRideWrite(distanceM)),
   fc.constantFrom<Write>(
-    { type: 'create_event', bikeId: 'bike-1', event: { kind: 'wax', chainId: 'chain-a' } },
+    WAX_WRITE,
     { type: 'raise_flag', bikeId: 'bike-1', text: 'Rear brake rubs' },
     { type: 'edit_notes', bikeId: 'bike-1', text: 'Saddle 74 cm' },
     { type: 'edit_notes', bikeId: 'bike-1', text: 'Saddle 75 cm' },

@@ -6,14 +6,10 @@ import {
   enqueueAndSync,
   restartApp,
   startPhone,
+  WAX_WRITE,
 } from '@test/startPhone';
 
 const HOUR_MS = 3_600_000;
-const WAX_WRITE = {
-  type: 'create_event',
-  bikeId: 'bike-1',
-  event: { kind: 'wax', chainId: 'chain-a' },
-} as const;
 
 const getCounter = (engine) => engine.snapshot.bikesById['bike-1'].chains[0].distanceSinceApplyM;
 

@@ -1,4 +1,12 @@
-import { checkScreen, expect, setNotificationPermission, signIn, test } from '../support';
+import {
+  checkScreen,
+  expect,
+  openTab,
+  pressButton,
+  setNotificationPermission,
+  signIn,
+  test,
+} from '../support';
 
 test('notification permission', async ({ page, rider }) => {
   await rider.api.createBike();
@@ -7,13 +15,13 @@ test('notification permission', async ({ page, rider }) => {
   await expect(page.getByRole('alertdialog', { name: 'Get warned in time' })).toBeVisible();
   await checkScreen(page, 'alerts-permission');
 
-  await page.getByRole('button', { name: 'Not now' }).click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await pressButton(page, 'Not now');
+  await openTab(page, 'Settings');
   await expect(page.getByText('Alerts are off', { exact: true })).toBeVisible();
   await checkScreen(page, 'alerts-not-requested');
 
   page.once('dialog', (systemDialog) => systemDialog.dismiss());
-  await page.getByRole('button', { name: 'Turn on' }).click();
+  await pressButton(page, 'Turn on');
   await expect(page.getByText('Alerts are off in system settings')).toBeVisible();
   await checkScreen(page, 'alerts-denied');
 

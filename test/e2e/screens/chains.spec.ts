@@ -3,8 +3,11 @@ import {
   chooseChainAction,
   closeSheetWith,
   expect,
+  getButton,
   getChainCard,
   getPastTimestamp,
+  LONG_BIKE_NAME,
+  LONG_BIKE_NICKNAME,
   openChainsTab,
   pressButton,
   test,
@@ -12,8 +15,6 @@ import {
 } from '../support';
 
 const WEEKLY_DISTANCES_KM = [142, 186, 96, 230, 204, 60, 172, 248, 188, 120];
-const LONG_BIKE_NAME = 'Specialized S-Works Tarmac SL8 Dura-Ace Di2 Team Replica 56c';
-const LONG_NICKNAME = 'The fast one that only comes out in June';
 const LONG_CHAIN_LABEL = 'Shimano Dura-Ace CN-M9100 12-speed, 116 links, race day only';
 
 async function createRotation({ api }: Rider) {
@@ -206,7 +207,7 @@ test('twelve chains with long names', async ({ page, rider }) => {
     quickLinkSplits: 12,
   };
   const bike = await api.createBike({ name: LONG_BIKE_NAME, odometerM: 123_456_000, chain });
-  await api.setNickname('bike', bike.id, LONG_NICKNAME);
+  await api.setNickname('bike', bike.id, LONG_BIKE_NICKNAME);
   await api.logEvent(bike.id, {
     kind: 'measure_wear',
     chainId: bike.chains[0]?.id,
@@ -226,7 +227,7 @@ test('twelve chains with long names', async ({ page, rider }) => {
     totalDistanceM: 6_400_000,
   });
   await api.logEvent(bike.id, { kind: 'retire', chainId: retiredChain.id });
-  await openChainsTab(page, rider, 'The fast one');
+  await openChainsTab(page, rider, LONG_BIKE_NICKNAME);
   await checkScreen(page, 'chains-long');
 
   await pressButton(page, 'Log wax');
@@ -236,7 +237,7 @@ test('twelve chains with long names', async ({ page, rider }) => {
   await closeSheetWith(page, 'Cancel');
 
   await pressButton(page, 'Show 1 retired chain');
-  await page.getByRole('button', { name: /^First chain/ }).scrollIntoViewIfNeeded();
+  await getButton(page, /^First chain/).scrollIntoViewIfNeeded();
   await checkScreen(page, 'chains-long-shelf');
 
   await pressButton(page, /^First chain/);

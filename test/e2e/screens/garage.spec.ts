@@ -2,14 +2,16 @@ import {
   checkScreen,
   expect,
   getBikeCard,
+  getButton,
   getPastTimestamp,
+  LONG_BIKE_NAME,
+  LONG_BIKE_NICKNAME,
+  openBike,
+  pressButton,
   pressSyncButton,
   signIn,
   test,
 } from '../support';
-
-const LONG_NAME = 'Specialized S-Works Tarmac SL8 Dura-Ace Di2 Team Replica 56c';
-const LONG_NICKNAME = 'The very fast one for Sunday group rides';
 
 test('garage with own and shared bikes', async ({ page, rider, secondRider }) => {
   const wax = await rider.api.createPreset();
@@ -42,28 +44,28 @@ test('garage with own and shared bikes', async ({ page, rider, secondRider }) =>
 
   await rider.api.addChain(roadBike.id, { presetId: wax.id });
   await pressSyncButton(page);
-  await expect(page.getByRole('button', { name: /^Fit Chain B/ })).toBeVisible();
+  await expect(getButton(page, /^Fit Chain B/)).toBeVisible();
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: /^Log oil/ }).click();
-  await page.getByRole('button', { name: 'Save oil' }).click();
+  await pressButton(page, /^Log oil/);
+  await pressButton(page, 'Save oil');
   await expect(getBikeCard(page, 'Commuter')).toContainText('Pending');
   await checkScreen(page, 'garage-offline');
 });
 
 test('garage with long names, no preset and no chain', async ({ page, rider }) => {
   const longBike = await rider.api.createBike({
-    name: LONG_NAME,
+    name: LONG_BIKE_NAME,
     odometerM: 123_456_000,
     chain: { distanceSinceApplyM: 123_456_000 },
   });
-  await rider.api.setNickname('bike', longBike.id, LONG_NICKNAME);
+  await rider.api.setNickname('bike', longBike.id, LONG_BIKE_NICKNAME);
   const bareBike = await rider.api.createBike({ name: 'Winter Bike', odometerM: 912_000 });
   await rider.api.logEvent(bareBike.id, { kind: 'shelve', chainId: bareBike.chains[0]?.id });
   await signIn(page, rider.athlete);
   await expect(page.getByText('No chain fitted')).toBeVisible();
   await checkScreen(page, 'garage-long-names');
 
-  await page.getByRole('button', { name: /^The very fast one/ }).click();
+  await openBike(page, LONG_BIKE_NICKNAME);
   await checkScreen(page, 'bike-header-long-names');
 });
 
@@ -87,12 +89,12 @@ test('garage with many bikes', async ({ page, rider, secondRider }) => {
 test('garage with Strava notices', async ({ page, rider, strava }) => {
   await rider.importBike({ chain: { presetId: (await rider.api.createPreset()).id } });
   await signIn(page, rider.athlete, ['activity:read_all']);
-  await expect(page.getByRole('button', { name: 'Ask again' })).toBeVisible();
+  await expect(getButton(page, 'Ask again')).toBeVisible();
   await checkScreen(page, 'garage-missing-permission');
 
   await strava.withdrawAccess(rider.athlete.id);
   await pressSyncButton(page);
-  await expect(page.getByRole('button', { name: 'Reconnect' })).toBeVisible();
+  await expect(getButton(page, 'Reconnect')).toBeVisible();
   await checkScreen(page, 'garage-reconnect');
 });
 
@@ -101,12 +103,12 @@ test('empty garage and Add bike', async ({ page, rider }) => {
   await expect(page.getByText('No bikes yet')).toBeVisible();
   await checkScreen(page, 'garage-empty');
 
-  await page.getByRole('button', { name: 'Add a bike by hand' }).click();
+  await pressButton(page, 'Add a bike by hand');
   await checkScreen(page, 'add-bike');
 
   await page.getByRole('radio', { name: 'Oiled' }).click();
   await page.getByLabel('Since last oil').fill('1,000');
-  await page.getByRole('button', { name: 'Save bike' }).click();
+  await pressButton(page, 'Save bike');
   await expect(page.getByText('Give the bike a name')).toBeVisible();
   await checkScreen(page, 'add-bike-invalid');
 });
@@ -116,24 +118,24 @@ test('bike menu and its sheets', async ({ page, rider, strava }) => {
   await rider.importBike({ odometerM: 8_412_000 });
   await strava.addBike(rider.athlete.id, { name: 'Commuter', initialDistanceM: 3_067_000 });
   await signIn(page, rider.athlete);
-  await page.getByRole('button', { name: /^Town Bike/ }).click();
-  const menuButton = page.getByRole('button', { name: 'Bike options' });
+  await openBike(page, 'Town Bike');
+  const menuButton = getButton(page, 'Bike options');
   await menuButton.click();
   await checkScreen(page, 'bike-menu');
 
-  await page.getByRole('button', { name: 'Rename bike' }).click();
+  await pressButton(page, 'Rename bike');
   await expect(page.getByLabel('Name', { exact: true })).toBeFocused();
   await checkScreen(page, 'rename-bike');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await pressButton(page, 'Cancel');
   await menuButton.click();
-  await page.getByRole('button', { name: 'Link to Strava' }).click();
+  await pressButton(page, /^Link to Strava/);
   await expect(page.getByRole('radio', { name: 'Commuter' })).toBeVisible();
   await checkScreen(page, 'link-bike');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await pressButton(page, 'Cancel');
   await menuButton.click();
-  await page.getByRole('button', { name: 'Delete bike' }).click();
+  await pressButton(page, 'Delete bike');
   await expect(page.getByText('Delete Town Bike?')).toBeVisible();
   await checkScreen(page, 'delete-bike');
 });

@@ -1,6 +1,13 @@
-import { checkScreen, endRateLimitPause, expect, signIn, test } from '../support';
-
-const LONG_NAME = 'Specialized S-Works Tarmac SL8 Dura-Ace Di2 Team Replica 56c';
+import {
+  checkScreen,
+  endRateLimitPause,
+  expect,
+  getButton,
+  LONG_BIKE_NAME,
+  pressButton,
+  signIn,
+  test,
+} from '../support';
 
 test('import form', async ({ page, rider, strava }) => {
   await rider.api.createPreset();
@@ -8,10 +15,10 @@ test('import form', async ({ page, rider, strava }) => {
   await strava.addBike(rider.athlete.id, { name: 'Commuter', initialDistanceM: 3_067_000 });
   await rider.importBike({ name: 'Hardtail', odometerM: 912_000 });
   await signIn(page, rider.athlete);
-  await page.getByRole('button', { name: 'Import' }).click();
+  await pressButton(page, /^Import/);
   await page.getByRole('checkbox', { name: 'Road Bike' }).click();
   await page.getByRole('radio', { name: 'Waxed' }).click();
-  await page.getByRole('button', { name: /^Wax:/ }).click();
+  await pressButton(page, /^Wax:/);
   await page.getByRole('radio', { name: 'Hot wax' }).click();
   await page.getByLabel('Since last wax').fill('120');
   await page.getByRole('checkbox', { name: 'Commuter' }).click();
@@ -19,21 +26,21 @@ test('import form', async ({ page, rider, strava }) => {
 
   await page.getByRole('group', { name: 'Commuter' }).getByRole('radio', { name: 'Oiled' }).click();
   await strava.setFaults({ isRateLimited: true });
-  await page.getByRole('button', { name: 'Add 2 bikes' }).click();
+  await pressButton(page, 'Add 2 bikes');
   await expect(page.getByText('Couldn’t add Road Bike')).toBeVisible();
   await checkScreen(page, 'import-failed');
 });
 
 test('import form with a link target', async ({ page, rider, strava }) => {
   await rider.api.createBike({ name: 'Town Bike', odometerM: 1_930_000 });
-  await strava.addBike(rider.athlete.id, { name: LONG_NAME, initialDistanceM: 123_456_000 });
+  await strava.addBike(rider.athlete.id, { name: LONG_BIKE_NAME, initialDistanceM: 123_456_000 });
   await signIn(page, rider.athlete);
-  await page.getByRole('button', { name: 'Import' }).click();
-  await page.getByRole('checkbox', { name: LONG_NAME }).click();
-  await page.getByRole('button', { name: /^Add as/ }).click();
+  await pressButton(page, /^Import/);
+  await page.getByRole('checkbox', { name: LONG_BIKE_NAME }).click();
+  await pressButton(page, /^Add as/);
   await checkScreen(page, 'import-target-sheet');
 
-  await page.getByRole('button', { name: /^Link to Town Bike/ }).click();
+  await pressButton(page, /^Link to Town Bike/);
   await expect(page.getByText(/It keeps its chains/)).toBeVisible();
   await checkScreen(page, 'import-link');
 });
@@ -41,24 +48,24 @@ test('import form with a link target', async ({ page, rider, strava }) => {
 test('import without a list', async ({ page, rider, strava }) => {
   await signIn(page, rider.athlete);
   await strava.setFaults({ isRateLimited: true });
-  await page.getByRole('button', { name: 'Import from Strava' }).click();
+  await pressButton(page, 'Import from Strava');
   await expect(page.getByText('Strava is busy')).toBeVisible();
   await checkScreen(page, 'import-busy');
 
   await strava.setFaults({ isApiUnavailable: true });
   await endRateLimitPause();
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await pressButton(page, 'Try again');
   await expect(page.getByText('Couldn’t load your Strava bikes')).toBeVisible();
   await checkScreen(page, 'import-error');
 
   await strava.setFaults({});
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await pressButton(page, 'Try again');
   await expect(page.getByText('No bikes on Strava')).toBeVisible();
   await checkScreen(page, 'import-empty');
 
   // The handler never answers, so the request stays pending.
   await page.route('**/v1/strava/bikes', () => {});
-  await page.getByRole('button', { name: 'Check again' }).click();
+  await pressButton(page, 'Check again');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await checkScreen(page, 'import-loading');
 
@@ -69,6 +76,6 @@ test('import without a list', async ({ page, rider, strava }) => {
 
 test('first run without the profile permission', async ({ page, strava }) => {
   await signIn(page, await strava.createAthlete({ firstName: 'Jo' }), ['profile:read_all']);
-  await expect(page.getByRole('button', { name: 'Ask again' })).toBeVisible();
+  await expect(getButton(page, 'Ask again')).toBeVisible();
   await checkScreen(page, 'import-missing-permission');
 });

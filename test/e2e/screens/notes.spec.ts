@@ -2,9 +2,10 @@ import {
   checkScreen,
   createSharedBike,
   expect,
-  getButton,
   getPendingTag,
+  openBike,
   openTab,
+  pressButton,
   signIn,
   test,
 } from '../support';
@@ -15,7 +16,7 @@ const HELPER_NOTES = `${NOTES}\n\nSeatpost clamp is 5 Nm, no more.\nSpare hanger
 test('notes tab', async ({ page, rider, secondRider }) => {
   const bike = await createSharedBike(rider, [secondRider], { odometerM: 8_412_000 });
   await signIn(page, rider.athlete);
-  await getButton(page, /^Road Bike/).click();
+  await openBike(page);
   await openTab(page, 'Notes');
   const field = page.getByLabel('Bike notes');
   await expect(field).toBeVisible();
@@ -30,16 +31,16 @@ test('notes tab', async ({ page, rider, secondRider }) => {
   await expect(page.getByText(/^Remove \d+ characters to save/)).toBeVisible();
   await checkScreen(page, 'notes-too-long');
 
-  await getButton(page, /^Notes changed by Sam Okafor/).click();
+  await pressButton(page, /^Notes changed by Sam Okafor/);
   await checkScreen(page, 'notes-previous');
 
-  await getButton(page, 'Dismiss notice').click();
+  await pressButton(page, 'Dismiss notice');
   await page.route('**/notes', (route) =>
     route.fulfill({ status: 422, json: { code: 'invalid_input', message: 'text is invalid' } }),
   );
   await field.fill(NOTES);
   await page.context().setOffline(true);
-  await getButton(page, 'Save notes').click();
+  await pressButton(page, 'Save notes');
   await expect(getPendingTag(page)).toBeVisible();
   await checkScreen(page, 'notes-pending');
 

@@ -1,7 +1,14 @@
-import { checkScreen, expect, signIn, test } from '../support';
-
-const LONG_NAME = 'The very long name of the bike that I ride to work every day';
-const LONG_NICKNAME = 'A nickname that is forty characters long';
+import {
+  checkScreen,
+  expect,
+  getButton,
+  LONG_BIKE_NAME,
+  LONG_BIKE_NICKNAME,
+  openTab,
+  pressButton,
+  signIn,
+  test,
+} from '../support';
 
 test('presets', async ({ page, rider: { api, athlete } }) => {
   const wax = await api.createPreset({ name: 'Silca Secret Chain Blend', intervalM: 320_000 });
@@ -15,42 +22,42 @@ test('presets', async ({ page, rider: { api, athlete } }) => {
   await api.addChain(roadBike.id, { presetId: wax.id });
   await api.createBike({ name: 'Gravel Bike', chain: { presetId: wax.id } });
   const commuter = await api.createBike({
-    name: LONG_NAME,
+    name: LONG_BIKE_NAME,
     chain: { kind: 'oil', presetId: oil.id },
   });
-  await api.setNickname('bike', commuter.id, LONG_NICKNAME);
+  await api.setNickname('bike', commuter.id, LONG_BIKE_NICKNAME);
   await signIn(page, athlete);
-  await page.getByRole('tab', { name: 'Presets' }).click();
+  await openTab(page, 'Presets');
   await checkScreen(page, 'presets');
 
-  await page.getByRole('button', { name: /^Silca/ }).click();
+  await pressButton(page, /^Silca/);
   await checkScreen(page, 'preset-sheet');
 
   await page.getByRole('radio', { name: 'Oil' }).click();
   await page.getByLabel('Reapply every').fill('0');
-  await page.getByRole('button', { name: 'Save preset' }).click();
+  await pressButton(page, 'Save preset');
   await checkScreen(page, 'preset-sheet-invalid');
 
-  await page.getByRole('button', { name: 'Delete preset' }).click();
+  await pressButton(page, 'Delete preset');
   await checkScreen(page, 'preset-delete-dialog');
 });
 
 test('catalogue', async ({ page, context, rider }) => {
   await signIn(page, rider.athlete);
-  await page.getByRole('tab', { name: 'Presets' }).click();
+  await openTab(page, 'Presets');
   await checkScreen(page, 'presets-empty');
 
-  await page.getByRole('button', { name: 'Search the catalogue' }).click();
-  await expect(page.getByRole('button', { name: /^Hot wax/ })).toBeVisible();
+  await pressButton(page, /^Search the catalogue/);
+  await expect(getButton(page, /^Hot wax/)).toBeVisible();
   await checkScreen(page, 'catalog');
 
   await page.getByLabel('Brand or product').fill('silca');
-  await page.getByRole('button', { name: /^Hot Wax X/ }).click();
+  await pressButton(page, /^Hot Wax X/);
   // The toast covers the catalogue's row.
   const toast = page.getByText('Silca Hot Wax X saved as a preset');
   await expect(toast).toBeVisible();
   await expect(toast).toBeHidden();
-  await page.getByRole('button', { name: 'Search the catalogue' }).click();
+  await pressButton(page, /^Search the catalogue/);
   await page.getByLabel('Brand or product').fill('silca');
   await checkScreen(page, 'catalog-search');
 
@@ -69,8 +76,8 @@ test('catalogue', async ({ page, context, rider }) => {
 test('catalogue that has not loaded', async ({ page, rider }) => {
   await page.route('**/v1/catalog', (route) => route.abort());
   await signIn(page, rider.athlete);
-  await page.getByRole('tab', { name: 'Presets' }).click();
-  await page.getByRole('button', { name: 'Search the catalogue' }).click();
+  await openTab(page, 'Presets');
+  await pressButton(page, /^Search the catalogue/);
   await expect(page.getByText('The catalogue hasn’t loaded')).toBeVisible();
   await checkScreen(page, 'catalog-error');
 });
@@ -78,20 +85,20 @@ test('catalogue that has not loaded', async ({ page, rider }) => {
 test('preset picker', async ({ page, rider }) => {
   await rider.api.createBike();
   await signIn(page, rider.athlete);
-  await page.getByRole('button', { name: /^Log wax/ }).click();
-  await page.getByRole('button', { name: 'Wax: Choose' }).click();
-  await expect(page.getByRole('button', { name: /^Hot wax/ })).toBeVisible();
+  await pressButton(page, /^Log wax/);
+  await pressButton(page, 'Wax: Choose');
+  await expect(getButton(page, /^Hot wax/)).toBeVisible();
   await checkScreen(page, 'preset-picker-first-use');
 
-  await page.getByRole('button', { name: /^Hot wax/ }).click();
-  await page.getByRole('button', { name: 'Wax: Hot wax' }).click();
+  await pressButton(page, /^Hot wax/);
+  await pressButton(page, 'Wax: Hot wax');
   await checkScreen(page, 'preset-picker');
 
-  await page.getByRole('button', { name: 'Search the catalogue' }).click();
+  await pressButton(page, /^Search the catalogue/);
   await expect(page.getByLabel('Brand or product')).toBeFocused();
   await page.getByLabel('Brand or product').fill('squirt');
   await checkScreen(page, 'preset-picker-catalog');
 
-  await page.getByRole('button', { name: 'Not listed? Make your own' }).click();
+  await pressButton(page, 'Not listed? Make your own');
   await checkScreen(page, 'preset-picker-new');
 });

@@ -6,6 +6,7 @@ import {
   openReminder,
   openReminders,
   pickDate,
+  pressButton,
   test,
   type Rider,
 } from '../support';
@@ -30,12 +31,12 @@ test('empty reminders and the new reminder editor', async ({ page, rider }) => {
   await openReminders(page, rider);
   await checkScreen(page, 'reminders-empty');
 
-  await page.getByRole('button', { name: 'Add reminder' }).click();
+  await pressButton(page, 'Add reminder');
   await checkScreen(page, 'reminder-new');
 
   await page.getByLabel('Time limit').fill('0');
   await pickDate(page, 'Last done', getPastTimestamp(40));
-  await page.getByRole('button', { name: 'Save reminder' }).click();
+  await pressButton(page, 'Save reminder');
   await expect(page.getByText(/whole number of days/)).toBeVisible();
   await checkScreen(page, 'reminder-invalid');
 
@@ -54,16 +55,16 @@ test('reminders of the owner', async ({ page, rider }) => {
   await openReminder(page, 'Brake pads');
   await checkScreen(page, 'reminder-editor');
 
-  await page.getByRole('button', { name: 'Delete reminder' }).click();
+  await pressButton(page, 'Delete reminder');
   await checkScreen(page, 'reminder-delete');
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await pressButton(page, 'Delete');
   await expect(getReminderCard(page, 'Brake pads')).toBeHidden();
 
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Tick off with a date or note: Tire wear' }).click();
+  await pressButton(page, 'Tick off with a date or note: Tire wear');
   await checkScreen(page, 'reminder-check');
 
-  await page.getByRole('button', { name: 'Save as done' }).click();
+  await pressButton(page, 'Save as done');
   await expect(getReminderCard(page, 'Tire wear')).toContainText('Pending');
   await page.getByText('Adding a reminder needs a connection').scrollIntoViewIfNeeded();
   await checkScreen(page, 'reminders-offline');

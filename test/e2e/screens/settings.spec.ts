@@ -1,16 +1,25 @@
-import { checkScreen, expect, setNotificationPermission, signIn, test } from '../support';
+import {
+  checkScreen,
+  expect,
+  getButton,
+  openTab,
+  pressButton,
+  setNotificationPermission,
+  signIn,
+  test,
+} from '../support';
 
 test('settings', async ({ page, context, rider, secondRider }) => {
   await rider.importBike();
   await rider.api.joinBike(await secondRider.api.createBike({ name: 'Town Bike' }));
   await signIn(page, rider.athlete);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await checkScreen(page, 'settings');
 
   await page.getByText(/^Quietlink \d/).scrollIntoViewIfNeeded();
   await checkScreen(page, 'settings-end');
 
-  await page.getByRole('button', { name: 'Export service history' }).click();
+  await pressButton(page, /^Export service history/);
   await checkScreen(page, 'settings-export-sheet');
   await page.keyboard.press('Escape');
 
@@ -18,16 +27,16 @@ test('settings', async ({ page, context, rider, secondRider }) => {
   await page.getByRole('radio', { name: 'Miles' }).click();
   await checkScreen(page, 'settings-offline');
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(page, 'Sign out');
   await checkScreen(page, 'sign-out-dialog');
-  await page.getByRole('button', { name: 'Stay signed in' }).click();
+  await pressButton(page, 'Stay signed in');
 
   await context.setOffline(false);
-  await page.getByRole('button', { name: 'Delete everything' }).click();
+  await pressButton(page, 'Delete everything');
   await checkScreen(page, 'delete-account-sheet');
 
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
-  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await pressButton(page, 'Delete for good');
   await expect(page.getByText('Your account and all its data have been deleted.')).toBeVisible();
   await checkScreen(page, 'sign-in-after-deletion');
 });
@@ -46,7 +55,7 @@ test('settings with a long name, a rate limit and alerts off', async ({
   await rider.api.syncStrava();
   await setNotificationPermission(page, 'denied');
   await signIn(page, rider.athlete);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await checkScreen(page, 'settings-notices');
 });
 
@@ -55,9 +64,9 @@ test('crash screen', async ({ page, pageErrors, rider }) => {
     route.fulfill({ response: await route.fetch(), json: { products: [null] } }),
   );
   await signIn(page, rider.athlete);
-  await page.getByRole('tab', { name: 'Presets' }).click();
-  await page.getByRole('button', { name: 'Search the catalogue' }).click();
-  await expect(page.getByRole('button', { name: 'Restart' })).toBeVisible();
+  await openTab(page, 'Presets');
+  await pressButton(page, /^Search the catalogue/);
+  await expect(getButton(page, 'Restart')).toBeVisible();
   await checkScreen(page, 'crash');
   expect(pageErrors.splice(0)).toHaveLength(1);
 });

@@ -4,20 +4,21 @@ import {
   createSharedBike,
   expect,
   getButton,
+  LONG_BIKE_NAME,
+  LONG_BIKE_NICKNAME,
+  openBike,
   openTab,
+  pressButton,
   scanQrCode,
   signIn,
   test,
 } from '../support';
 
-const LONG_NAME = 'Specialized S-Works Tarmac SL8 Dura-Ace Di2 Team Replica 56c';
-const LONG_NICKNAME = 'The fast red one with the deep wheels on';
-
 test('share screen', async ({ page, rider, secondRider, createRider }) => {
   const bike = await rider.importBike();
   await signIn(page, rider.athlete);
-  await getButton(page, /^Road Bike/).click();
-  await getButton(page, 'Share bike').click();
+  await openBike(page);
+  await pressButton(page, 'Share bike');
   await expect(page.getByText(/^Nobody else yet/)).toBeVisible();
   await checkScreen(page, 'share-empty');
 
@@ -27,21 +28,21 @@ test('share screen', async ({ page, rider, secondRider, createRider }) => {
   await expect(getButton(page, 'Revoke Jo Lindqvist')).toBeVisible();
   await checkScreen(page, 'share');
 
-  await getButton(page, 'Revoke Sam Okafor').click();
+  await pressButton(page, 'Revoke Sam Okafor');
   await checkScreen(page, 'share-revoke');
 
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
   await page.context().setOffline(true);
-  await getButton(page, 'Regenerate').click();
+  await pressButton(page, 'Regenerate');
   await expect(getButton(page, 'Regenerate code')).toBeDisabled();
   await checkScreen(page, 'share-regenerate-offline');
 });
 
 test('join screen with the camera', async ({ page, rider, secondRider }) => {
   const bike = await secondRider.api.createBike({ name: 'Gravel Bike' });
-  const longBike = await secondRider.api.createBike({ name: LONG_NAME });
+  const longBike = await secondRider.api.createBike({ name: LONG_BIKE_NAME });
   await signIn(page, rider.athlete);
-  await getButton(page, /Join with their code/).click();
+  await pressButton(page, /Join with their code/);
   await checkScreen(page, 'join-camera-not-asked');
 
   await answerCameraPrompt(page, 'accept');
@@ -55,14 +56,14 @@ test('join screen with the camera', async ({ page, rider, secondRider }) => {
   await checkScreen(page, 'join-foreign-qr');
 
   await scanQrCode(page, `quietlink://join/${longBike.shareCode}`);
-  await expect(page.getByText(LONG_NAME)).toBeVisible();
+  await expect(page.getByText(LONG_BIKE_NAME)).toBeVisible();
   await checkScreen(page, 'join-scanned');
 });
 
 test('join screen without the camera', async ({ page, rider }) => {
   const bike = await rider.api.createBike();
   await signIn(page, rider.athlete);
-  await getButton(page, /^Join/).click();
+  await pressButton(page, /^Join/);
   await answerCameraPrompt(page, 'dismiss');
   await page.getByLabel('Share code').fill('AAAAAA');
   await expect(page.getByText('No bike matches that code')).toBeVisible();
@@ -83,10 +84,10 @@ test('people, nicknames and leaving', async ({ page, rider, secondRider, createR
   const mechanic = await createRider({ firstName: 'Jo', lastName: 'Lindqvist' });
   await createSharedBike(rider, [secondRider, otherSam]);
   const longBike = await createSharedBike(mechanic, [rider], {
-    name: LONG_NAME,
+    name: LONG_BIKE_NAME,
     odometerM: 123_456_000,
   });
-  await rider.api.setNickname('bike', longBike.id, LONG_NICKNAME);
+  await rider.api.setNickname('bike', longBike.id, LONG_BIKE_NICKNAME);
   await rider.api.setNickname('user', longBike.ownerId, 'Shop');
   await signIn(page, rider.athlete);
   await openTab(page, 'Settings');
@@ -94,18 +95,18 @@ test('people, nicknames and leaving', async ({ page, rider, secondRider, createR
   await expect(page.getByText('Muted', { exact: true })).toBeVisible();
   await checkScreen(page, 'people');
 
-  await getButton(page, 'Nickname for Shop (Jo Lindqvist)').click();
+  await pressButton(page, 'Nickname for Shop (Jo Lindqvist)');
   await checkScreen(page, 'nickname-person');
 
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
   await openTab(page, 'Garage');
-  await getButton(page, /^The fast red one/).click();
-  await getButton(page, 'Set a nickname').click();
+  await openBike(page, LONG_BIKE_NICKNAME);
+  await pressButton(page, 'Set a nickname');
   await checkScreen(page, 'nickname-bike');
 
-  await getButton(page, 'Cancel').click();
-  await getButton(page, 'Bike options').click();
-  await getButton(page, /^Leave bike/).click();
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Bike options');
+  await pressButton(page, /^Leave bike/);
   await expect(page.getByText('Leave this bike?')).toBeVisible();
   await checkScreen(page, 'leave-bike');
 });

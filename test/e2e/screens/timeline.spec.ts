@@ -4,9 +4,11 @@ import {
   checkScreen,
   confirmRemoval,
   expect,
+  getButton,
   getEntry,
   getPastTimestamp,
   openTimeline,
+  pressButton,
   requestRemoval,
   scrollUntilVisible,
   signIn,
@@ -67,9 +69,9 @@ test('timeline entries: synced, swiped and pending', async ({
   await checkScreen(page, 'timeline-swiped');
 
   await context.setOffline(true);
-  await page.getByRole('button', { name: 'Remove: Checked battery' }).click();
+  await pressButton(page, 'Remove: Checked battery');
   await confirmRemoval(page);
-  await page.getByRole('button', { name: /^Resolve: Rear brake/ }).click();
+  await pressButton(page, /^Resolve: Rear brake/);
   await expect(page.getByText('Flag resolved')).toBeVisible();
   await expect(page.getByText('Flag resolved')).toBeHidden();
   await checkScreen(page, 'timeline-pending');
@@ -85,10 +87,10 @@ test('timeline entry sheet and removal dialogs', async ({ page, rider, secondRid
 
   await getEntry(page, 'Waxed Chain A').first().click();
   await checkScreen(page, 'timeline-entry-sheet');
-  await page.getByRole('button', { name: 'Remove entry' }).click();
+  await pressButton(page, 'Remove entry');
   await expect(page.getByText('Chain A goes back to 275 km')).toBeVisible();
   await checkScreen(page, 'timeline-remove-dialog');
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await pressButton(page, 'Cancel');
 
   await requestRemoval(getEntry(page, 'Waxed Chain A').last());
   await expect(page.getByText('Remove the later entry first')).toBeVisible();
@@ -121,19 +123,19 @@ test('empty timeline, long names and a refused write', async ({
   await expect(getEntry(page, 'Waxed Shimano')).toBeVisible();
 
   await context.setOffline(true);
-  await page.getByRole('button', { name: 'Add distance', exact: true }).click();
+  await pressButton(page, 'Add distance');
   await page.getByLabel('Distance', { exact: true }).fill('42');
-  await page.getByRole('button', { name: 'Save distance' }).click();
+  await pressButton(page, 'Save distance');
   await page.route('**/v1/bikes/*/events', (route) =>
     route.fulfill({ status: 422, json: { code: 'bike_linked', message: '' } }),
   );
   await context.setOffline(false);
-  await expect(page.getByRole('button', { name: 'Discard: Rode 42 km' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden();
+  await expect(getButton(page, 'Discard: Rode 42 km')).toBeVisible();
+  await expect(getButton(page, 'Undo')).toBeHidden();
   await checkScreen(page, 'timeline-refused');
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('button', { name: 'Review' })).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(getButton(page, 'Review')).toBeVisible();
   await checkScreen(page, 'garage-refused-banner');
 });
 
@@ -151,7 +153,7 @@ test('older entries: loading, failed and offline', async ({ page, context, rider
   await checkScreen(page, 'timeline-older-loading');
 
   await (await pageRequest).abort();
-  await scrollUntilVisible(page.getByRole('button', { name: 'Try again' }));
+  await scrollUntilVisible(getButton(page, 'Try again'));
   await checkScreen(page, 'timeline-older-failed');
 
   await context.setOffline(true);

@@ -6,6 +6,7 @@ export * from './check-screen';
 export * from './controls';
 export * from './fixtures';
 export * from './garage';
+export * from './long-names';
 export * from './notifications';
 export * from './qr-code';
 export * from './reminders';
