@@ -4,7 +4,7 @@ import type { Account, Bike } from '@/api/types';
 import { App } from '@/App';
 import type { AppServices } from '@/services/appServices';
 
-import { createFakeServices } from './fakes/services';
+import { createFakeServices, type FakeServices } from './fakes/services';
 import { InMemoryServer } from './InMemoryServer';
 import { startSession } from './startSession';
 
@@ -44,4 +44,10 @@ export async function enterText(label: string | RegExp, text: string) {
 export async function pickDate(fieldLabel: string, date: Date) {
   await pressControl(new RegExp(`^${fieldLabel}, date`));
   fireEvent(screen.getByTestId('date-picker'), 'change', date);
+}
+
+/** Changes the network state, then lets the resulting sync finish. */
+export async function setConnected(services: FakeServices, isConnected: boolean) {
+  act(() => services.network.setConnected(isConnected));
+  await advanceTime();
 }

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBike } from '@test/factories';
 import { createErrorResponse } from '@test/InMemoryServer';
-import { advanceTime, enterText, pressControl, renderApp } from '@test/renderApp';
+import { enterText, pressControl, renderApp, setConnected } from '@test/renderApp';
 
 async function openAddBike() {
   const { server, services } = await renderApp();
@@ -118,8 +118,7 @@ test('offline, Save is disabled and says why', async () => {
   const { services } = await openAddBike();
   await fillRequiredFields();
 
-  act(() => services.network.setConnected(false));
-  await advanceTime();
+  await setConnected(services, false);
 
   expect(screen.getByRole('button', { name: 'Save bike' })).toBeDisabled();
   expect(screen.getByText('This needs a connection')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildBike, buildChain, buildSharedBike, getDaysAgo } from '@test/factories';
-import { advanceTime, pickDate, pressControl } from '@test/renderApp';
+import { pickDate, pressControl, setConnected } from '@test/renderApp';
 import { buildShelfChain, getRegion, renderChainsTab } from '@test/renderChainsTab';
 
 const oiledChain = buildChain({ kind: 'oil', presetId: null, distanceSinceDegreaseM: 412_000 });
@@ -197,8 +197,7 @@ describe('offline', () => {
   test('the pending mark is removed after reconnecting', async () => {
     const services = await logWaxOffline();
 
-    act(() => services.network.setConnected(true));
-    await advanceTime();
+    await setConnected(services, true);
 
     expect(screen.queryByText('Pending')).toBeNull();
   });

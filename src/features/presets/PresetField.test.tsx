@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildAccount,
@@ -8,7 +8,7 @@ import {
   buildSharedBike,
   SAM,
 } from '@test/factories';
-import { advanceTime, enterText, pressControl, renderApp } from '@test/renderApp';
+import { enterText, pressControl, renderApp, setConnected } from '@test/renderApp';
 
 const BIKE_WITHOUT_PRESET = buildBike({ chains: [buildChain({ presetId: null })], presets: [] });
 
@@ -98,8 +98,7 @@ test('an existing preset can be chosen offline', async () => {
   const { services } = await openLogSheet({
     presets: [buildPreset(), buildPreset({ id: 'preset-race', name: 'Race wax' })],
   });
-  act(() => services.network.setConnected(false));
-  await advanceTime();
+  await setConnected(services, false);
   await openPicker();
 
   await pressControl(/^Race wax/, 'radio');

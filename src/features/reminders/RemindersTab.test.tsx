@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildBike, buildChain, buildReminder, buildSharedBike, getDaysAgo } from '@test/factories';
 import { createErrorResponse } from '@test/InMemoryServer';
-import { advanceTime, enterText, pickDate, pressControl } from '@test/renderApp';
+import { advanceTime, enterText, pickDate, pressControl, setConnected } from '@test/renderApp';
 import { renderReminders, SAVE_REMINDER_ROUTE } from '@test/renderReminders';
 
 const brakePads = buildReminder({ distanceSinceDoneM: 410_000 });
@@ -15,12 +15,6 @@ const dueTires = buildReminder({
 });
 const degrease = buildReminder({ id: 'reminder-degrease', type: 'degrease', useTime: false });
 const bike = buildBike({ reminders: [brakePads, dueTires] });
-
-async function disconnectNetwork({ server, services }) {
-  server.isReachable = false;
-  act(() => services.network.setConnected(false));
-  await advanceTime();
-}
 
 describe('the list', () => {
   test('starts with the most urgent reminder', async () => {
@@ -103,7 +97,8 @@ describe('Done', () => {
   });
 
   test('marks the reminder as pending while offline', async () => {
-    await disconnectNetwork(await renderReminders(buildBike({ reminders: [dueTires] })));
+    const { services } = await renderReminders(buildBike({ reminders: [dueTires] }));
+    await setConnected(services, false);
 
     await pressControl('Done: Tire wear');
 
@@ -180,7 +175,8 @@ describe('adding in one tap', () => {
   });
 
   test('is disabled while offline', async () => {
-    await disconnectNetwork(await renderReminders(buildBike()));
+    const { services } = await renderReminders(buildBike());
+    await setConnected(services, false);
 
     expect(screen.getByRole('button', { name: /^Add Battery/ })).toBeDisabled();
   });

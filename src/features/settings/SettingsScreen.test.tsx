@@ -1,23 +1,19 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildAccount, buildBike } from '@test/factories';
 import { createErrorResponse } from '@test/InMemoryServer';
-import { advanceTime, enterText, pressControl, renderApp } from '@test/renderApp';
+import { enterText, pressControl, renderApp, setConnected } from '@test/renderApp';
 
 async function openSettings(account = buildAccount()) {
   const app = await renderApp({ bikes: [buildBike()], account });
   await pressControl('Settings', 'tab');
-  async function setConnected(isConnected) {
-    act(() => app.services.network.setConnected(isConnected));
-    await advanceTime();
-  }
-  return { ...app, setConnected };
+  return app;
 }
 
 describe('unit', () => {
   test('a change made offline shows at once', async () => {
-    const { setConnected } = await openSettings();
-    await setConnected(false);
+    const { services } = await openSettings();
+    await setConnected(services, false);
 
     await pressControl('Miles', 'radio');
 
@@ -25,11 +21,11 @@ describe('unit', () => {
   });
 
   test('a change made offline reaches the account on reconnect', async () => {
-    const { server, setConnected } = await openSettings();
-    await setConnected(false);
+    const { server, services } = await openSettings();
+    await setConnected(services, false);
     await pressControl('Miles', 'radio');
 
-    await setConnected(true);
+    await setConnected(services, true);
 
     expect(server.account.user.unit).toBe('mi');
   });
@@ -110,9 +106,9 @@ describe('export', () => {
 });
 
 test('offline, the actions that need the server are disabled', async () => {
-  const { setConnected } = await openSettings();
+  const { services } = await openSettings();
 
-  await setConnected(false);
+  await setConnected(services, false);
 
   for (const name of [/^Resync/, /^Export my data/, /^Export service/, /^Delete everything/]) {
     expect(screen.getByRole('button', { name })).toBeDisabled();
@@ -121,8 +117,8 @@ test('offline, the actions that need the server are disabled', async () => {
 
 describe('sign out', () => {
   async function signOutWithUnsentWrite() {
-    const { setConnected } = await openSettings();
-    await setConnected(false);
+    const { services } = await openSettings();
+    await setConnected(services, false);
     await pressControl('Miles', 'radio');
     await pressControl('Sign out');
   }

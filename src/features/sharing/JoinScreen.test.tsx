@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBike, buildSharedBike } from '@test/factories';
 import { createErrorResponse } from '@test/InMemoryServer';
-import { advanceTime, enterText, pressControl, renderApp } from '@test/renderApp';
+import { advanceTime, enterText, pressControl, renderApp, setConnected } from '@test/renderApp';
 
 const PREVIEW_ROUTE = 'POST /v1/join/preview';
 
@@ -81,13 +81,11 @@ describe('code', () => {
 
   test('a code entered offline is checked on reconnect', async () => {
     const { services } = await openJoinScreen();
-    act(() => services.network.setConnected(false));
-    await advanceTime();
+    await setConnected(services, false);
     await enterCode('P3W9HD');
     expect(screen.getByText('Joining needs a connection')).toBeOnTheScreen();
 
-    act(() => services.network.setConnected(true));
-    await advanceTime();
+    await setConnected(services, true);
 
     expect(screen.getByText('Owned by Sam Okafor')).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import {
   ALEX,
@@ -10,7 +10,7 @@ import {
   SAM,
 } from '@test/factories';
 import { createErrorResponse } from '@test/InMemoryServer';
-import { advanceTime, enterText, pressControl, renderApp } from '@test/renderApp';
+import { advanceTime, enterText, pressControl, renderApp, setConnected } from '@test/renderApp';
 
 const SAVE_NICKNAME_ROUTE = 'PUT /v1/nicknames/{targetType}/{targetId}';
 const MUTE = { mutedUserId: SAM.id, since: getDaysAgo(2), endedAt: null };
@@ -68,8 +68,7 @@ describe('list', () => {
   test('offline, its controls are disabled with the reason', async () => {
     const { services } = await openSettings();
 
-    act(() => services.network.setConnected(false));
-    await advanceTime();
+    await setConnected(services, false);
 
     expect(screen.getByRole('switch', { name: 'Mute Sam Okafor' })).toBeDisabled();
     expect(screen.getByText('Muting and nicknames need a connection.')).toBeOnTheScreen();

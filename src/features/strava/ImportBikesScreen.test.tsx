@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildAccount, buildBike } from '@test/factories';
 import { createErrorResponse } from '@test/InMemoryServer';
-import { advanceTime, enterText, pressControl, renderApp } from '@test/renderApp';
+import { enterText, pressControl, renderApp, setConnected } from '@test/renderApp';
 
 const RACER = { id: 'b1', name: 'Racer', distanceM: 8_412_000, importedBikeId: null };
 const COMMUTER = { id: 'b2', name: 'Commuter', distanceM: 3_067_000, importedBikeId: null };
@@ -60,8 +60,7 @@ describe('before the list is shown', () => {
     await openImport();
     expect(screen.getByText('This needs a connection')).toBeOnTheScreen();
 
-    act(() => services.network.setConnected(true));
-    await advanceTime();
+    await setConnected(services, true);
 
     expect(screen.getByRole('checkbox', { name: 'Racer' })).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildAccount, buildBike, buildSharedBike } from '@test/factories';
-import { advanceTime, pressControl, renderApp } from '@test/renderApp';
+import { pressControl, renderApp, setConnected } from '@test/renderApp';
 
 const linkedBike = buildBike({ stravaGearId: 'b1', stravaLinkStatus: 'ok' });
 const healthyState = buildAccount().strava;
@@ -75,8 +75,7 @@ test('reconnecting removes the notice', async () => {
 test('offline, Reconnect is disabled with the reason', async () => {
   const { services } = await renderGarage({ status: 'reconnect_required' });
 
-  act(() => services.network.setConnected(false));
-  await advanceTime();
+  await setConnected(services, false);
 
   expect(screen.getByRole('button', { name: 'Reconnect' })).toBeDisabled();
   expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();

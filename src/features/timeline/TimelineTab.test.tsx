@@ -10,7 +10,7 @@ import {
   SAM,
 } from '@test/factories';
 import { createErrorResponse } from '@test/InMemoryServer';
-import { advanceTime, pressControl, renderApp } from '@test/renderApp';
+import { advanceTime, pressControl, renderApp, setConnected } from '@test/renderApp';
 import { buildRideWrite, CREATE_EVENT_ROUTE } from '@test/startPhone';
 
 const REMOVE_ROUTE = 'DELETE /v1/bikes/{bikeId}/events/{id}';
@@ -62,12 +62,12 @@ test('an entry shows its odometer and note', async () => {
 
 test('an unsent entry is marked Pending until it is sent', async () => {
   const { services, engine } = await openTimeline(buildBike());
-  await runAction(() => services.network.setConnected(false));
+  await setConnected(services, false);
 
   await runAction(() => engine.enqueueWrites([buildRideWrite(45_000)]));
   expect(screen.getByRole('button', { name: /Rode 45 km/ })).toHaveTextContent(/Pending/);
 
-  await runAction(() => services.network.setConnected(true));
+  await setConnected(services, true);
   expect(screen.getByRole('button', { name: /Rode 45 km/ })).not.toHaveTextContent(/Pending/);
 });
 
@@ -106,7 +106,7 @@ describe('removal', () => {
 
   test('offline, the entry reads Removed and Pending', async () => {
     const { services } = await openTimeline(buildBike({ events: [buildEvent()] }));
-    await runAction(() => services.network.setConnected(false));
+    await setConnected(services, false);
 
     await requestRemoval(/Waxed/);
     await pressControl('Remove');
@@ -125,7 +125,7 @@ describe('removal', () => {
 
   test('offline, a later wax is named as the entry to remove first', async () => {
     const { services } = await openTimeline(buildBike({ events: [buildEvent(), EARLIER_WAX] }));
-    await runAction(() => services.network.setConnected(false));
+    await setConnected(services, false);
 
     await requestRemoval(/Old wax/);
 

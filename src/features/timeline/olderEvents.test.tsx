@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildBike, buildEvent, getDaysAgo } from '@test/factories';
 import { createErrorResponse } from '@test/InMemoryServer';
-import { advanceTime, pressControl, renderApp } from '@test/renderApp';
+import { advanceTime, pressControl, renderApp, setConnected } from '@test/renderApp';
 
 const LIST_ROUTE = 'GET /v1/bikes/{bikeId}/events';
 const PAGE_SIZE = 2;
@@ -80,8 +80,7 @@ test('a failed page can be retried', async () => {
 test('offline, the end of the list says that older entries need a connection', async () => {
   const { services } = await openTimeline([3, 2, 1]);
 
-  act(() => services.network.setConnected(false));
-  await advanceTime();
+  await setConnected(services, false);
 
   expect(screen.getByText('Older entries need a connection')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBike, buildChain, buildSharedBike, getDaysAgo } from '@test/factories';
 import { createErrorResponse } from '@test/InMemoryServer';
-import { advanceTime, enterText, pressControl } from '@test/renderApp';
+import { advanceTime, enterText, pressControl, setConnected } from '@test/renderApp';
 import { renderChainsTab } from '@test/renderChainsTab';
 
 const BIKE_RIDES = 'GET /v1/bikes/{bikeId}/rides';
@@ -99,8 +99,7 @@ test('a failed chart loads on retry', async () => {
 test('a loaded chart stays when the phone goes offline', async () => {
   const { services } = await openDetail();
 
-  act(() => services.network.setConnected(false));
-  await advanceTime();
+  await setConnected(services, false);
 
   expect(screen.getByLabelText(/Week of 4 Jan: 30 km$/)).toBeOnTheScreen();
 });
