@@ -1,7 +1,9 @@
 import { expect, getButton, openReminders, pressButton, test } from './support';
 
 /** A browser has no on-screen keyboard, but a shorter window shrinks a sheet in the same way. */
-const VIEWPORT_ABOVE_KEYBOARD = { width: 390, height: 480 };
+const VIEWPORT_ABOVE_KEYBOARD = { width: 320, height: 360 };
+
+test.use({ viewport: { width: 320, height: 640 } });
 
 test('the last field of a tall sheet stays above its buttons when the keyboard opens', async ({
   page,
