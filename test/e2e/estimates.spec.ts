@@ -1,4 +1,4 @@
-// Holds the app's offline estimates and its copy of the removal rule equal to the server's results.
+// Asserts that the offline estimates and the app's copy of the removal rule match the server.
 
 import { randomUUID } from 'node:crypto';
 

@@ -34,8 +34,8 @@ async function blockServer(page: Page) {
   await page.route(API_ROUTES, (route) => route.abort());
 }
 
-/** The server commits each event, and the phone never hears of it. */
-async function dropEventReplies(page: Page) {
+/** The server commits each event, and its response is dropped. */
+async function dropEventResponses(page: Page) {
   await page.route(EVENTS_ROUTE, async (route) => {
     await route.fetch();
     await route.abort();
@@ -65,7 +65,10 @@ async function raiseFlag(page: Page, text: string) {
   await closeSheetWith(page, 'Raise flag');
 }
 
-test('a cold start shows everything before any request is answered', async ({ page, rider }) => {
+test('a cold start shows everything before any request gets a response', async ({
+  page,
+  rider,
+}) => {
   const bike = await createBike(rider);
   await rider.api.logEvent(bike.id, { kind: 'ride', distanceM: 45_000 });
   await rider.api.saveNotes(bike.id, 'Saddle 74 cm');
@@ -122,7 +125,7 @@ test('offline writes survive a restart and arrive once, with their own times', a
   }
 });
 
-test('a distance whose reply is lost is counted once', async ({ page, rider }) => {
+test('a distance whose response is lost is counted once', async ({ page, rider }) => {
   const { id: bikeId } = await createBike(rider);
   await setNotificationPermission(page, 'granted');
   await signIn(page, rider.athlete);
@@ -134,7 +137,7 @@ test('a distance whose reply is lost is counted once', async ({ page, rider }) =
     new MutationObserver(recordCounter).observe(document.body, options);
     return counters;
   });
-  await dropEventReplies(page);
+  await dropEventResponses(page);
 
   await addDistance(page, '45');
   await expect(page.getByText(/isn’t answering/).last()).toBeVisible();
@@ -148,9 +151,9 @@ test('a distance whose reply is lost is counted once', async ({ page, rider }) =
 
 for (const [outcome, disconnect, expectedEventCount] of [
   ['had not arrived', blockServer, 0],
-  ['had arrived', dropEventReplies, 1],
+  ['had arrived', dropEventResponses, 1],
 ] as const) {
-  test(`a distance removed offline is gone when it ${outcome}`, async ({ page, rider }) => {
+  test(`a distance removed offline is not counted when it ${outcome}`, async ({ page, rider }) => {
     const { id: bikeId } = await createBike(rider);
     await signIn(page, rider.athlete);
     await openTimeline(page);

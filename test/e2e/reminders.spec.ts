@@ -62,10 +62,7 @@ test('acceptance 11: a 60-day sealant reminder last done 61 days ago is due with
   await expect(getBikeCard(page)).toContainText('Sealant due');
 });
 
-test('a reminder stays 200 km over through syncs until it is ticked off', async ({
-  page,
-  rider,
-}) => {
+test('a reminder stays 200 km over through syncs until its check', async ({ page, rider }) => {
   const bike = await rider.importBike();
   await rider.api.addReminder(bike.id, {
     type: 'tires',
@@ -86,7 +83,7 @@ test('a reminder stays 200 km over through syncs until it is ticked off', async 
   await expect(getReminderCard(page, 'Tire wear')).toContainText('1,000 km left');
 });
 
-test('Undo restores a reminder that was ticked off', async ({ page, rider }) => {
+test('Undo restores a reminder after its check', async ({ page, rider }) => {
   await createBikeWithDueTires(rider);
   await openReminders(page, rider);
   await submitWrite(page, 'Done: Tire wear');
@@ -228,7 +225,7 @@ test('a time limit schedules an alert for 08:00 on its day, with no rides', asyn
     .toMatchObject([{ title: 'Tubeless sealant due: Road Bike', fireAtMs: expectedFireAtMs }]);
 });
 
-test('a helper reads a reminder and ticks it off, but cannot edit it', async ({
+test('a helper reads a reminder and logs its check, but cannot edit it', async ({
   page,
   rider,
   secondRider,

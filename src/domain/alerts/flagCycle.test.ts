@@ -31,7 +31,7 @@ test('the author’s nickname is shown with their real name', () => {
 });
 
 test('markup and placeholders in a flag stay text', () => {
-  const text = '<b>&</b> {{person}} $t(common.save) $&';
+  const text = '<b>&</b> {{person}} $t(common.cancel) $&';
 
   expect(createPlanner()(buildFlaggedBike({ text })).notifications).toMatchObject([
     { body: `Sam Okafor: ${text}` },

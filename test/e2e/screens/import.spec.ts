@@ -63,7 +63,7 @@ test('import without a list', async ({ page, rider, strava }) => {
   await expect(page.getByText('No bikes on Strava')).toBeVisible();
   await checkScreen(page, 'import-empty');
 
-  // The handler never answers, so the request stays pending.
+  // The handler never responds, so the request stays pending.
   await page.route('**/v1/strava/bikes', () => {});
   await pressButton(page, 'Check again');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
