@@ -197,7 +197,9 @@ create table strava_rides (
     included_in_initial_values boolean not null default false,
     unique (bike_id, strava_activity_id)
 );
-create index on strava_rides (bike_id, start_at);
+-- A covering index: every write to a bike reads all its rides, which lie on different table pages.
+create index on strava_rides (bike_id, start_at)
+    include (distance_m, included_in_initial_values, strava_activity_id);
 
 create table mutes (
     id bigint generated always as identity primary key,
