@@ -35,17 +35,19 @@ const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 
 pub fn build_router(state: AppState) -> Router {
     let limiter = Arc::new(AddressLimiter::new(state.config.client_ip_header.clone()));
-    let router = Router::from(routes::build_router())
+    let rate_limited_router = Router::from(routes::build_sign_in_router())
         .merge(web::build_router())
+        .route_layer(middleware::map_request_with_state(
+            limiter,
+            limit_by_address,
+        ));
+    let router = Router::from(routes::build_router())
+        .merge(rate_limited_router)
         .fallback(async || ApiError::new(ErrorCode::NotFound, "no route matches this path"))
         .method_not_allowed_fallback(async || {
             let error = ApiError::new(ErrorCode::NotFound, "no route matches this method");
             (StatusCode::METHOD_NOT_ALLOWED, error)
         })
-        .layer(middleware::map_request_with_state(
-            limiter,
-            limit_by_address,
-        ))
         .with_state(state);
     add_middleware(router, REQUEST_TIMEOUT)
 }

@@ -18,8 +18,6 @@ use governor::{DefaultKeyedRateLimiter, Quota};
 
 use super::error::{ApiError, ApiResult, ErrorCode};
 
-const LIMITED_PATH_PREFIXES: [&str; 4] =
-    ["/v1/auth/", "/v1/sessions", "/delete-account", "/privacy"];
 const REQUESTS_PER_SECOND: NonZeroU32 = NonZeroU32::new(10).unwrap();
 const BURST_SIZE: NonZeroU32 = NonZeroU32::new(100).unwrap();
 const REQUESTS_PER_PRUNE: u64 = 1024;
@@ -82,13 +80,7 @@ pub async fn limit_by_address(
     ConnectInfo(peer): ConnectInfo<SocketAddr>,
     request: Request,
 ) -> ApiResult<Request> {
-    let path = request.uri().path();
-    if LIMITED_PATH_PREFIXES
-        .iter()
-        .any(|prefix| path.starts_with(prefix))
-    {
-        let forwarded_address = limiter.read_forwarded_address(request.headers());
-        limiter.check_address(forwarded_address.unwrap_or(peer.ip()))?;
-    }
+    let forwarded_address = limiter.read_forwarded_address(request.headers());
+    limiter.check_address(forwarded_address.unwrap_or(peer.ip()))?;
     Ok(request)
 }

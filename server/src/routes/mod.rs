@@ -26,11 +26,12 @@ mod sync;
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::state::AppState;
+pub use auth::build_router as build_sign_in_router;
 pub use openapi::build_openapi;
 
+/// Every API route except those of `build_sign_in_router`.
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
-        .merge(auth::build_router())
         .merge(bikes::build_router())
         .merge(catalog::build_router())
         .merge(chains::build_router())

@@ -19,7 +19,8 @@ use crate::http::error::ApiError;
 struct BaseDocument;
 
 pub fn build_openapi() -> openapi::OpenApi {
-    let mut document = BaseDocument::openapi().merge_from(super::build_router().into_openapi());
+    let router = super::build_sign_in_router().merge(super::build_router());
+    let mut document = BaseDocument::openapi().merge_from(router.into_openapi());
     document.info.license = None;
     document
         .components

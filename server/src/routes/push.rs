@@ -51,7 +51,7 @@ async fn open_push_socket(
     let user = CurrentUser::from_claims(&state.pool, &claims).await?;
 
     // Subscribed before the handshake completes, so no change falls between it and the app's sync.
-    let subscription = state.push_sockets.subscribe_user(user.id);
+    let subscription = state.push_sockets.clone().subscribe_user(user.id);
     Ok(upgrade
         .protocols([SUBPROTOCOL])
         .read_buffer_size(READ_BUFFER_BYTES)
