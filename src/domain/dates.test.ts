@@ -1,6 +1,12 @@
 import { NOW } from '@test/factories';
 
-import { BACKDATED_HOURS, combineDayAndTime, getDefaultInstant } from './dates';
+import {
+  BACKDATED_HOURS,
+  combineDayAndTime,
+  formatDay,
+  formatShortDate,
+  getDefaultInstant,
+} from './dates';
 
 const EARLIER_DAY = new Date(2027, 0, 5, 9, 30);
 
@@ -22,4 +28,14 @@ test('a service on an earlier day defaults to 20:00', () => {
 
 test('a time later today is clamped to now', () => {
   expect(combineDayAndTime(NOW, new Date(2027, 0, 8, 23), NOW)).toEqual(NOW);
+});
+
+test('a recent date of last year is shown without its year', () => {
+  expect(formatShortDate(new Date(2026, 11, 29), NOW)).toBe('29 Dec');
+  expect(formatDay(new Date(2026, 11, 29), NOW)).toBe('Tue 29 December');
+});
+
+test('a date of another year over 180 days away is shown with its year', () => {
+  expect(formatShortDate(new Date(2026, 5, 1), NOW)).toBe('1 Jun 2026');
+  expect(formatDay(new Date(2026, 5, 1), NOW)).toBe('Mon 1 Jun 2026');
 });

@@ -12,9 +12,11 @@ type Instant = Date | string;
 /** On an earlier day a distance precedes a service, so that day's ride comes before its wax. */
 export const BACKDATED_HOURS = { distance: 12, service: 20 } as const;
 
-/** "29 Dec", with the year when it is not the current one. */
+const MAX_DAYS_WITHOUT_YEAR = 180;
+
+/** "29 Dec", with the year when it is not implied. */
 export function formatShortDate(date: Instant, now: Date): string {
-  return format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');
+  return format(date, isYearImplied(date, now) ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** "Today", "Yesterday" or "Sat 2 January". */
@@ -22,7 +24,12 @@ export function formatDay(date: Instant, now: Date): string {
   const ageDays = differenceInCalendarDays(now, date);
   if (ageDays === 0) return t('common.date.today');
   if (ageDays === 1) return t('common.date.yesterday');
-  return format(date, isSameYear(date, now) ? 'EEE d MMMM' : 'EEE d MMM yyyy');
+  return format(date, isYearImplied(date, now) ? 'EEE d MMMM' : 'EEE d MMM yyyy');
+}
+
+function isYearImplied(date: Instant, now: Date): boolean {
+  const dayCount = Math.abs(differenceInCalendarDays(now, date));
+  return isSameYear(date, now) || dayCount <= MAX_DAYS_WITHOUT_YEAR;
 }
 
 export function formatTime(date: Instant): string {

@@ -84,7 +84,7 @@ describe('two helpers with the same name', () => {
   test('are distinguished by when they joined', async () => {
     await openSettings({ bikes });
 
-    expect(screen.getByText(/Joined 19 Nov 2026 at 12:00$/)).toBeOnTheScreen();
+    expect(screen.getByText(/Joined 19 Nov at 12:00$/)).toBeOnTheScreen();
     expect(screen.getByText(/Joined 5 Jan at 12:00$/)).toBeOnTheScreen();
   });
 
