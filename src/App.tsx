@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastHost } from '@/components/Toast';
 import { StartupGate } from '@/features/auth/StartupGate';
 import { CrashBoundary } from '@/features/settings/CrashBoundary';
 import { SessionRouter } from '@/navigation/SessionRouter';
@@ -27,7 +26,6 @@ export function App({ services }: { services: AppServices }) {
                 <SessionRouter />
               </CrashBoundary>
             </StartupGate>
-            <ToastHost />
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,13 +1,12 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ToastMessage, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import ToastMessage, { type ToastConfigParams } from 'react-native-toast-message';
 
-import { colors, radii, spacing } from '@/theme';
+import { colors, radii, sizes, spacing } from '@/theme';
 
 import { Banner, type BannerProps } from './Banner';
 
-/** Below the screen header, so that Back stays reachable and Undo covers none of its buttons. */
-const TOP_OFFSET = 64;
+const TOP_OFFSET = 6;
 const DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 
@@ -31,32 +30,33 @@ export function showToast({ tone = 'ok', icon, ...options }: ToastOptions): void
   AccessibilityInfo.announceForAccessibility(options.message);
 }
 
-export function ToastHost() {
+/** Toasts cover the screen header, except for Back, so the card that changed stays visible. */
+export function ToastHost({ hasBackButton }: { hasBackButton: boolean }) {
   const insets = useSafeAreaInsets();
-  return <ToastMessage config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} />;
-}
 
-function renderToast({ props, isVisible, hide }: ToastConfigParams<BannerProps>) {
-  if (!isVisible) return null;
-  const { action } = props;
-  const runAction = () => {
-    hide();
-    action?.onPress();
-  };
-  return (
-    <View style={styles.toast}>
-      <Banner {...props} action={action && { ...action, onPress: runAction }} />
-    </View>
-  );
-}
+  function renderToast({ props, isVisible, hide }: ToastConfigParams<BannerProps>) {
+    if (!isVisible) return null;
+    const { action } = props;
+    const runAction = () => {
+      hide();
+      action?.onPress();
+    };
+    return (
+      <View style={[styles.toast, hasBackButton && styles.besideBackButton]}>
+        <Banner {...props} action={action && { ...action, onPress: runAction }} />
+      </View>
+    );
+  }
 
-const TOAST_CONFIG: ToastConfig = { banner: renderToast };
+  return <ToastMessage config={{ banner: renderToast }} topOffset={insets.top + TOP_OFFSET} />;
+}
 
 const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
-    marginHorizontal: spacing.page,
+    marginHorizontal: spacing.small,
     borderRadius: radii.control,
     boxShadow: `0 6px 20px ${colors.backdrop}`,
   },
+  besideBackButton: { marginLeft: sizes.touchTarget },
 });

@@ -1,7 +1,9 @@
 import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 
+import { ToastHost } from '@/components/Toast';
 import { AlertPermissionDialog } from '@/features/alerts/AlertPermissionDialog';
 import { AlertTapHandler } from '@/features/alerts/AlertTapHandler';
 import { AddBikeScreen } from '@/features/bikes/AddBikeScreen';
@@ -27,10 +29,12 @@ const FIRST_RUN_STATE: InitialState = {
 
 export function RootNavigator({ joinLink }: { joinLink: PendingJoinLink }) {
   const { isNewUser } = useActiveSession();
+  const [hasBackButton, setHasBackButton] = useState(false);
   return (
     <NavigationContainer
       theme={navigationTheme}
       initialState={isNewUser ? FIRST_RUN_STATE : undefined}
+      onStateChange={(state) => setHasBackButton(state?.index !== 0)}
     >
       {/* Sheets and dialogs render here, where they can navigate and read synced data. */}
       <PortalProvider>
@@ -49,6 +53,7 @@ export function RootNavigator({ joinLink }: { joinLink: PendingJoinLink }) {
         <AlertPermissionDialog />
         <JoinLinkRedirect {...joinLink} />
       </PortalProvider>
+      <ToastHost hasBackButton={hasBackButton} />
     </NavigationContainer>
   );
 }
