@@ -1,4 +1,4 @@
-import { checkScreen, expect, openConsentPage, test } from '../support';
+import { checkScreen, expect, openConsentPage, signIn, test } from '../support';
 
 test('sign-in', async ({ page }) => {
   await page.goto('/');
@@ -25,4 +25,35 @@ test('sign-in with the server unreachable', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await checkScreen(page, 'sign-in-unreachable');
+});
+
+test('first sync in progress', async ({ page, rider }) => {
+  // A route that is never fulfilled keeps the request pending.
+  await page.route('**/v1/sync', () => {});
+
+  await signIn(page, rider.athlete);
+
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await checkScreen(page, 'first-sync');
+});
+
+test('first sync with the server unreachable', async ({ page, rider }) => {
+  await page.route('**/v1/sync', (route) => route.abort());
+
+  await signIn(page, rider.athlete);
+
+  await expect(page.getByText('Couldn’t load your garage')).toBeVisible();
+  await checkScreen(page, 'first-sync-failed');
+});
+
+test('sign-in after the session expired', async ({ page, rider }) => {
+  await signIn(page, rider.athlete);
+  await page.route('**/v1/sync', (route) =>
+    route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer expired' } }),
+  );
+
+  await page.reload();
+
+  await expect(page.getByText(/Your session has ended/)).toBeVisible();
+  await checkScreen(page, 'sign-in-expired');
 });
