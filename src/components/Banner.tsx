@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { colors, getToneBorder, radii, sizes, spacing, toneColors, type Tone } from '@/theme';
 
@@ -6,6 +6,9 @@ import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+
+/** At a font scale of 1. With less room beside it, the action moves below the message. */
+const MIN_CONTENT_WIDTH = 170;
 
 export interface BannerProps {
   icon: IconName;
@@ -16,6 +19,7 @@ export interface BannerProps {
 }
 
 export function Banner({ icon, message, detail, tone = 'neutral', action }: BannerProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row
       wrap
@@ -28,7 +32,7 @@ export function Banner({ icon, message, detail, tone = 'neutral', action }: Bann
         tone === 'brand' && styles.brand,
       ]}
     >
-      <Row style={styles.content}>
+      <Row style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
         <Icon name={icon} size={19} color={toneColors[tone]} />
         <Column fill>
           <Text variant="secondary" color="textPrimary">
@@ -57,7 +61,7 @@ const styles = StyleSheet.create({
   brand: { backgroundColor: colors.brandBackground },
   content: {
     flexGrow: 1,
-    flexBasis: 170,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.small,
   },

@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 const ICONS = {
   checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
@@ -20,6 +21,7 @@ interface CheckboxRowProps {
   onChange: (isChecked: boolean) => void;
   role?: keyof typeof ICONS;
   isDisabled?: boolean;
+  /** Below the label on a narrow screen. */
   trailing?: ReactNode;
 }
 
@@ -32,6 +34,7 @@ export function CheckboxRow({
   isDisabled,
   trailing,
 }: CheckboxRowProps) {
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       role={role}
@@ -47,11 +50,12 @@ export function CheckboxRow({
         size={24}
         color={isChecked ? 'brand' : 'textSecondary'}
       />
-      <Column fill>
+      <Column fill align="flex-start">
         <Text variant="cardTitle">{label}</Text>
         {description && <Text variant="secondary">{description}</Text>}
+        {isNarrow && trailing}
       </Column>
-      {trailing}
+      {!isNarrow && trailing}
     </Touchable>
   );
 }

@@ -13,16 +13,23 @@ interface ScreenHeaderProps {
   title: ReactNode;
   subtitle?: string;
   onBack?: () => void;
-  /** They take a second row when they would crowd the title. */
   actions?: ReactNode;
+  /** For several actions: they take a second row when they would crowd the title. */
+  canWrapActions?: boolean;
 }
 
-export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  actions,
+  canWrapActions,
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <Row
-      wrap
+      wrap={canWrapActions}
       justify="flex-end"
       style={[styles.header, { paddingTop: insets.top + spacing.small }]}
     >
@@ -60,7 +67,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
     backgroundColor: colors.screenBackground,
   },
-  main: { flexGrow: 1, gap: 0, maxWidth: '100%', minHeight: sizes.touchTarget },
+  main: { flexGrow: 1, flexShrink: 1, gap: 0, maxWidth: '100%', minHeight: sizes.touchTarget },
   withoutBack: { paddingLeft: spacing.medium },
   titles: { flexShrink: 1, paddingRight: spacing.tiny },
   actions: { gap: 0 },

@@ -9,7 +9,11 @@ import { Text } from './Text';
 export function SectionHeader({ title, action }: { title: string; action?: ReactNode }) {
   return (
     <Row justify="space-between" wrap style={action ? styles.withAction : styles.titleOnly}>
-      <Text variant="sectionLabel" role="heading">
+      <Text
+        variant="sectionLabel"
+        role="heading"
+        style={Boolean(action) && styles.titleBesideAction}
+      >
         {title}
       </Text>
       {action}
@@ -20,5 +24,6 @@ export function SectionHeader({ title, action }: { title: string; action?: React
 const styles = StyleSheet.create({
   titleOnly: { marginTop: spacing.tiny },
   // The action's touch target is taller than the label.
-  withAction: { marginVertical: -spacing.small },
+  withAction: { rowGap: 0, marginVertical: -spacing.small },
+  titleBesideAction: { paddingVertical: spacing.small },
 });

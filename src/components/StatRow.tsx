@@ -1,24 +1,28 @@
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '@/theme';
+
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 export interface Stat {
   label: string;
   value: string;
 }
 
-/** Columns are sized by their text, so one that does not fit moves to the next line whole. */
+/** Columns sized by their text. On a narrow screen each stat takes a line instead. */
 export function StatRow({ stats }: { stats: Stat[] }) {
+  const isNarrow = useIsNarrow();
   return (
-    <Row wrap align="flex-end">
+    <Row wrap align="flex-end" gap={isNarrow ? 'tiny' : 'small'}>
       {stats.map(({ label, value }) => (
         <Column
           key={label}
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={styles.stat}
+          style={isNarrow ? styles.line : styles.column}
         >
           <Text variant="caption">{label}</Text>
           <Text variant="figure">{value}</Text>
@@ -29,5 +33,13 @@ export function StatRow({ stats }: { stats: Stat[] }) {
 }
 
 const styles = StyleSheet.create({
-  stat: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+  column: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+  line: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+  },
 });

@@ -83,7 +83,7 @@ export const typography = {
   bodyMedium: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 21 },
   bodySemibold: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 21 },
   figure: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 21, fontVariant: ['tabular-nums'] },
-  secondary: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  secondary: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18, letterSpacing: 0 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
   tag: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
   sectionLabel: {

@@ -91,6 +91,7 @@ export function BikeHeader() {
         subtitle={getSubtitle()}
         onBack={() => navigation.dispatch(StackActions.pop())}
         actions={actions}
+        canWrapActions
       />
       {isMenuOpen && (
         <BikeMenu

@@ -29,7 +29,7 @@ export function OpenFlags({ bike }: { bike: Bike }) {
   const overflowCount = bike.flags.length - COLLAPSED_FLAG_COUNT;
   const visibleFlags = isExpanded ? bike.flags : bike.flags.slice(0, COLLAPSED_FLAG_COUNT);
   return (
-    <Column gap="small">
+    <Column gap="medium">
       {visibleFlags.map((flag) => (
         <FlagCard key={flag.id} flag={flag} />
       ))}

@@ -7,6 +7,7 @@ import { CardRow } from '@/components/CardRow';
 import { InlineWarning } from '@/components/InlineWarning';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { useNow } from '@/components/useNow';
 import { findChainPreset, findReadyChain, getChainStatus } from '@/domain/chainStatus';
 import { joinDetails } from '@/domain/joinDetails';
@@ -29,6 +30,7 @@ export function FittedChainSummary({ bike, chain, onOpenSheet }: BikeCardProps &
   const { t } = useTranslation();
   const now = useNow();
   const unit = useUnit();
+  const isNarrow = useIsNarrow();
   const fitChain = useFitChain(bike.id);
   const preset = findChainPreset(bike, chain);
   const status = getChainStatus(chain, preset);
@@ -60,6 +62,7 @@ export function FittedChainSummary({ bike, chain, onOpenSheet }: BikeCardProps &
   }
 
   const secondaryAction = getSecondaryAction();
+  const hasButtonRow = isNarrow || secondaryAction !== null;
   const logButton = (
     <CardButton
       bike={bike}
@@ -77,7 +80,7 @@ export function FittedChainSummary({ bike, chain, onOpenSheet }: BikeCardProps &
         buttons={
           <>
             <AddDistanceButton bike={bike} onOpenSheet={onOpenSheet} />
-            {!secondaryAction && logButton}
+            {!hasButtonRow && logButton}
           </>
         }
       >
@@ -91,9 +94,9 @@ export function FittedChainSummary({ bike, chain, onOpenSheet }: BikeCardProps &
         <BikeTags bike={bike} />
       </Row>
       {nextRideWarning && <InlineWarning icon="road-variant" message={nextRideWarning} />}
-      {secondaryAction && (
+      {hasButtonRow && (
         <Row wrap align="stretch">
-          <CardButton bike={bike} style={styles.grow} {...secondaryAction} />
+          {secondaryAction && <CardButton bike={bike} style={styles.grow} {...secondaryAction} />}
           {logButton}
         </Row>
       )}

@@ -50,7 +50,7 @@ export function FittedChainCard(props: ChainActionProps) {
     <Card isGlowing role="group" aria-label={chain.label} style={styles.card}>
       <Column>
         <Row style={styles.header}>
-          <Column fill>
+          <Column fill style={styles.heading}>
             <ChainCardHeading chain={chain} title={t('chains.tab.fitted')}>
               <ChainStatusTag chain={chain} status={status} />
             </ChainCardHeading>
@@ -178,6 +178,7 @@ const styles = StyleSheet.create({
   // The menu button's touch target reaches into the card's padding.
   card: { paddingTop: spacing.tiny },
   header: { gap: 0, marginRight: -spacing.medium },
+  heading: { paddingVertical: spacing.small },
   title: { minHeight: sizes.touchTarget },
   forecast: { flexGrow: 1 },
   primaryButton: { flexGrow: 4 },
