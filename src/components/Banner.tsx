@@ -8,7 +8,7 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 /** At a font scale of 1. With less room beside it, the action moves below the message. */
-const MIN_CONTENT_WIDTH = 170;
+const MIN_CONTENT_WIDTH = 150;
 
 export interface BannerProps {
   icon: IconName;

@@ -10,6 +10,7 @@ import { Logo } from '@/components/Logo';
 import { ChainProgressBar } from '@/components/ProgressBar';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { useServices } from '@/services/ServicesContext';
 import type { EndedSession } from '@/sync/SessionManager';
 import { spacing } from '@/theme';
@@ -25,6 +26,7 @@ const BENEFITS = [
 export function SignInScreen({ session }: { session: EndedSession }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   return (
     <Screen>
       <ScreenScrollView footer={<SignInActions session={session} />}>
@@ -38,7 +40,7 @@ export function SignInScreen({ session }: { session: EndedSession }) {
             <Text variant="title">{t('common.appName')}</Text>
           </Row>
           <Column gap="medium">
-            <Text variant="headline" role="heading">
+            <Text variant="headline" role="heading" style={isNarrow && styles.narrowHeadline}>
               {t('auth.headline')}
             </Text>
             <Text color="textSecondary">{t('auth.introduction')}</Text>
@@ -102,6 +104,7 @@ function SignInActions({ session }: { session: EndedSession }) {
 
 const styles = StyleSheet.create({
   introduction: { flexGrow: 1, paddingHorizontal: spacing.small },
+  narrowHeadline: { fontSize: 28, lineHeight: 34 },
   actions: { paddingHorizontal: spacing.small },
   notice: { textAlign: 'center' },
 });

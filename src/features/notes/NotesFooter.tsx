@@ -57,7 +57,7 @@ export function NotesFooter({
 
   return (
     <>
-      <Row justify="space-between">
+      <Row align="flex-start" justify="space-between">
         {renderStatus()}
         <CharacterCount text={text} maxLength={MAX_NOTES_LENGTH} />
       </Row>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { ChainKind } from '@/api/types';
 import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { Text } from '@/components/Text';
 import { CHAIN_KINDS } from '@/domain/chainKinds';
 
 import { CatalogResults } from './CatalogResults';
@@ -47,7 +46,6 @@ export function CatalogBrowser({ fixedKind, ...handlers }: CatalogBrowserProps) 
         isKindFixed={fixedKind !== undefined}
         onSaved={handlers.onPresetCreated}
       />
-      <Text variant="caption">{t('presets.catalog.disclaimer')}</Text>
     </>
   );
 }

@@ -6,6 +6,7 @@ import type { ChainKind } from '@/api/types';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { EmptyCard, ErrorCard, SkeletonCards } from '@/components/StateCards';
+import { Text } from '@/components/Text';
 import { searchCatalog } from '@/domain/catalogSearch';
 
 import { ProductList, type ProductHandlers } from './ProductList';
@@ -52,6 +53,7 @@ export function CatalogResults({ query, kind, ...handlers }: CatalogResultsProps
           onPress={() => setIsExpanded(true)}
         />
       )}
+      <Text variant="caption">{t('presets.catalog.disclaimer')}</Text>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Preset } from '@/api/types';
 import { Card } from '@/components/Card';
@@ -15,6 +15,8 @@ import { useUnit } from '@/sync/queries';
 
 import { PresetUsageList } from './PresetUsageList';
 
+const MIN_NAME_WIDTH = 160;
+
 interface PresetCardProps {
   preset: Preset;
   usages: PresetUsage[];
@@ -24,12 +26,13 @@ interface PresetCardProps {
 export function PresetCard({ preset, usages, onPress }: PresetCardProps) {
   const { t } = useTranslation();
   const unit = useUnit();
+  const { fontScale } = useWindowDimensions();
   const kind = t(`presets.kind.${preset.kind}`);
   return (
     <Touchable onPress={onPress}>
       <Card>
         <Row wrap justify="flex-end">
-          <Row gap="medium" style={styles.name}>
+          <Row gap="medium" style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
             <IconTile icon={CHAIN_KIND_ICONS[preset.kind]} />
             <Column fill>
               <Text variant="cardTitle">{preset.name}</Text>
@@ -55,5 +58,5 @@ export function PresetCard({ preset, usages, onPress }: PresetCardProps) {
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1, flexBasis: 160 },
+  name: { flexGrow: 1, maxWidth: '100%' },
 });

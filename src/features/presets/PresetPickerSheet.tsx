@@ -120,6 +120,7 @@ function PresetOption({ preset, isSelected, onPress }: PresetOptionProps) {
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress}>
       <ListRow
+        isContentSized
         leading={
           <Icon
             name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { CatalogProduct, Preset } from '@/api/types';
 import { Banner } from '@/components/Banner';
 import { IconTile } from '@/components/IconTile';
-import { Column } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { ListCard, ListRow } from '@/components/List';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { findProductPreset } from '@/domain/presets';
 import { formatDistance } from '@/domain/units';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
@@ -70,8 +71,17 @@ interface ProductRowProps {
 function ProductRow({ product, isSaved, isSaving, onPress }: ProductRowProps) {
   const { t } = useTranslation();
   const unit = useUnit();
+  const isNarrow = useIsNarrow();
   const { brand, kind } = product;
   const category = t(`presets.category.${product.category}`);
+  const interval = isSaving ? (
+    <ActivityIndicator aria-label={t('common.loading')} color={colors.brand} />
+  ) : (
+    <>
+      <Text variant="figure">{formatDistance(product.typicalIntervalM, unit)}</Text>
+      <Text variant="caption">{t(`presets.basis.${product.basis}`)}</Text>
+    </>
+  );
   return (
     <ListRow
       leading={
@@ -89,6 +99,11 @@ function ProductRow({ product, isSaved, isSaving, onPress }: ProductRowProps) {
               ? t('presets.catalog.anyBrand')
               : t('presets.catalog.brandAndCategory', { brand, category })}
           </Text>
+          {isNarrow && (
+            <Row wrap align="baseline" style={styles.intervalLine}>
+              {interval}
+            </Row>
+          )}
           {isSaved && (
             <Text variant="caption" color="statusOk">
               {t('presets.catalog.alreadySaved')}
@@ -96,17 +111,12 @@ function ProductRow({ product, isSaved, isSaving, onPress }: ProductRowProps) {
           )}
         </>
       }
-      trailing={
-        isSaving ? (
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.brand} />
-        ) : (
-          <Column align="flex-end">
-            <Text variant="figure">{formatDistance(product.typicalIntervalM, unit)}</Text>
-            <Text variant="caption">{t(`presets.basis.${product.basis}`)}</Text>
-          </Column>
-        )
-      }
+      trailing={!isNarrow && <Column align="flex-end">{interval}</Column>}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  intervalLine: { rowGap: 0 },
+});

@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { CardRow } from '@/components/CardRow';
 import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { formatReminderName } from '@/domain/displayNames';
 import { getReminderStatus } from '@/domain/reminderStatus';
 import { spacing } from '@/theme';
@@ -33,6 +34,7 @@ export function ReminderCard({
   onCheckWithDetails,
 }: ReminderCardProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { isDue } = getReminderStatus(reminder, now);
   const name = formatReminderName(reminder.type, reminder.label);
   const buttons = (
@@ -50,7 +52,7 @@ export function ReminderCard({
         label={t('reminders.check.done')}
         accessibilityLabel={t('reminders.check.doneNamed', { name })}
         onPress={onCheck}
-        style={styles.doneButton}
+        style={isNarrow && styles.wideDoneButton}
       />
     </>
   );
@@ -67,9 +69,12 @@ export function ReminderCard({
         ) : (
           <>
             <ReminderProgress reminder={reminder} now={now} />
-            <CardRow buttons={buttons}>
-              <ReminderSummary bike={bike} reminder={reminder} now={now} />
-            </CardRow>
+            <Row wrap={isNarrow}>
+              <Column fill={!isNarrow} style={isNarrow && styles.wideSummary}>
+                <ReminderSummary bike={bike} reminder={reminder} now={now} />
+              </Column>
+              {buttons}
+            </Row>
           </>
         )}
       </Card>
@@ -79,5 +84,7 @@ export function ReminderCard({
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingTop: spacing.medium },
-  doneButton: { flexGrow: 1 },
+  // On a narrow screen both buttons share the line below the summary.
+  wideSummary: { width: '100%' },
+  wideDoneButton: { flexGrow: 1 },
 });

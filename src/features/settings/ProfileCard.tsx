@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { ListCard, ListRow } from '@/components/List';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { useNow } from '@/components/useNow';
 import { formatShortDate, formatTime } from '@/domain/dates';
 import { showErrorToast } from '@/features/common/showErrorToast';
@@ -21,9 +22,11 @@ export function ProfileCard() {
   const isOnline = useIsOnline();
   const strava = useStravaState();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   return (
     <ListCard>
       <ListRow
+        isContentSized={isNarrow}
         leading={<Avatar name={displayName} />}
         title={<Text variant="cardTitle">{displayName}</Text>}
         subtitle={

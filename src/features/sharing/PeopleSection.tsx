@@ -34,9 +34,6 @@ export function PeopleSection() {
         </Card>
       ) : (
         <Column gap="small">
-          <Text variant="caption">
-            {t(isOnline ? 'sharing.people.muteExplanation' : 'sharing.people.offline')}
-          </Text>
           <ListCard>
             {people.map((person) => (
               <PersonRow
@@ -47,6 +44,9 @@ export function PeopleSection() {
               />
             ))}
           </ListCard>
+          <Text variant="caption">
+            {t(isOnline ? 'sharing.people.muteExplanation' : 'sharing.people.offline')}
+          </Text>
         </Column>
       )}
       {editedPerson && (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/IconButton';
-import { Column, Row } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/List';
 import { NameText } from '@/components/NameText';
 import { Switch } from '@/components/Switch';
@@ -56,17 +56,17 @@ export function PersonRow({ person, isNameAmbiguous, onEditNickname }: PersonRow
               isDisabled={!isOnline}
               onPress={onEditNickname}
             />
-            <Column align="center" style={styles.muteControl}>
+            <Row>
+              <Text variant="secondary" aria-hidden>
+                {t('sharing.people.mute')}
+              </Text>
               <Switch
                 accessibilityLabel={t('sharing.people.muteNamed', { name })}
                 isOn={isMuted}
                 isDisabled={!isOnline}
                 onChange={(isOn) => muteMutation.mutate(isOn, { onError: showErrorToast })}
               />
-              <Text variant="caption" aria-hidden style={styles.muteLabel}>
-                {t('sharing.people.mute')}
-              </Text>
-            </Column>
+            </Row>
           </Row>
         }
       />
@@ -78,9 +78,6 @@ export function PersonRow({ person, isNameAmbiguous, onEditNickname }: PersonRow
 }
 
 const styles = StyleSheet.create({
-  // The switch's touch target is taller than its track.
-  muteControl: { marginTop: -spacing.small },
-  muteLabel: { marginTop: -spacing.tiny, pointerEvents: 'none' },
   // At full width, because bike names can be long.
   details: { marginTop: -spacing.small, marginBottom: spacing.medium },
 });

@@ -1,6 +1,6 @@
 export const auth = {
   // The no-break space keeps the last word from standing alone on a narrow screen.
-  headline: 'Know before your chain runs\u00a0dry.',
+  headline: 'Know before\nyour chain runs\u00a0dry.',
   introduction: 'Your rides count themselves. You get a nudge when it’s time for wax or oil.',
   benefits: {
     chains: 'Every chain, fitted or on the shelf',
