@@ -39,7 +39,7 @@ test.each([
 );
 
 test.each(['1,000', '1.000', '12,500'])('ambiguous distance %j is rejected', (text) =>
-  expect(getMessage(rideSchema, text)).toMatch(/two ways/),
+  expect(getMessage(rideSchema, text)).toMatch(/without a separator/),
 );
 
 test.each(['abc', '1e3', '1.2.3', '1,2,3', '12 5', '.', 'km', 'Infinity'])(

@@ -71,7 +71,7 @@ test('a product found from the Log sheet becomes the chain’s preset', async ({
   await signIn(page, rider.athlete);
   await pressButton(page, /^Log oil/);
 
-  await pressButton(page, 'Lube: Choose');
+  await pressButton(page, 'Oil: Choose');
   await pressButton(page, /^Search the catalogue/);
   await page.getByLabel('Brand or product').fill('Zéfal');
   await pressButton(page, /^Dry Lube Zefal/);

@@ -44,7 +44,7 @@ test('the service history is CSV in which a formula stays text', async ({ page, 
   await signIn(page, rider.athlete);
   await openTab(page, 'Settings');
 
-  await pressButton(page, /^Export service history/);
+  await pressButton(page, /^Export history/);
   const csv = await readSharedFile(
     page.getByRole('dialog').getByRole('button', { name: 'Road Bike' }),
   );

@@ -85,7 +85,7 @@ test('a wax that the server refuses is reported on the card', async () => {
 
   await logWax();
 
-  expect(getCard()).toHaveTextContent(/275 \/ 300 km.*1 entry not saved/);
+  expect(getCard()).toHaveTextContent(/275 \/ 300 km.*1 change not saved/);
 });
 
 test('a due chain is swapped for the Ready one in one tap', async () => {

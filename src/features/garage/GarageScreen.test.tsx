@@ -94,20 +94,20 @@ test('a sync that changes one bike of 50 re-renders one card', async () => {
 test('a small garage has no search', async () => {
   await renderApp({ bikes: buildSharedBikes(6) });
 
-  expect(screen.queryByLabelText('Search by bike or owner')).toBeNull();
+  expect(screen.queryByLabelText('Bike or owner')).toBeNull();
 });
 
 test('search finds one bike of 30', async () => {
   await renderApp({ bikes: buildSharedBikes(30) });
 
-  await enterText('Search by bike or owner', 'bike 27');
+  await enterText('Bike or owner', 'bike 27');
 
   expect(screen.getByTestId('bike-card')).toHaveTextContent(/^Bike 27/);
 });
 
 test('a search without a match offers all bikes again', async () => {
   await renderApp({ bikes: buildSharedBikes(7) });
-  await enterText('Search by bike or owner', 'tandem');
+  await enterText('Bike or owner', 'tandem');
   expect(screen.getByText('No bike matches')).toBeOnTheScreen();
 
   await pressControl('Show all bikes');
@@ -121,7 +121,7 @@ test('the attention filter keeps only bikes with something due or flagged', asyn
   bikes[29].flags = [buildFlag()];
   await renderApp({ bikes });
 
-  await pressControl('Need attention · 2', 'radio');
+  await pressControl('Needs attention · 2', 'radio');
 
   expect(listCards()).toHaveLength(2);
   expect(screen.getAllByText(/^Bike (20|29)$/)).toHaveLength(2);

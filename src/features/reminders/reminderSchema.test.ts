@@ -33,7 +33,7 @@ describe('limits', () => {
   });
 
   test.each(['0', '-5', '1.5', '3651'])('%s days is refused', (days) => {
-    expect(parseForm({ days }).errorMessage).toBe('Enter a whole number of days from 1 to 3650');
+    expect(parseForm({ days }).errorMessage).toBe('Enter a whole number of days from 1 to 3,650');
   });
 
   test('an unedited distance in miles keeps its stored metres', () => {

@@ -83,7 +83,7 @@ describe('export', () => {
       new Response(`\uFEFFOdometer (${params.unit})`);
     await pressControl('Miles', 'radio');
 
-    await pressControl(/^Export service history/);
+    await pressControl(/^Export history/);
     await pressControl('Road Bike');
 
     expect(services.sharing.shareFile).toHaveBeenCalledWith({
@@ -110,7 +110,7 @@ test('offline, the actions that need the server are disabled', async () => {
 
   await setConnected(services, false);
 
-  for (const name of [/^Resync/, /^Export my data/, /^Export service/, /^Delete everything/]) {
+  for (const name of [/^Resync/, /^Export my data/, /^Export history/, /^Delete everything/]) {
     expect(screen.getByRole('button', { name })).toBeDisabled();
   }
 });

@@ -143,7 +143,7 @@ test('an invalid distance shows its error and imports nothing', async () => {
 
   await pressControl('Add 2 bikes');
 
-  expect(screen.getByText(/could be read two ways/)).toBeOnTheScreen();
+  expect(screen.getByText(/without a separator/)).toBeOnTheScreen();
   expect(listSentBikes()).toEqual([]);
 });
 

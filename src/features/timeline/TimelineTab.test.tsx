@@ -129,7 +129,7 @@ describe('removal', () => {
 
     await requestRemoval(/Old wax/);
 
-    expect(screen.getByText(/^“Waxed Chain A” \(7 Jan, 12:00\) has reset/)).toBeOnTheScreen();
+    expect(screen.getByText(/^“Waxed Chain A” \(7 Jan, 12:00\) has since reset/)).toBeOnTheScreen();
   });
 
   test('a helper is told whom to ask when the later entry is not theirs', async () => {
@@ -149,7 +149,7 @@ describe('removal', () => {
     await pressControl('Remove');
 
     expect(screen.getByText('Removal of “Waxed Chain A”')).toBeOnTheScreen();
-    expect(screen.getByText(/\(7 Jan, 12:00\) has reset/)).toBeOnTheScreen();
+    expect(screen.getByText(/\(7 Jan, 12:00\) has since reset/)).toBeOnTheScreen();
   });
 });
 

@@ -17,7 +17,7 @@ export const auth = {
     athlete_limit: 'Strava isn’t letting more riders connect to Quietlink yet.',
     strava_unavailable: 'Strava isn’t answering right now.',
     other_athlete:
-      'That is a different Strava account. Log in to Strava as yourself and try again.',
+      'That’s a different Strava account. Sign in to Strava as yourself and try again.',
     unreachable: 'Can’t reach Quietlink. Check your connection.',
     unexpected: 'Sign-in didn’t finish.',
   },

@@ -53,7 +53,7 @@ export const bikes = {
     title: 'Add distance',
     field: 'Distance',
     countsFor: 'Counts for {{chain}} and the odometer',
-    countsForOdometer: 'No chain is fitted, so only the odometer grows',
+    countsForOdometer: 'No chain is fitted, so this adds to the odometer only',
     save: 'Save distance',
     saved: 'Added {{distance}}',
   },

@@ -31,10 +31,10 @@ export const chains = {
   log: {
     title: { wax: 'Log wax', oil: 'Log oil' },
     save: { wax: 'Save wax', oil: 'Save oil' },
-    product: { wax: 'Wax', oil: 'Lube' },
+    product: { wax: 'Wax', oil: 'Oil' },
     severalHint: {
-      wax: 'Choose every chain that you waxed together',
-      oil: 'Choose every chain that you oiled together',
+      wax: 'Choose every chain you waxed',
+      oil: 'Choose every chain you oiled',
     },
     mixedHint: 'Choose one or more. Waxed and oiled chains are logged separately.',
     chainRequired: 'Choose at least one chain',
@@ -213,7 +213,7 @@ export const chains = {
     limitHint: 'This chain’s limit is {{percent, number}}%',
     outOfRange: 'Enter a percentage from {{min, number}} to {{max, number}}, like 0.5',
     save: 'Save measurement',
-    saved: '{{chain}} measured at {{percent, number}}%',
+    saved: 'Measured {{chain}} at {{percent, number}}%',
     limit: 'Wear limit',
     drivetrains: 'Usual limit by drivetrain',
     drivetrain: {
@@ -226,14 +226,14 @@ export const chains = {
   detail: {
     state: { fitted: 'fitted', shelf: 'on the shelf', retired: 'retired' },
     retired: 'This chain is retired',
-    restoreHint: 'Retired by mistake? Remove that entry from the Timeline.',
+    restoreHint: 'Retired by mistake? Remove that entry from the timeline.',
     quickLink: 'Quick link',
     splitCount_zero: 'Not split yet',
     splitCount_one: 'Split once',
     splitCount_other: 'Split {{count, number}} times',
     newLink: 'New link',
     presetInterval: 'Preset · every {{distance}}',
-    presetMissing: 'Without one, there is no warning',
+    presetMissing: 'No warning without one',
     keepsHistory: 'Keeps its history',
   },
   weeks: {
@@ -251,6 +251,6 @@ export const chains = {
     showMore_other: '{{count, number}} earlier rides',
     offline: 'Rides load when you’re back online.',
     pending: 'Rides show once this chain’s latest entries have been sent.',
-    failed: 'The rides couldn’t be loaded',
+    failed: 'Couldn’t load the rides',
   },
 } as const;

@@ -40,7 +40,7 @@ export const common = {
     textTooLong: 'Use {{max, number}} characters or fewer',
     numberRequired: 'Enter a number',
     notANumber: 'Enter a number, like 12.5',
-    ambiguousNumber: 'That could be read two ways. Type thousands without a separator, like 1000',
+    ambiguousNumber: 'Type thousands without a separator, like 1000',
     distanceRequired: 'Enter a distance',
     distanceNotPositive: 'Enter a distance greater than 0',
     distanceNegative: 'A distance can’t be negative',

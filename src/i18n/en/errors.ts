@@ -1,7 +1,7 @@
 /** One message for each code of a failed request. */
 export const errors = {
   network: 'Can’t reach Quietlink. Check your connection and try again.',
-  unexpected: 'Something went wrong. Please try again.',
+  unexpected: 'Something went wrong. Try again.',
   storage: 'This phone couldn’t store that. Free some storage and try again.',
   unauthorized: 'Your session has ended. Sign in again to continue.',
   account_deleted: 'This account has been deleted.',
@@ -10,7 +10,7 @@ export const errors = {
   not_found: 'That no longer exists.',
   invalid_share_code: 'No bike matches that code',
   later_event_exists: 'A later entry has reset this counter. Remove that one first.',
-  id_conflict: 'That couldn’t be saved. Please enter it again.',
+  id_conflict: 'That couldn’t be saved. Enter it again.',
   chain_has_history: 'This chain has a history, so it can be retired but not deleted.',
   gear_already_imported: 'That Strava bike is already in your garage.',
   own_bike: 'That’s the code of your own bike.',
@@ -26,8 +26,8 @@ export const errors = {
   reminder_paused: 'There was no oiled chain on the bike to degrease.',
   rate_limited: 'Too many requests just now. Try again in a moment.',
   too_many_attempts: 'Too many wrong codes. Try again in 15 minutes.',
-  internal: 'Quietlink’s server had a problem. Please try again.',
-  unavailable: 'Quietlink’s server isn’t available right now. Please try again.',
+  internal: 'Quietlink’s server had a problem. Try again in a moment.',
+  unavailable: 'Quietlink’s server isn’t answering right now. Try again in a moment.',
   strava_rate_limited: 'Strava is busy right now. Try again in a few minutes.',
   strava_unavailable: 'Strava isn’t answering right now. Try again in a few minutes.',
 } as const;

@@ -22,7 +22,7 @@ export const presets = {
     catalogHint: 'How far each product lasts',
     emptyTitle: 'No presets yet',
     emptyMessage:
-      'A preset is a wax or lube and how far it lasts. Give one to a chain, and you’re warned before it runs out.',
+      'A preset is a wax or oil and how far it lasts. Give one to a chain, and you’re warned before it runs out.',
   },
   catalog: {
     title: 'Catalogue',
@@ -50,7 +50,7 @@ export const presets = {
       oil: { title: 'That’s listed as an oil', message: 'This list shows only waxes.' },
     },
     offline: 'Saving a new preset needs a connection',
-    errorTitle: 'The catalogue hasn’t loaded',
+    errorTitle: 'Couldn’t load the catalogue',
   },
   picker: {
     placeholder: 'Choose',
@@ -81,6 +81,6 @@ export const presets = {
     message_zero: 'No chain uses it. Timeline entries keep its name.',
     message_one: 'This chain uses it, and won’t warn you until it has another preset:',
     message_other: 'These chains use it, and won’t warn you until they have another preset:',
-    done: '{{name}} deleted',
+    done: 'Deleted {{name}}',
   },
 } as const;

@@ -71,7 +71,7 @@ export const reminders = {
   empty: {
     title: 'No reminders yet',
     owner:
-      'Get a nudge when a part needs a look, by distance, by time or both. Tap one to start counting from today.',
+      'Get a nudge when a part needs a look, by distance, by time or both. Counting starts today.',
     helper:
       '{{owner}} sets up the reminders for this bike. Once there are some, you can tick them off here.',
   },
@@ -91,7 +91,7 @@ export const reminders = {
     distance: 'Distance limit',
     days: 'Time limit',
     daysUnit: 'days',
-    daysInvalid: 'Enter a whole number of days from {{min}} to {{max}}',
+    daysInvalid: 'Enter a whole number of days from {{min, number}} to {{max, number}}',
     limitRequired: 'Switch on distance, time or both',
     lastDone: 'Last done',
     lastDoneOnChain: 'For {{chain}}. Each oiled chain has its own date.',
@@ -109,7 +109,7 @@ export const reminders = {
   },
   deletion: {
     title: 'Delete “{{name}}”?',
-    message: 'It stops alerting everyone on this bike. Its entries stay on the timeline.',
+    message: 'Nobody on this bike will be reminded of it. Its entries stay on the timeline.',
     done: '{{name}} reminder deleted',
   },
   details: {

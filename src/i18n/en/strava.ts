@@ -3,7 +3,7 @@ export const strava = {
     rate_limited: 'Strava busy, retrying',
     unavailable: 'Strava isn’t answering, retrying',
   },
-  catchUp: 'New rides will be counted by themselves.',
+  catchUp: 'No ride is lost.',
   catchUpAt: 'Next try at {{time}}. No ride is lost.',
   catchUpTomorrowAt: 'Next try tomorrow at {{time}}. No ride is lost.',
   reconnect: 'Reconnect',

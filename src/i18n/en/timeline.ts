@@ -50,7 +50,7 @@ export const timeline = {
   older: {
     load: 'Show older entries',
     offline: 'Older entries need a connection',
-    failed: 'Older entries couldn’t be loaded',
+    failed: 'Couldn’t load older entries',
   },
   remove: {
     swipe: 'Remove',
@@ -66,9 +66,9 @@ export const timeline = {
   entry: '“{{title}}” ({{date}}, {{time}})',
   blocked: {
     title: 'Remove the later entry first',
-    message: '{{entry}} has reset the same counter since. Remove that entry first.',
+    message: '{{entry}} has since reset the same counter.',
     askAuthor:
-      '{{entry}} has reset the same counter since. {{name}} logged it, so ask them or the bike’s owner to remove it first.',
+      '{{entry}} has since reset the same counter. {{name}} logged it, so ask them or the bike’s owner to remove it first.',
     action: 'Go to that entry',
   },
   refused: {

@@ -144,7 +144,7 @@ test('chain detail without its rides', async ({ page, context, rider }) => {
   await checkScreen(page, 'chain-detail-loading');
 
   releaseResponses();
-  await expect(page.getByText('The rides couldn’t be loaded')).toHaveCount(2);
+  await expect(page.getByText('Couldn’t load the rides')).toHaveCount(2);
   await checkScreen(page, 'chain-detail-error');
 
   await page.unrouteAll();

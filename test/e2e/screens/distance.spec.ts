@@ -11,7 +11,7 @@ test('distance sheet', async ({ page, rider }) => {
 
   await distanceField.fill('1,000');
   await pressButton(page, 'Save distance');
-  await expect(page.getByText(/could be read two ways/)).toBeVisible();
+  await expect(page.getByText(/without a separator/)).toBeVisible();
   await checkScreen(page, 'distance-sheet-invalid');
 
   await pressButton(page, 'Cancel');

@@ -77,11 +77,11 @@ test('garage with many bikes', async ({ page, rider, secondRider }) => {
   await expect(page.getByText('Shared with me')).toBeVisible();
   await checkScreen(page, 'garage-many-bikes');
 
-  await page.getByRole('radio', { name: /^Need attention/ }).click();
+  await page.getByRole('radio', { name: /^Needs attention/ }).click();
   await expect(page.getByText('Nothing needs attention')).toBeVisible();
   await checkScreen(page, 'garage-nothing-due');
 
-  await page.getByLabel('Search by bike or owner').fill('unicycle');
+  await page.getByLabel('Bike or owner').fill('unicycle');
   await expect(page.getByText('No bike matches')).toBeVisible();
   await checkScreen(page, 'garage-no-match');
 });

@@ -75,7 +75,7 @@ test('catalogue that has not loaded', async ({ page, rider }) => {
   await signIn(page, rider.athlete);
   await openTab(page, 'Presets');
   await pressButton(page, /^Search the catalogue/);
-  await expect(page.getByText('The catalogue hasn’t loaded')).toBeVisible();
+  await expect(page.getByText('Couldn’t load the catalogue')).toBeVisible();
   await checkScreen(page, 'catalog-error');
 });
 

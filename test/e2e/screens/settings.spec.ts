@@ -19,7 +19,7 @@ test('settings', async ({ page, context, rider, secondRider }) => {
   await page.getByText(/^Quietlink \d/).scrollIntoViewIfNeeded();
   await checkScreen(page, 'settings-end');
 
-  await pressButton(page, /^Export service history/);
+  await pressButton(page, /^Export history/);
   await checkScreen(page, 'settings-export-sheet');
   await page.keyboard.press('Escape');
 
