@@ -4,10 +4,9 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '@/theme';
 
 import { Icon } from './Icon';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useIsNarrow } from './useIsNarrow';
 
 const ICONS = {
   checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
@@ -21,7 +20,7 @@ interface CheckboxRowProps {
   onChange: (isChecked: boolean) => void;
   role?: keyof typeof ICONS;
   isDisabled?: boolean;
-  /** Below the label on a narrow screen. */
+  /** Moves below the label when both do not fit. */
   trailing?: ReactNode;
 }
 
@@ -34,7 +33,6 @@ export function CheckboxRow({
   isDisabled,
   trailing,
 }: CheckboxRowProps) {
-  const isNarrow = useIsNarrow();
   return (
     <Touchable
       role={role}
@@ -50,12 +48,13 @@ export function CheckboxRow({
         size={24}
         color={isChecked ? 'brand' : 'textSecondary'}
       />
-      <Column fill align="flex-start">
-        <Text variant="cardTitle">{label}</Text>
-        {description && <Text variant="secondary">{description}</Text>}
-        {isNarrow && trailing}
-      </Column>
-      {!isNarrow && trailing}
+      <Row fill wrap gap="tiny" justify="space-between">
+        <Column style={styles.text}>
+          <Text variant="cardTitle">{label}</Text>
+          {description && <Text variant="secondary">{description}</Text>}
+        </Column>
+        {trailing}
+      </Row>
     </Touchable>
   );
 }
@@ -67,4 +66,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.medium,
   },
+  text: { maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Bike, DistanceUnit, Nickname, ServiceEvent } from '@/api/types';
 import { Button } from '@/components/Button';
@@ -20,6 +20,8 @@ import { colors, spacing } from '@/theme';
 import { formatEventByline, getEventAppearance, getEventNote } from './describeEvent';
 import { SwipeToRemove } from './SwipeToRemove';
 import type { EntryStatus, TimelineEntry } from './timelineEntries';
+
+const MIN_TITLE_WIDTH = 110;
 
 interface EntryContentProps {
   event: ServiceEvent;
@@ -88,6 +90,7 @@ export const TimelineRow = memo(function TimelineRow({
 
 function EntryContent({ event, status, bike, unit, nicknames }: EntryContentProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { icon, tone } = getEventAppearance(event);
   const isRemoved = status === 'pending_removal';
   const note = isRemoved ? null : getEventNote(event);
@@ -96,7 +99,7 @@ function EntryContent({ event, status, bike, unit, nicknames }: EntryContentProp
       <IconTile icon={icon} tone={isRemoved ? 'neutral' : tone} />
       <Column fill>
         <Row wrap gap="tiny" justify="space-between" align="flex-start">
-          <Row wrap gap="tiny" style={styles.title}>
+          <Row wrap gap="tiny" style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             <Text variant="bodyMedium" style={isRemoved && styles.removedTitle}>
               {formatEventTitle(event, bike, unit)}
             </Text>
@@ -148,7 +151,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 0,
   },
   content: { paddingVertical: spacing.medium },
-  title: { flexGrow: 1, flexBasis: '55%', paddingRight: spacing.tiny, paddingBottom: 2 },
+  title: { flexGrow: 1, maxWidth: '100%', paddingRight: spacing.tiny, paddingBottom: 2 },
   removedTitle: { color: colors.textSecondary, textDecorationLine: 'line-through' },
   odometer: { marginTop: 2, fontVariant: ['tabular-nums'] },
   note: {
