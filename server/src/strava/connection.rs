@@ -172,10 +172,9 @@ async fn update_bikes(
 ) -> sqlx::Result<Vec<Uuid>> {
     let changed_bike_ids = if previous.display_name != grant.display_name {
         increment_related_bike_revisions(connection, previous.user_id).await?
-    } else if previous.is_disconnected {
-        increment_linked_bike_revisions(connection, previous.user_id).await?
     } else {
-        Vec::new()
+        // Unconditional, because a disconnection can commit after `previous` was read.
+        increment_linked_bike_revisions(connection, previous.user_id).await?
     };
     // The gear's distance at import held the private rides that could not be listed until now.
     if has_permission(&grant.scopes, PrivateRides)
