@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // A zone with daylight saving, so that date rules are tested across clock changes.
 process.env.TZ = 'Europe/Berlin';
 
@@ -26,7 +28,12 @@ function createAppProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first test of a run also compiles the modules that React Native loads lazily.
+  testTimeout: 180_000,
+  // The default leaves a core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 8),
+  // A worker keeps the modules of each screen test that it has run.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createAppProject('ios', ['**/*.test.ts', '**/*.test.tsx']),
     createAppProject('android', ['**/*.test.tsx']),
