@@ -1,9 +1,17 @@
-import { checkScreen, expect, openConsentPage, signIn, test } from '../support';
+import {
+  checkScreen,
+  expect,
+  getButton,
+  openConsentPage,
+  pressButton,
+  signIn,
+  test,
+} from '../support';
 
 test('sign-in', async ({ page }) => {
   await page.goto('/');
 
-  await expect(page.getByRole('button', { name: 'Continue with Strava' })).toBeVisible();
+  await expect(getButton(page, 'Continue with Strava')).toBeVisible();
   await checkScreen(page, 'sign-in');
 });
 
@@ -21,9 +29,9 @@ test('sign-in with the server unreachable', async ({ page }) => {
   await page.route('**/health', (route) => route.abort());
   await page.goto('/');
 
-  await page.getByRole('button', { name: 'Continue with Strava' }).click();
+  await pressButton(page, 'Continue with Strava');
 
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeVisible();
   await checkScreen(page, 'sign-in-unreachable');
 });
 
