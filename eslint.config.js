@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
-const { defineConfig, globalIgnores } = require('eslint/config');
 
 // A layer may import only the layers after it.
 const LAYERS = [
@@ -47,8 +47,17 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@(test)?/' },
     rules: {
+      curly: ['error', 'multi-line'],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       // TypeScript already checks these, and they parse every imported package.
       'import/namespace': 'off',

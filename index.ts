@@ -3,8 +3,8 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 import { getApiUrl } from '@/services/apiUrl';
-import { startCrashReporting } from '@/services/crashReporter';
 import { defineBackgroundTask } from '@/services/backgroundTask';
+import { startCrashReporting } from '@/services/crashReporter';
 import { createDeviceServices } from '@/services/deviceServices';
 import { syncAndScheduleAlerts } from '@/sync/syncAndScheduleAlerts';
 

@@ -20,9 +20,10 @@ const isSignInPopup = isBrowser && window.location.pathname === '/auth';
 
 defineBackgroundTask(() => syncAndScheduleAlerts(services));
 if (isBrowser) prepareBrowser();
-if (!isSignInPopup)
+if (!isSignInPopup) {
   registerRootComponent(() => (
     <Frame>
       <App services={services} />
     </Frame>
   ));
+}

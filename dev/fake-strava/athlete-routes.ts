@@ -46,8 +46,9 @@ export function createAthleteRoutes(state: StravaState): Hono {
     const athlete = authorizeRead(state, context);
     const query = listingQuerySchema.safeParse(context.req.query()).data;
     if (!query) throw createStravaError('invalidListingQuery');
-    if (query.after && query.after > getUnixTime(Date.now()))
+    if (query.after && query.after > getUnixTime(Date.now())) {
       throw createStravaError('futureAfter');
+    }
     if (query.page === state.faults.failingPageNumber) throw createOutageError();
 
     const pageSize = Math.min(query.per_page, state.faults.maxPageSize ?? Infinity);

@@ -3,6 +3,7 @@
 import { StravaControlClient } from '../fake-strava/control-client';
 import type { Athlete } from '../fake-strava/state';
 import type { Environment } from '../scripts/environment';
+
 import type { ApiSession, Bike, NewReminder } from './api-session';
 import { CARGO_BIKE, COMMUTER, GRAVEL_BIKE, ROAD_BIKE } from './bike-plans';
 import { getPastTimestamp } from './dates';

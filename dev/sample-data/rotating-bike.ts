@@ -1,6 +1,7 @@
 // A Strava bike whose waxed chains are rotated.
 
 import type { StravaControlClient } from '../fake-strava/control-client';
+
 import type { ApiSession, Bike, NewChain } from './api-session';
 import { getPastTimestamp } from './dates';
 

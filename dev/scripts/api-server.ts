@@ -1,4 +1,5 @@
 import { STRAVA_CLIENT } from '../fake-strava/state';
+
 import { SERVER_DIRECTORY, type Environment } from './environment';
 import { waitForUrl, type Command } from './processes';
 

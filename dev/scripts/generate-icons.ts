@@ -4,9 +4,10 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import playwrightConfig from '../../playwright.config';
 import { createPlatePath } from '../../src/components/chainGeometry';
 import { colors } from '../../src/theme';
-import playwrightConfig from '../../playwright.config';
+
 import { ROOT_DIRECTORY } from './environment';
 import { runScript } from './run-script';
 

@@ -5,6 +5,7 @@ import QRCode from 'qrcode';
 import { startFakeStrava } from '../fake-strava/server';
 import { loadStoredState } from '../fake-strava/storage';
 import { createSampleData } from '../sample-data';
+
 import { getServerCommand, subscribeWebhook } from './api-server';
 import { createDatabaseIfMissing, withClient } from './database';
 import {

@@ -7,6 +7,7 @@ import sirv from 'sirv';
 
 import { startFakeStrava } from '../fake-strava/server';
 import { createEmptyState } from '../fake-strava/state';
+
 import { getServerCommand, subscribeWebhook } from './api-server';
 import { createDatabaseIfMissing, dropDatabase } from './database';
 import { getE2eEnvironment } from './environment';

@@ -4,11 +4,11 @@ import { BackHandler, Dimensions, TextInput } from 'react-native';
 import type { AppServices } from '@/services/appServices';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
-import { getBrowserNotifications } from './notifications/BrowserNotifications';
 import { browserLinks } from './browserLinks';
 import { browserCamera, BrowserQrScanner } from './BrowserQrScanner';
-import { createRecordingPushChannel } from './recordingPushChannel';
 import { browserSharing } from './browserSharing';
+import { getBrowserNotifications } from './notifications/BrowserNotifications';
+import { createRecordingPushChannel } from './recordingPushChannel';
 
 const DEFAULT_FONT_SIZE_PX = 16;
 

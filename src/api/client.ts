@@ -29,12 +29,13 @@ const throwOnFailure: Middleware = {
     if (response.ok) return;
     const body = errorBodySchema.safeParse(await response.json().catch(() => null)).data;
     // A proxy's or a captive portal's page says nothing about the request, whatever its status.
-    if (!body)
+    if (!body) {
       throw new RequestError(
         'unexpected',
         null,
         `${schemaPath} got status ${response.status} without an API error`,
       );
+    }
     throw new RequestError(body.code as Schemas['ErrorCode'], response.status, body.message);
   },
 };

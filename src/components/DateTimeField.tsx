@@ -48,9 +48,9 @@ export function DateTimeField({
   }
 
   function applyPickedValue(picked: Date) {
-    if (mode === 'date')
+    if (mode === 'date') {
       onChange(getDefaultInstant(picked, BACKDATED_HOURS[entryType], new Date()));
-    else onChange(combineDayAndTime(value ?? now, picked, new Date()));
+    } else onChange(combineDayAndTime(value ?? now, picked, new Date()));
   }
 
   return (

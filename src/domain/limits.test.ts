@@ -1,4 +1,5 @@
 import openapi from '../../server/openapi.json';
+
 import * as limits from './limits';
 
 const { schemas } = openapi.components;

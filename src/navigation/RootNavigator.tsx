@@ -10,9 +10,9 @@ import { AddBikeScreen } from '@/features/bikes/AddBikeScreen';
 import { ChainDetailScreen } from '@/features/chains/detail/ChainDetailScreen';
 import { LostBikeDialog } from '@/features/offline/LostBikeDialog';
 import { CatalogScreen } from '@/features/presets/CatalogScreen';
-import { ImportBikesScreen } from '@/features/strava/ImportBikesScreen';
 import { JoinScreen } from '@/features/sharing/JoinScreen';
 import { ShareScreen } from '@/features/sharing/ShareScreen';
+import { ImportBikesScreen } from '@/features/strava/ImportBikesScreen';
 import { useActiveSession } from '@/sync/SessionContext';
 import { navigationTheme } from '@/theme/navigationTheme';
 

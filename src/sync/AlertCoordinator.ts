@@ -35,8 +35,9 @@ class AlertCoordinator {
     this.scheduler = new NotificationScheduler(services.notifications);
     manager.changes.subscribe(() => {
       // An expired session keeps its alerts: they are still true, and a tap leads to Sign-in.
-      if (manager.session.status === 'signed_out')
+      if (manager.session.status === 'signed_out') {
         void this.queue.runTask(() => this.scheduler.removeAllNotifications());
+      }
     });
   }
 
@@ -78,7 +79,8 @@ class AlertCoordinator {
     });
     // The keys are stored last, so a crash in between cannot lose an alert.
     await this.scheduler.applyPlan(plan);
-    if (JSON.stringify(plan.records) !== JSON.stringify(records))
+    if (JSON.stringify(plan.records) !== JSON.stringify(records)) {
       await engine.cache.writeValue(RECORDS_KEY, plan.records);
+    }
   }
 }

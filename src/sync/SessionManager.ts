@@ -56,8 +56,9 @@ export class SessionManager {
     await migrateDatabase(database);
     const manager = new SessionManager(services, database);
     const storedCredentials = await services.secureStore.getItem(SESSION_KEY);
-    if (storedCredentials)
+    if (storedCredentials) {
       await manager.startSession(JSON.parse(storedCredentials) as Credentials, false);
+    }
     return manager;
   }
 
@@ -106,8 +107,9 @@ export class SessionManager {
 
   private eraseDeletedAccount(credentials: Credentials): Promise<void> {
     return this.transitions.runTask(async () => {
-      if (this.isCurrentSession(credentials))
+      if (this.isCurrentSession(credentials)) {
         await this.eraseSession({ status: 'signed_out', isAccountDeleted: true });
+      }
     });
   }
 

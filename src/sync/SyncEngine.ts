@@ -201,8 +201,9 @@ export class SyncEngine {
 
   private recordRefusal(write: PendingWrite, error: RequestError): Promise<void> {
     const { bikeId } = write;
-    if (error.code === 'not_a_member' && bikeId)
+    if (error.code === 'not_a_member' && bikeId) {
       return this.updateCache((state) => recordLostBikes(state, [bikeId]));
+    }
     return this.updateCache((state) => markWriteRefused(state, write.id, error.code));
   }
 

@@ -15,8 +15,9 @@ export function startSyncTriggers(engine: SyncEngine, services: AppServices): Su
   let stravaPollCount = 0;
 
   function getNextDelayMs(): number {
-    if (failureCount > 0)
+    if (failureCount > 0) {
       return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), SYNC_INTERVAL_MS);
+    }
     const isPollingStrava =
       stravaPollCount > 0 && stravaPollCount * STRAVA_POLL_INTERVAL_MS <= STRAVA_POLL_DURATION_MS;
     return isPollingStrava ? STRAVA_POLL_INTERVAL_MS : SYNC_INTERVAL_MS;
@@ -27,8 +28,9 @@ export function startSyncTriggers(engine: SyncEngine, services: AppServices): Su
     stravaPollCount =
       engine.snapshot?.account.strava.status === 'syncing' ? stravaPollCount + 1 : 0;
     clearTimeout(timeout);
-    if (services.appState.isActive())
+    if (services.appState.isActive()) {
       timeout = setTimeout(() => engine.requestSync(), getNextDelayMs());
+    }
   }
 
   const subscriptions = [

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { subHours } from 'date-fns/subHours';
 
 import type { NewChain } from '../../dev/sample-data/api-session';
+
 import {
   chooseChainAction,
   closeSheetWith,

@@ -1,5 +1,6 @@
 import { createSampleData } from '../../dev/sample-data';
 import { signInToApi } from '../../dev/sample-data/sign-in';
+
 import { environment, expect, test } from './support';
 
 test("the sample data gives Alex's fitted chains their planned distances", async () => {

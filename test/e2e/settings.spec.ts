@@ -1,5 +1,6 @@
-import type { Locator } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+
+import type { Locator } from '@playwright/test';
 
 import { expect, getButton, openTab, pressButton, signIn, test } from './support';
 

@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+
 import { View } from 'react-native';
 
 import type { AppServices } from '@/services/appServices';
@@ -7,10 +8,11 @@ import type { KeyValueStore } from '@/services/keyValueStores';
 import { Emitter } from '@/services/subscription';
 
 import type { InMemoryServer } from '../InMemoryServer';
+
 import { createFakeCamera, FakeQrScanner } from './camera';
 import { createTestDatabase } from './database';
-import { FakeNotifications } from './notifications';
 import { createFakeLinks } from './links';
+import { FakeNotifications } from './notifications';
 import { RecordingPushChannel } from './pushChannel';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { html } from 'hono/html';
 
 import { getGearDistanceM, type Athlete, type Gear, type Ride } from '../state';
+
 import {
   renderCheckbox,
   renderDateTimeField,

@@ -2,6 +2,7 @@ import { html } from 'hono/html';
 
 import { REQUIRED_SCOPE, SCOPE_DESCRIPTIONS } from '../scopes';
 import type { Athlete } from '../state';
+
 import { renderAthleteSummary, renderPage, type Html } from './layout';
 
 export function renderConsentPage(athletes: Athlete[], requestedScopes: string[]): Html {

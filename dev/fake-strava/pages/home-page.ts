@@ -1,6 +1,7 @@
 import { html } from 'hono/html';
 
 import type { Athlete, Faults, StravaState } from '../state';
+
 import {
   renderCheckbox,
   renderCountField,

@@ -38,8 +38,9 @@ export class BrowserNotifications implements NotificationService {
   }
 
   async openSystemSettings(): Promise<void> {
-    if (window.confirm('System settings: allow notifications from Quietlink?'))
+    if (window.confirm('System settings: allow notifications from Quietlink?')) {
       this.setPermission('granted');
+    }
   }
 
   async listNotificationIds(): Promise<NotificationIds> {

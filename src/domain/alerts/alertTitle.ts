@@ -2,6 +2,7 @@ import type { Bike } from '@/api/types';
 import { t } from '@/i18n';
 
 import { formatBikeName, formatOwnerName } from '../displayNames';
+
 import type { AlertContext } from './types';
 
 /**

@@ -1,6 +1,7 @@
 import type { Bike } from '@/api/types';
 
 import { findChainPreset, findFittedChain } from '../chainStatus';
+
 import { getChainCycle } from './chainCycle';
 import { getFlagCycle } from './flagCycle';
 import { getAlertKey } from './keys';

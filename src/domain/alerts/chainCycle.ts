@@ -13,6 +13,7 @@ import {
   getNextRideDistance,
 } from '../chainStatus';
 import { formatDistance } from '../units';
+
 import { formatAlertTitle } from './alertTitle';
 import { getFireTime, getForecastStart } from './forecastTimes';
 import { getCycleKey } from './keys';

@@ -2,6 +2,7 @@ import type { Bike, Flag } from '@/api/types';
 import { t } from '@/i18n';
 
 import { formatPersonName } from '../displayNames';
+
 import { formatAlertTitle } from './alertTitle';
 import { getCycleKey } from './keys';
 import type { AlertCandidate, AlertContext, AlertCycle } from './types';

@@ -5,6 +5,7 @@ import { isWithinInterval } from 'date-fns/isWithinInterval';
 import type { Bike, Mute, ServiceEvent } from '@/api/types';
 
 import { estimateRemoval } from '../pendingWrites/estimateRemoval';
+
 import { listCycles, listReachedKeys } from './bikeCycles';
 import { getFlagCycle } from './flagCycle';
 import type { AlertContext } from './types';

@@ -12,6 +12,7 @@ import {
   type ReminderStatus,
 } from '../reminderStatus';
 import { formatDistance } from '../units';
+
 import { formatAlertTitle } from './alertTitle';
 import { getFireTime, getForecastStart } from './forecastTimes';
 import { getCycleKey } from './keys';
@@ -67,10 +68,11 @@ function getForecastTime(bike: Bike, reminder: Reminder, context: AlertContext):
 }
 
 function formatDueBody({ distance, time }: ReminderStatus, { account }: AlertContext): string {
-  if (distance && distance.used >= distance.limit)
+  if (distance && distance.used >= distance.limit) {
     return t('alerts.reminder.distanceBody', {
       distance: formatDistance(distance.used, account.user.unit),
     });
+  }
   // A scheduled alert is read on the day of the limit.
   return t('alerts.reminder.timeBody', { count: time ? Math.max(time.used, time.limit) : 0 });
 }

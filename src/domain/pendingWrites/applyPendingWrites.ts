@@ -1,6 +1,7 @@
 import type { Account, Bike, ServiceEvent } from '@/api/types';
 
 import { compareNewestFirst } from '../eventOrder';
+
 import { completeEstimate } from './completeEstimate';
 import { insertEvents, removeEvent } from './replayEvents';
 import { toServiceEvent } from './toServiceEvent';

@@ -1,6 +1,7 @@
 import type { Account, Bike, Chain, Reminder } from '@/api/types';
 
 import { findFittedChain } from '../chainStatus';
+
 import { findPreset } from './toServiceEvent';
 
 /** Sets the values that follow from the estimated counters: presets in use and reminder states. */

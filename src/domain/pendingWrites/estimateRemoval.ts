@@ -1,6 +1,7 @@
 import type { Bike, Chain, ServiceEvent } from '@/api/types';
 
 import { compareNewestFirst } from '../eventOrder';
+
 import {
   addDistance,
   assignsPreset,

@@ -5,6 +5,7 @@ import type { Bike, ServiceEvent } from '@/api/types';
 
 import { findFittedChain } from '../chainStatus';
 import { compareNewestFirst } from '../eventOrder';
+
 import { addDistance, isAtOrAfter } from './bikeUpdates';
 import { estimateEvent } from './estimateEvent';
 import { estimateRemoval } from './estimateRemoval';

@@ -1,6 +1,7 @@
 import type { Account, Bike, Preset, ServiceEvent } from '@/api/types';
 
 import { findFittedChain } from '../chainStatus';
+
 import type { EventInput, PendingEventWrite } from './types';
 
 /** Returns the entry that the server will make of a write. `insertEvents` sets its counters. */

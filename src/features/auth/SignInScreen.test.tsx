@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import { createHash } from 'node:crypto';
+
+import { screen } from '@testing-library/react-native';
 
 import { SESSION_KEY } from '@/sync/SessionManager';
 import { createFakeServices } from '@test/fakes/services';

@@ -57,9 +57,9 @@ export function AddChainSheet({ bike, onClose }: { bike: Bike; onClose: () => vo
     const wearLimitPercent = findTemplateChain(bike.chains)?.wearLimitPercent;
     await createMutation.mutateAsync({ id: chainId, wearLimitPercent, ...fields });
     const chain = fields.label;
-    if (shouldFit)
+    if (shouldFit) {
       await logEvents([{ kind: 'fit', chainId }], t('chains.event.fit.saved', { chain }));
-    else showToast({ message: t('chains.add.saved', { chain }) });
+    } else showToast({ message: t('chains.add.saved', { chain }) });
   }
 
   return (

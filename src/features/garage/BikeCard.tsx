@@ -17,9 +17,9 @@ import { ChainStatusTag } from '@/features/chains/ChainStatusTag';
 import { useNicknames, useUnit } from '@/sync/queries';
 import { sizes, spacing } from '@/theme';
 
-import type { BikeCardProps } from './props';
 import { FittedChainSummary } from './FittedChainSummary';
 import { NoChainSummary } from './NoChainSummary';
+import type { BikeCardProps } from './props';
 
 /** Memoised: an unchanged bike keeps its identity across syncs, so its card does not render. */
 export const BikeCard = memo(function BikeCard({

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Bike } from '@/api/types';
 import { Column } from '@/components/Layout';
 import { Screen, ScreenList } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useNow } from '@/components/useNow';
-import type { Bike } from '@/api/types';
 import { ConnectionBanner } from '@/features/common/ConnectionBanner';
 import { StravaNotices } from '@/features/strava/StravaNotices';
 import { useRefresh } from '@/sync/mutations';

@@ -9,7 +9,8 @@ export function describeLastSync(syncedAt: string, now: Date): string {
   const ageMinutes = differenceInMinutes(now, syncedAt);
   if (ageMinutes < 1) return t('garage.sync.justNow');
   if (ageMinutes < minutesInHour) return t('garage.sync.minutesAgo', { count: ageMinutes });
-  if (ageMinutes < minutesInDay)
+  if (ageMinutes < minutesInDay) {
     return t('garage.sync.hoursAgo', { count: differenceInHours(now, syncedAt) });
+  }
   return t('garage.sync.onDate', { date: formatShortDate(syncedAt, now) });
 }

@@ -33,8 +33,9 @@ export function listNotesVersions(
 ): [NotesVersion, ...NotesVersion[]] {
   const previous: NotesVersion = { kind: 'previous', text: bike.previousNotes ?? '' };
   const others: NotesVersion[] = [];
-  if (lastSeenText && lastSeenText !== previous.text)
+  if (lastSeenText && lastSeenText !== previous.text) {
     others.push({ kind: 'lastSeen', text: lastSeenText });
+  }
   if (hasDraft) others.push({ kind: 'latest', text: bike.notes });
   return [previous, ...others];
 }

@@ -25,7 +25,7 @@ export function LastDoneFields({ form, bike, type }: LastDoneFieldsProps) {
   const { field, fieldState } = useController({ control: form.control, name: 'lastDoneAt' });
   const chain = findReminderChain(bike, type);
 
-  if (chain?.lastDegreasedAt)
+  if (chain?.lastDegreasedAt) {
     return (
       <Field
         label={t('reminders.editor.lastDone')}
@@ -34,6 +34,7 @@ export function LastDoneFields({ form, bike, type }: LastDoneFieldsProps) {
         <Text>{formatDay(chain.lastDegreasedAt, now)}</Text>
       </Field>
     );
+  }
   if (!isLastDoneEditable(bike, type)) return null;
 
   return (

@@ -44,8 +44,9 @@ export function describeDueDate(bike: Bike, reminder: Reminder, now: Date): stri
   const expected = getExpectedReminderDate(bike, reminder, now);
   if (!expected) return describeDueSince(reminder, now);
   const date = formatShortDate(expected.date, now);
-  if (!expected.isEstimate)
+  if (!expected.isEstimate) {
     return t(reminder.useDistance ? 'reminders.date.dueBy' : 'reminders.date.dueOn', { date });
+  }
   return isSameDay(expected.date, now)
     ? t('reminders.date.dueAroundToday')
     : t('reminders.date.dueAround', { date });

@@ -19,8 +19,9 @@ export function useImportBikes() {
       setLastAttempt(selection);
       const { stravaGearId, name, newBikeId, chain, linkTargetId } = selection;
       if (linkTargetId) await linkMutation.mutateAsync({ bikeId: linkTargetId, stravaGearId });
-      else if (chain)
+      else if (chain) {
         await createMutation.mutateAsync({ id: newBikeId, name, stravaGearId, chain });
+      }
     }
     showToast({ message: t('strava.import.saved', { count: selections.length }) });
   }

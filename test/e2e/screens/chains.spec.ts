@@ -27,8 +27,9 @@ async function createRotation({ api }: Rider) {
       distanceM: distanceKm * 1000,
       at: getPastTimestamp(daysAgo, 8, 30),
     });
-  for (const [index, distanceKm] of WEEKLY_DISTANCES_KM.entries())
+  for (const [index, distanceKm] of WEEKLY_DISTANCES_KM.entries()) {
     await logRide(distanceKm, 77 - index * 7);
+  }
   for (const daysAgo of [39, 25, 11]) {
     await api.logEvent(bike.id, {
       kind: 'wax',

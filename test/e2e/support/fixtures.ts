@@ -7,6 +7,7 @@ import type { NewAthlete } from '../../../dev/fake-strava/control-schemas';
 import { signInToApi } from '../../../dev/sample-data/sign-in';
 import { withClient } from '../../../dev/scripts/database';
 import { getE2eEnvironment } from '../../../dev/scripts/environment';
+
 import { Rider } from './rider';
 
 export const environment = getE2eEnvironment();

@@ -1,4 +1,5 @@
 import type { Bike, NewBike } from '../../../dev/sample-data/api-session';
+
 import type { Rider } from './rider';
 
 /** Returns the owner's copy of a bike that the helpers have joined. */

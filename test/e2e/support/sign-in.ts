@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Athlete } from '../../../dev/fake-strava/state';
+
 import { getButton } from './controls';
 
 /** Opens the app and signs in through its Sign-in screen and the consent page. */

@@ -16,6 +16,7 @@ import { useRefresh } from '@/sync/mutations';
 
 import { EVENT_ICONS } from '../eventIcons';
 import { useChainActions } from '../useChainActions';
+
 import { ChainSettingsCard } from './ChainSettingsCard';
 import { CounterRidesCard } from './CounterRidesCard';
 import { WearCard } from './WearCard';

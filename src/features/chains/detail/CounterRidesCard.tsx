@@ -18,6 +18,7 @@ import { spacing } from '@/theme';
 
 import type { ChainProps } from '../props';
 import { useIsChainPending } from '../useIsChainPending';
+
 import { useCounterRides } from './rideQueries';
 import { RidesNotice, RidesPlaceholder } from './RidesPlaceholder';
 

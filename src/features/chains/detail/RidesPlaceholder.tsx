@@ -20,8 +20,9 @@ interface RidesPlaceholderProps {
 export function RidesPlaceholder({ query, skeletonHeight }: RidesPlaceholderProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (!isOnline)
+  if (!isOnline) {
     return <RidesNotice icon="cloud-off-outline" message={t('chains.rides.offline')} />;
+  }
   if (query.isError) {
     return (
       <ErrorBanner

@@ -33,6 +33,7 @@ import {
 import { EVENT_ICONS } from '../eventIcons';
 import type { ChainActionProps, ChainProps } from '../props';
 import { useFitChain } from '../useFitChain';
+
 import { ChainMenuButton } from './ChainMenuButton';
 import { ChainWarnings } from './ChainWarnings';
 

@@ -21,6 +21,7 @@ import { describeCounter } from '../describeChain';
 import type { ChainActionProps } from '../props';
 import { useFitChain } from '../useFitChain';
 import { useIsChainPending } from '../useIsChainPending';
+
 import { ChainMenuButton } from './ChainMenuButton';
 import { ChainWarnings } from './ChainWarnings';
 
