@@ -49,7 +49,7 @@ export function PersonRow({ person, isNameAmbiguous, onEditNickname }: PersonRow
         title={<NameText variant="bodyMedium" name={displayName} />}
         subtitle={t(isMuted ? 'sharing.people.muted' : 'sharing.people.alertsOn')}
         trailing={
-          <Row gap="tiny">
+          <Row style={styles.controls}>
             <IconButton
               icon="tag-outline"
               accessibilityLabel={t('sharing.people.nicknameNamed', { name })}
@@ -57,7 +57,7 @@ export function PersonRow({ person, isNameAmbiguous, onEditNickname }: PersonRow
               onPress={onEditNickname}
             />
             <Row>
-              <Text variant="secondary" aria-hidden>
+              <Text variant="caption" aria-hidden>
                 {t('sharing.people.mute')}
               </Text>
               <Switch
@@ -78,6 +78,7 @@ export function PersonRow({ person, isNameAmbiguous, onEditNickname }: PersonRow
 }
 
 const styles = StyleSheet.create({
+  controls: { gap: 0 },
   // At full width, because bike names can be long.
   details: { marginTop: -spacing.small, marginBottom: spacing.medium },
 });
