@@ -76,7 +76,9 @@ test('timeline entries: synced, swiped and pending', async ({
   await expect(page.getByText('Flag resolved')).toBeHidden();
   await checkScreen(page, 'timeline-pending');
 
-  await swipeEntry(getEntry(page, 'Degreased Winter chain'));
+  const degreaseEntry = getEntry(page, 'Degreased Winter chain');
+  await scrollUntilVisible(degreaseEntry);
+  await swipeEntry(degreaseEntry);
   await checkScreen(page, 'timeline-end');
 });
 
