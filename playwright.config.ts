@@ -10,7 +10,8 @@ const { appUrl } = getE2eEnvironment();
 
 export default defineConfig({
   testDir: 'test/e2e',
-  // Strava's faults and the server's rate-limit pause apply to every athlete at once.
+  // Strava's faults and the server's rate-limit pause apply to every athlete at once, so only tests
+  // without the @strava-faults tag may run on several workers.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
@@ -19,7 +20,7 @@ export default defineConfig({
   use: {
     baseURL: appUrl,
     viewport: { width: 390, height: 844 },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: process.env.SCREENSHOT_DIRECTORY ? 2 : 1,
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: process.env.TZ,

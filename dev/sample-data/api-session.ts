@@ -21,7 +21,10 @@ const STRAVA_SYNC_TIMEOUT_MS = 30_000;
  */
 export class ApiSession {
   /** `client` reaches the routes that have no method here. */
-  constructor(readonly client: Client<paths>) {}
+  constructor(
+    readonly client: Client<paths>,
+    readonly credentials: { userId: string; token: string },
+  ) {}
 
   async getAccount(): Promise<Schemas['SyncResponse']> {
     return requireData(await this.client.POST('/v1/sync', { body: {} }));

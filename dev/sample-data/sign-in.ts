@@ -36,10 +36,13 @@ export async function signInToApi(apiUrl: string, athleteId: string): Promise<Ap
   });
   const code = getParameter(await fetchRedirectUrl(callbackUrl), 'code');
 
-  const { token } = requireData(
+  const { userId, token } = requireData(
     await createApiClient(apiUrl).POST('/v1/sessions', { body: { code, codeVerifier } }),
   );
-  return new ApiSession(createApiClient(apiUrl, { Authorization: `Bearer ${token}` }));
+  return new ApiSession(createApiClient(apiUrl, { Authorization: `Bearer ${token}` }), {
+    userId,
+    token,
+  });
 }
 
 export function createApiClient(baseUrl: string, headers: Record<string, string> = {}) {

@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { approveConsent, environment, expect, openTab, pressButton, signIn, test } from './support';
+import {
+  approveConsent,
+  environment,
+  expect,
+  openApp,
+  openTab,
+  pressButton,
+  test,
+} from './support';
 
 const DELETION_NOTICE = 'Your account and all its data have been deleted.';
 
@@ -17,7 +25,7 @@ test('Delete everything signs out, and the helper loses the bike', async ({
   secondRider,
 }) => {
   await secondRider.api.joinBike(await rider.api.createBike());
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
 
   await deleteAccountInApp(page);
 
@@ -27,7 +35,7 @@ test('Delete everything signs out, and the helper loses the bike', async ({
 });
 
 test('a deletion whose response is lost is still confirmed', async ({ page, rider }) => {
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await page.route('**/v1/me', async (route) => {
     await route.fetch();
     await route.abort();
@@ -39,7 +47,7 @@ test('a deletion whose response is lost is still confirmed', async ({ page, ride
 });
 
 test('a deletion elsewhere signs this phone out and says why', async ({ page, rider }) => {
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
 
   await rider.api.client.DELETE('/v1/me');
   await page.reload();

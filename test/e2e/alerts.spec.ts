@@ -6,7 +6,7 @@ import {
   getPastTimestamp,
   launchFromNotification,
   listScheduledNotifications,
-  signIn,
+  openApp,
   test,
   type Rider,
 } from './support';
@@ -34,7 +34,7 @@ test('a Strava ride that crosses 90% alerts once, and the alert opens the bike',
 }) => {
   const bike = await importRiddenBike(rider);
   await page.setViewportSize({ width: 900, height: 844 });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await waitForScheduledNotification(page, FORECAST_TITLE);
 
   await rider.addRide(bike, { distanceM: 15_000 });
@@ -53,7 +53,7 @@ test('the forecast is delivered at its time without a connection', async ({
   rider,
 }) => {
   await importRiddenBike(rider);
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   const forecast = await waitForScheduledNotification(page, FORECAST_TITLE);
 
   await context.setOffline(true);
@@ -69,7 +69,7 @@ test('a reminder’s alert opens the Reminders tab from a cold start', async ({ 
     days: 60,
     lastDoneAt: getPastTimestamp(30),
   });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   const reminder = await waitForScheduledNotification(page, 'Tubeless sealant due: Road Bike');
 
   await launchFromNotification(page, reminder);

@@ -3,6 +3,7 @@ import {
   expectDeliveredTitles,
   getBikeCard,
   getButton,
+  openApp,
   openBike,
   pressButton,
   pressSyncButton,
@@ -47,7 +48,7 @@ test('a wax is logged from the garage in two taps', async ({ page, rider }) => {
   const bike = await rider.api.createBike({
     chain: { presetId: preset.id, distanceSinceApplyM: 275_000 },
   });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
 
   await pressButton(page, /^Log wax/);
   await pressButton(page, 'Save wax');
@@ -59,7 +60,7 @@ test('a wax is logged from the garage in two taps', async ({ page, rider }) => {
 });
 
 test('a bike is added by hand, renamed and deleted', async ({ page, rider }) => {
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await pressButton(page, 'Add a bike by hand');
   await page.getByLabel('Name', { exact: true }).fill('Tandem');
   await page.getByRole('radio', { name: 'Waxed' }).click();

@@ -3,6 +3,7 @@ import {
   getBikeCard,
   getButton,
   getPastTimestamp,
+  openApp,
   openBike,
   pressButton,
   pressSyncButton,
@@ -44,7 +45,7 @@ test('rides from before an import are not added to its initial values', async ({
     });
   }
   await rider.api.createPreset();
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await pressButton(page, 'Import from Strava');
   await page.getByRole('checkbox', { name: 'Road Bike' }).click();
   await page.getByRole('radio', { name: 'Waxed' }).click();
@@ -70,7 +71,7 @@ test('a bike that is linked during import keeps its counter and gains Strava rid
 }) => {
   const bike = await rider.api.createBike({ chain: { distanceSinceApplyM: 100_000 } });
   await strava.addBike(rider.athlete.id, { name: 'Canyon', initialDistanceM: 900_000 });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await pressButton(page, /^Import/);
   await page.getByRole('checkbox', { name: 'Canyon' }).click();
   await pressButton(page, /^Add as/);

@@ -7,16 +7,16 @@ import {
   decodeQrCode,
   expect,
   getButton,
+  openApp,
   openBike,
   openConsentPage,
   pressButton,
   scanQrCode,
-  signIn,
   test,
 } from './support';
 
 async function openShareScreen(page, owner) {
-  await signIn(page, owner.athlete);
+  await openApp(page, owner);
   await openBike(page);
   await pressButton(page, 'Share bike');
   await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
@@ -30,7 +30,7 @@ test('the rendered QR, decoded from a screenshot, joins the bike', async ({
 }) => {
   await rider.api.createBike();
   await openShareScreen(page, rider);
-  await signIn(secondPage, secondRider.athlete);
+  await openApp(secondPage, secondRider);
   await pressButton(secondPage, /Join with their code/);
   await answerCameraPrompt(secondPage, 'accept');
 
@@ -62,7 +62,7 @@ test('the predecessor of a regenerated code matches no bike', async ({
 }) => {
   const bike = await rider.api.createBike();
   await openShareScreen(page, rider);
-  await signIn(secondPage, secondRider.athlete);
+  await openApp(secondPage, secondRider);
 
   await pressButton(page, 'Regenerate');
   await pressButton(page, 'Regenerate code');
@@ -74,7 +74,7 @@ test('the predecessor of a regenerated code matches no bike', async ({
 
 test('the link of a joined bike leads to that bike', async ({ page, rider, secondRider }) => {
   const bike = await createSharedBike(secondRider, [rider]);
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
 
   await page.goto(`/#join/${bike.shareCode}`);
   await pressButton(page, 'Open bike');

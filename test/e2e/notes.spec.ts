@@ -2,15 +2,15 @@ import {
   createSharedBike,
   expect,
   getPendingTag,
+  openApp,
   openBike,
   openTab,
   pressButton,
-  signIn,
   test,
 } from './support';
 
 async function saveNotesOffline(page, rider, text) {
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openBike(page);
   await openTab(page, 'Notes');
   await page.context().setOffline(true);

@@ -9,6 +9,7 @@ import {
   getBikeCard,
   getEntry,
   listDeliveredNotifications,
+  openApp,
   openBike,
   openTab,
   openTimeline,
@@ -72,7 +73,7 @@ test('a cold start shows everything before any request gets a response', async (
   const bike = await createBike(rider);
   await rider.api.logEvent(bike.id, { kind: 'ride', distanceM: 45_000 });
   await rider.api.saveNotes(bike.id, 'Saddle 74 cm');
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await expect(getBikeCard(page)).toBeVisible();
 
   await blockServer(page);
@@ -95,7 +96,7 @@ test('offline writes survive a restart and arrive once, with their own times', a
   rider,
 }) => {
   const { id: bikeId } = await createBike(rider);
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openBike(page);
   await context.setOffline(true);
   const startMs = Date.now();
@@ -128,7 +129,7 @@ test('offline writes survive a restart and arrive once, with their own times', a
 test('a distance whose response is lost is counted once', async ({ page, rider }) => {
   const { id: bikeId } = await createBike(rider);
   await setNotificationPermission(page, 'granted');
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openBike(page);
   const shownCounters = await page.evaluateHandle(() => {
     const counters = new Set<string | undefined>();
@@ -155,7 +156,7 @@ for (const [outcome, disconnect, expectedEventCount] of [
 ] as const) {
   test(`a distance removed offline is not counted when it ${outcome}`, async ({ page, rider }) => {
     const { id: bikeId } = await createBike(rider);
-    await signIn(page, rider.athlete);
+    await openApp(page, rider);
     await openTimeline(page);
     await disconnect(page);
     await addDistance(page, '500');
@@ -181,7 +182,7 @@ test('a revoked helper is told what was dropped, and their other write arrives',
   const sharedBike = await createBike(rider);
   const ownBike = await createBike(helper, 'Commuter');
   await helper.api.joinBike(sharedBike);
-  await signIn(page, helper.athlete);
+  await openApp(page, helper);
   await openBike(page);
   await context.setOffline(true);
   await logWax(page);

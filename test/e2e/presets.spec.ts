@@ -1,11 +1,11 @@
-import { closeSheetWith, expect, openBike, openTab, pressButton, signIn, test } from './support';
+import { closeSheetWith, expect, openApp, openBike, openTab, pressButton, test } from './support';
 
 test('a 200 mi preset stores 321,869 m, also after it is saved untouched in km', async ({
   page,
   rider,
 }) => {
   await rider.api.client.PATCH('/v1/me', { body: { unit: 'mi' } });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openTab(page, 'Presets');
 
   await pressButton(page, 'New preset');
@@ -29,7 +29,7 @@ test('a typed distance of 622 mi states the limit in miles, and 621 mi is stored
 }) => {
   await rider.api.client.PATCH('/v1/me', { body: { unit: 'mi' } });
   const bike = await rider.api.createBike();
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openBike(page);
   await pressButton(page, 'Add distance');
   const sheet = page.getByRole('dialog', { name: 'Add distance' });
@@ -52,9 +52,9 @@ test('changing a preset from 300 to 250 km makes a chain at 240 km due, for its 
   const preset = await rider.api.createPreset({ intervalM: 300_000 });
   const chain = { presetId: preset.id, distanceSinceApplyM: 240_000 };
   await secondRider.api.joinBike(await rider.api.createBike({ chain }));
-  await signIn(secondPage, secondRider.athlete);
+  await openApp(secondPage, secondRider);
   await expect(secondPage.getByText('240 / 300 km')).toBeVisible();
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
 
   await openTab(page, 'Presets');
   await pressButton(page, /^Hot wax/);
@@ -68,7 +68,7 @@ test('changing a preset from 300 to 250 km makes a chain at 240 km due, for its 
 
 test('a product found from the Log sheet becomes the chain’s preset', async ({ page, rider }) => {
   await rider.api.createBike({ chain: { kind: 'oil' } });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await pressButton(page, /^Log oil/);
 
   await pressButton(page, 'Oil: Choose');

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Locator } from '@playwright/test';
 
-import { expect, getButton, openTab, pressButton, signIn, test } from './support';
+import { expect, getButton, openApp, openTab, pressButton, signIn, test } from './support';
 
 /** The browser's stand-in for the share sheet downloads the file. */
 async function readSharedFile(button: Locator) {
@@ -28,7 +28,7 @@ test('acceptance 12: after switching to miles, a 16.09 km counter shows 10.0 mi'
 
 test('Export my data shares the account as JSON', async ({ page, rider }) => {
   await rider.api.createBike({ name: 'Road Bike' });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openTab(page, 'Settings');
 
   const json = await readSharedFile(getButton(page, /^Export my data/));
@@ -42,7 +42,7 @@ test('Export my data shares the account as JSON', async ({ page, rider }) => {
 test('the service history is CSV in which a formula stays text', async ({ page, rider }) => {
   const bike = await rider.api.createBike({ name: 'Road Bike' });
   await rider.api.raiseFlag(bike.id, '=1+1');
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openTab(page, 'Settings');
 
   await pressButton(page, /^Export history/);

@@ -3,6 +3,7 @@ import {
   expect,
   getButton,
   listDeliveredNotifications,
+  openApp,
   openBike,
   openTab,
   pressButton,
@@ -126,7 +127,7 @@ test('a helper’s wax appears on the owner’s open screen without a refresh', 
   const bike = await createSharedBike(rider, [secondRider]);
   await Promise.all([
     page.waitForEvent('console', (message) => message.text() === 'push: connected'),
-    signIn(page, rider.athlete),
+    openApp(page, rider),
   ]);
   await openBike(page);
   await openTab(page, 'Timeline');
@@ -147,7 +148,7 @@ test('two people with the same name stay separate in mutes, the timeline and mem
   await createSharedBike(otherSam, [rider], { name: 'Town Bike' });
   await secondRider.api.logEvent(bike.id, { kind: 'wax', chainId: bike.chains[0].id });
   await otherSam.api.logEvent(bike.id, { kind: 'ride', distanceM: 42_000 });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openTab(page, 'Settings');
   const samRow = page.getByRole('group', { name: 'Sam Okafor, Helps with Road Bike' });
   const otherSamRow = page.getByRole('group', { name: 'Owns Town Bike' });

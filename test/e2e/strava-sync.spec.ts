@@ -4,6 +4,7 @@ import {
   expect,
   getBikeCard,
   getButton,
+  openApp,
   openConsentPage,
   pressSyncButton,
   signIn,
@@ -19,7 +20,7 @@ async function importWaxedBike(rider: Rider, distanceSinceApplyM: number, name =
 
 test('a ride that is deleted on Strava leaves the counter', async ({ page, rider }) => {
   const ride = await rider.addRide(await importWaxedBike(rider, 230_000), { distanceM: 50_000 });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await expect(getBikeCard(page)).toContainText(/Wax due.*280 \/ 300 km/);
 
   await rider.deleteRide(ride);
@@ -30,7 +31,7 @@ test('a ride that is deleted on Strava leaves the counter', async ({ page, rider
 
 test('a cropped ride counts with its new distance', async ({ page, rider }) => {
   const ride = await rider.addRide(await importWaxedBike(rider, 100_000), { distanceM: 120_000 });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await expect(getBikeCard(page)).toContainText('220 / 300 km');
 
   await rider.editRide(ride, { distanceM: 80_000 });
@@ -45,7 +46,7 @@ test('a ride that moves to another bike without a webhook counts there', async (
 }) => {
   const ride = await rider.addRide(await importWaxedBike(rider, 170_000), { distanceM: 30_000 });
   const commuter = await importWaxedBike(rider, 50_000, 'Commuter');
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await expect(getBikeCard(page)).toContainText('200 / 300 km');
 
   await rider.editRide(ride, { gearId: commuter.stravaGearId });
@@ -55,24 +56,24 @@ test('a ride that moves to another bike without a webhook counts there', async (
   await expect(getBikeCard(page, 'Commuter')).toContainText('80 / 300 km');
 });
 
-test('after a 429 the garage says that Strava is busy, and the ride arrives by itself', async ({
-  page,
-  rider,
-  strava,
-}) => {
-  const bike = await importWaxedBike(rider, 100_000);
-  await rider.addRide(bike, { distanceM: 30_000, sendWebhook: false });
-  await signIn(page, rider.athlete);
-  await strava.setFaults({ isRateLimited: true });
-  await pressSyncButton(page);
-  await expect(page.getByText('Strava busy, retrying', { exact: true })).toBeVisible();
+test(
+  'after a 429 the garage says that Strava is busy, and the ride arrives by itself',
+  { tag: '@strava-faults' },
+  async ({ page, rider, strava }) => {
+    const bike = await importWaxedBike(rider, 100_000);
+    await rider.addRide(bike, { distanceM: 30_000, sendWebhook: false });
+    await openApp(page, rider);
+    await strava.setFaults({ isRateLimited: true });
+    await pressSyncButton(page);
+    await expect(page.getByText('Strava busy, retrying', { exact: true })).toBeVisible();
 
-  await strava.setFaults({});
-  await endRateLimitPause();
+    await strava.setFaults({});
+    await endRateLimitPause();
 
-  await expect(getBikeCard(page)).toContainText('130 / 300 km');
-  await expect(page.getByText('Strava busy, retrying')).toBeHidden();
-});
+    await expect(getBikeCard(page)).toContainText('130 / 300 km');
+    await expect(page.getByText('Strava busy, retrying')).toBeHidden();
+  },
+);
 
 test('a private ride counts once its permission is given', async ({ page, rider }) => {
   const bike = await importWaxedBike(rider, 100_000);
@@ -100,7 +101,7 @@ test('import lists the bikes once the profile permission is given', async ({ pag
 
 test('Reconnect counts the rides since access was withdrawn', async ({ page, rider, strava }) => {
   const bike = await importWaxedBike(rider, 100_000);
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await strava.withdrawAccess(rider.athlete.id);
   await rider.addRide(bike, { distanceM: 30_000 });
   await pressSyncButton(page);

@@ -6,6 +6,7 @@ import {
   getButton,
   getEntry,
   getPastTimestamp,
+  openApp,
   openBike,
   openTab,
   openTimeline,
@@ -63,7 +64,7 @@ test('a backdated wax keeps the later rides and shows the odometer of its day', 
   await rider.addRide(bike, { distanceM: 100_000, startAt: getPastTimestamp(4) });
   await rider.addRide(bike, { distanceM: 60_000, startAt: getPastTimestamp(2) });
   await rider.addRide(bike, { distanceM: 40_000, startAt: getPastTimestamp(1) });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
 
   await pressButton(page, /^Log wax/);
   await pickDate(page, 'When', getPastTimestamp(3));
@@ -83,7 +84,7 @@ test('a wax is removed after the later one that the app names, and leaves 315 km
   await rider.api.logEvent(bike.id, { ...wax, at: getPastTimestamp(3) });
   await rider.addRide(bike, { distanceM: 40_000, startAt: getPastTimestamp(2) });
   await rider.api.logEvent(bike.id, { ...wax, at: getPastTimestamp(1, 18, 20) });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openTimeline(page);
   const waxEntries = getEntry(page, 'Waxed Chain A');
 
@@ -109,7 +110,7 @@ test('scrolling loads older pages, and only the rows near the screen are mounted
   for (let distanceKm = 1; distanceKm <= 110; distanceKm += 1) {
     await rider.api.logEvent(bike.id, { kind: 'ride', distanceM: distanceKm * 1000 });
   }
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openTimeline(page);
 
   await scrollUntilVisible(getEntry(page, 'Rode 1 km'));

@@ -1,17 +1,17 @@
 import {
   checkScreen,
   expect,
+  openApp,
   openTab,
   pressButton,
   setNotificationPermission,
-  signIn,
   test,
 } from '../support';
 
 test('notification permission', async ({ page, rider }) => {
   await rider.api.createBike();
   await setNotificationPermission(page, 'requestable');
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await expect(page.getByRole('alertdialog', { name: 'Get warned in time' })).toBeVisible();
   await checkScreen(page, 'alerts-permission');
 

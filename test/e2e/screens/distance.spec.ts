@@ -1,8 +1,8 @@
-import { checkScreen, expect, openBike, pressButton, signIn, test } from '../support';
+import { checkScreen, expect, openApp, openBike, pressButton, test } from '../support';
 
 test('distance sheet', async ({ page, rider }) => {
   await rider.api.createBike({ name: 'Road Bike' });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openBike(page);
   await pressButton(page, 'Add distance');
   const distanceField = page.getByLabel('Distance', { exact: true });

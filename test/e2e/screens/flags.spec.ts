@@ -3,9 +3,9 @@ import {
   createSharedBike,
   expect,
   getButton,
+  openApp,
   openBike,
   pressButton,
-  signIn,
   test,
 } from '../support';
 
@@ -17,7 +17,7 @@ test('flag sheet and open flags', async ({ page, rider, secondRider }) => {
   for (const text of ['Bell is loose', 'Bar tape is torn', LONG_TEXT]) {
     await secondRider.api.raiseFlag(bike.id, text);
   }
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openBike(page, 'Town Bike');
   await pressButton(page, 'Flag a problem');
   const field = page.getByLabel('What’s wrong?');

@@ -6,6 +6,7 @@ import {
   getPastTimestamp,
   LONG_BIKE_NAME,
   LONG_BIKE_NICKNAME,
+  openApp,
   openBike,
   pressButton,
   pressSyncButton,
@@ -38,7 +39,7 @@ test('garage with own and shared bikes', async ({ page, rider, secondRider }) =>
   await secondRider.api.raiseFlag(gravelBike.id, 'Front tire loses air');
   await rider.api.joinBike(gravelBike);
   await rider.api.setNickname('bike', gravelBike.id, 'Red one');
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await expect(getBikeCard(page)).toBeVisible();
   await checkScreen(page, 'garage');
 
@@ -61,7 +62,7 @@ test('garage with long names, no preset and no chain', async ({ page, rider }) =
   await rider.api.setNickname('bike', longBike.id, LONG_BIKE_NICKNAME);
   const bareBike = await rider.api.createBike({ name: 'Winter Bike', odometerM: 912_000 });
   await rider.api.logEvent(bareBike.id, { kind: 'shelve', chainId: bareBike.chains[0]?.id });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await expect(page.getByText('No chain fitted')).toBeVisible();
   await checkScreen(page, 'garage-long-names');
 
@@ -73,7 +74,7 @@ test('garage with many bikes', async ({ page, rider, secondRider }) => {
   for (const name of ['Racer', 'Gravel', 'Tourer', 'Tandem', 'Cargo', 'Folder', 'Hardtail']) {
     await rider.api.joinBike(await secondRider.api.createBike({ name }));
   }
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await expect(page.getByText('Shared with me')).toBeVisible();
   await checkScreen(page, 'garage-many-bikes');
 
@@ -99,7 +100,7 @@ test('garage with Strava notices', async ({ page, rider, strava }) => {
 });
 
 test('empty garage and Add bike', async ({ page, rider }) => {
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await expect(page.getByText('No bikes yet')).toBeVisible();
   await checkScreen(page, 'garage-empty');
 
@@ -117,7 +118,7 @@ test('bike menu and its sheets', async ({ page, rider, strava }) => {
   await rider.api.createBike({ name: 'Town Bike', odometerM: 1_930_000 });
   await rider.importBike({ odometerM: 8_412_000 });
   await strava.addBike(rider.athlete.id, { name: 'Commuter', initialDistanceM: 3_067_000 });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openBike(page, 'Town Bike');
   const menuButton = getButton(page, 'Bike options');
   await menuButton.click();

@@ -4,17 +4,18 @@ import {
   expect,
   getButton,
   LONG_BIKE_NAME,
+  openApp,
   pressButton,
   signIn,
   test,
 } from '../support';
 
-test('import form', async ({ page, rider, strava }) => {
+test('import form', { tag: '@strava-faults' }, async ({ page, rider, strava }) => {
   await rider.api.createPreset();
   await strava.addBike(rider.athlete.id, { name: 'Road Bike', initialDistanceM: 8_412_000 });
   await strava.addBike(rider.athlete.id, { name: 'Commuter', initialDistanceM: 3_067_000 });
   await rider.importBike({ name: 'Hardtail', odometerM: 912_000 });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await pressButton(page, /^Import/);
   await page.getByRole('checkbox', { name: 'Road Bike' }).click();
   await page.getByRole('radio', { name: 'Waxed' }).click();
@@ -34,7 +35,7 @@ test('import form', async ({ page, rider, strava }) => {
 test('import form with a link target', async ({ page, rider, strava }) => {
   await rider.api.createBike({ name: 'Town Bike', odometerM: 1_930_000 });
   await strava.addBike(rider.athlete.id, { name: LONG_BIKE_NAME, initialDistanceM: 123_456_000 });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await pressButton(page, /^Import/);
   await page.getByRole('checkbox', { name: LONG_BIKE_NAME }).click();
   await pressButton(page, /^Add as/);
@@ -45,8 +46,8 @@ test('import form with a link target', async ({ page, rider, strava }) => {
   await checkScreen(page, 'import-link');
 });
 
-test('import without a list', async ({ page, rider, strava }) => {
-  await signIn(page, rider.athlete);
+test('import without a list', { tag: '@strava-faults' }, async ({ page, rider, strava }) => {
+  await openApp(page, rider);
   await strava.setFaults({ isRateLimited: true });
   await pressButton(page, 'Import from Strava');
   await expect(page.getByText('Strava is busy')).toBeVisible();

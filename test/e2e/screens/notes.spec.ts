@@ -3,10 +3,10 @@ import {
   createSharedBike,
   expect,
   getPendingTag,
+  openApp,
   openBike,
   openTab,
   pressButton,
-  signIn,
   test,
 } from '../support';
 
@@ -15,7 +15,7 @@ const HELPER_NOTES = `${NOTES}\n\nSeatpost clamp is 5 Nm, no more.\nSpare hanger
 
 test('notes tab', async ({ page, rider, secondRider }) => {
   const bike = await createSharedBike(rider, [secondRider], { odometerM: 8_412_000 });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openBike(page);
   await openTab(page, 'Notes');
   const field = page.getByLabel('Bike notes');

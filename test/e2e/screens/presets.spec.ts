@@ -4,6 +4,7 @@ import {
   getButton,
   LONG_BIKE_NAME,
   LONG_BIKE_NICKNAME,
+  openApp,
   openTab,
   pressButton,
   signIn,
@@ -43,7 +44,7 @@ test('presets', async ({ page, rider: { api, athlete } }) => {
 });
 
 test('catalogue', async ({ page, context, rider }) => {
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openTab(page, 'Presets');
   await checkScreen(page, 'presets-empty');
 
@@ -72,7 +73,7 @@ test('catalogue', async ({ page, context, rider }) => {
 
 test('catalogue that has not loaded', async ({ page, rider }) => {
   await page.route('**/v1/catalog', (route) => route.abort());
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openTab(page, 'Presets');
   await pressButton(page, /^Search the catalogue/);
   await expect(page.getByText('Couldn’t load the catalogue')).toBeVisible();
@@ -81,7 +82,7 @@ test('catalogue that has not loaded', async ({ page, rider }) => {
 
 test('preset picker', async ({ page, rider }) => {
   await rider.api.createBike();
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await pressButton(page, /^Log wax/);
   await pressButton(page, 'Wax: Choose');
   await expect(getButton(page, /^Hot wax/)).toBeVisible();

@@ -2,6 +2,7 @@ import {
   checkScreen,
   expect,
   getButton,
+  openApp,
   openTab,
   pressButton,
   setNotificationPermission,
@@ -41,29 +42,29 @@ test('settings', async ({ page, context, rider, secondRider }) => {
   await checkScreen(page, 'sign-in-after-deletion');
 });
 
-test('settings with a long name, a rate limit and alerts off', async ({
-  page,
-  createRider,
-  strava,
-}) => {
-  const rider = await createRider({
-    firstName: 'Maximiliana Wilhelmina Alexandra',
-    lastName: 'Featherstonehaugh-Cholmonde',
-  });
-  await rider.importBike();
-  await strava.setFaults({ isRateLimited: true });
-  await rider.api.syncStrava();
-  await setNotificationPermission(page, 'denied');
-  await signIn(page, rider.athlete);
-  await openTab(page, 'Settings');
-  await checkScreen(page, 'settings-notices');
-});
+test(
+  'settings with a long name, a rate limit and alerts off',
+  { tag: '@strava-faults' },
+  async ({ page, createRider, strava }) => {
+    const rider = await createRider({
+      firstName: 'Maximiliana Wilhelmina Alexandra',
+      lastName: 'Featherstonehaugh-Cholmonde',
+    });
+    await rider.importBike();
+    await strava.setFaults({ isRateLimited: true });
+    await rider.api.syncStrava();
+    await setNotificationPermission(page, 'denied');
+    await openApp(page, rider);
+    await openTab(page, 'Settings');
+    await checkScreen(page, 'settings-notices');
+  },
+);
 
 test('crash screen', async ({ page, pageErrors, rider }) => {
   await page.route('**/v1/catalog', async (route) =>
     route.fulfill({ response: await route.fetch(), json: { products: [null] } }),
   );
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openTab(page, 'Presets');
   await pressButton(page, /^Search the catalogue/);
   await expect(getButton(page, 'Restart')).toBeVisible();

@@ -6,17 +6,17 @@ import {
   getButton,
   LONG_BIKE_NAME,
   LONG_BIKE_NICKNAME,
+  openApp,
   openBike,
   openTab,
   pressButton,
   scanQrCode,
-  signIn,
   test,
 } from '../support';
 
 test('share screen', async ({ page, rider, secondRider, createRider }) => {
   const bike = await rider.importBike();
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openBike(page);
   await pressButton(page, 'Share bike');
   await expect(page.getByText(/^Nobody else yet/)).toBeVisible();
@@ -41,7 +41,7 @@ test('share screen', async ({ page, rider, secondRider, createRider }) => {
 test('join screen with the camera', async ({ page, rider, secondRider }) => {
   const bike = await secondRider.api.createBike({ name: 'Gravel Bike' });
   const longBike = await secondRider.api.createBike({ name: LONG_BIKE_NAME });
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await pressButton(page, /Join with their code/);
   await checkScreen(page, 'join-camera-not-asked');
 
@@ -62,7 +62,7 @@ test('join screen with the camera', async ({ page, rider, secondRider }) => {
 
 test('join screen without the camera', async ({ page, rider }) => {
   const bike = await rider.api.createBike();
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await pressButton(page, /^Join/);
   await answerCameraPrompt(page, 'dismiss');
   await page.getByLabel('Share code').fill('AAAAAA');
@@ -89,7 +89,7 @@ test('people, nicknames and leaving', async ({ page, rider, secondRider, createR
   });
   await rider.api.setNickname('bike', longBike.id, LONG_BIKE_NICKNAME);
   await rider.api.setNickname('user', longBike.ownerId, 'Shop');
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openTab(page, 'Settings');
   await page.getByRole('switch', { name: 'Mute Shop (Jo Lindqvist)' }).click();
   await expect(page.getByText('Muted', { exact: true })).toBeVisible();

@@ -7,11 +7,11 @@ import {
   getButton,
   getEntry,
   getPastTimestamp,
+  openApp,
   openTimeline,
   pressButton,
   requestRemoval,
   scrollUntilVisible,
-  signIn,
   swipeEntry,
   test,
   type Rider,
@@ -61,7 +61,7 @@ test('timeline entries: synced, swiped and pending', async ({
   secondRider,
 }) => {
   await createHistory(rider, secondRider);
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openTimeline(page);
   await checkScreen(page, 'timeline');
 
@@ -84,7 +84,7 @@ test('timeline entries: synced, swiped and pending', async ({
 
 test('timeline entry sheet and removal dialogs', async ({ page, rider, secondRider }) => {
   await createHistory(rider, secondRider);
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openTimeline(page);
 
   await getEntry(page, 'Waxed Chain A').first().click();
@@ -110,7 +110,7 @@ test('empty timeline, long names and a refused write', async ({
     chain: { label: 'Shimano Dura-Ace twelve speed race day chain, gold edition 2' },
   });
   const chainId = bike.chains[0].id;
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openTimeline(page);
   await checkScreen(page, 'timeline-empty');
 
@@ -148,7 +148,7 @@ test('older entries: loading, failed and offline', async ({ page, context, rider
     await rider.api.logEvent(bike.id, { kind: 'ride', distanceM: ageDays * 1000, at });
   }
   const pageRequest = new Promise<Route>((resolve) => page.route('**/events?before=*', resolve));
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openTimeline(page);
 
   await scrollUntilVisible(page.getByRole('progressbar', { name: 'Loading' }));

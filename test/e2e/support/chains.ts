@@ -3,10 +3,10 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { closeSheetWith, pressButton } from './controls';
 import { openBike } from './garage';
 import type { Rider } from './rider';
-import { signIn } from './sign-in';
+import { openApp } from './sign-in';
 
 export async function openChainsTab(page: Page, rider: Rider, bikeName?: string): Promise<void> {
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openBike(page, bikeName);
   await expect(page.getByRole('heading', { name: 'On the shelf' })).toBeVisible();
 }

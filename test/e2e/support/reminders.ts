@@ -3,11 +3,11 @@ import type { Locator, Page } from '@playwright/test';
 import { openTab } from './controls';
 import { openBike } from './garage';
 import type { Rider } from './rider';
-import { signIn } from './sign-in';
+import { openApp } from './sign-in';
 
 /** Signs in and opens the Reminders tab of "Road Bike". */
 export async function openReminders(page: Page, rider: Rider): Promise<void> {
-  await signIn(page, rider.athlete);
+  await openApp(page, rider);
   await openBike(page);
   await openTab(page, 'Reminders');
 }

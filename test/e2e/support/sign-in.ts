@@ -3,6 +3,19 @@ import { expect, type Page } from '@playwright/test';
 import type { Athlete } from '../../../dev/fake-strava/state';
 
 import { getButton } from './controls';
+import { environment } from './fixtures';
+import type { Rider } from './rider';
+
+/** Opens the app with the rider's session already stored, which is faster than `signIn`. */
+export async function openApp(page: Page, rider: Rider): Promise<void> {
+  const session = { name: 'session', value: JSON.stringify(rider.api.credentials) };
+  await page.context().setStorageState({
+    cookies: [],
+    origins: [{ origin: environment.appUrl, localStorage: [session] }],
+  });
+  await page.goto('/');
+  await expect(page.getByRole('tab', { name: 'Garage' })).toBeVisible();
+}
 
 /** Opens the app and signs in through its Sign-in screen and the consent page. */
 export async function signIn(
