@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildBike } from '@test/factories';
 import { createErrorResponse } from '@test/InMemoryServer';
-import { enterText, pressControl, renderApp, setConnected } from '@test/renderApp';
+import { advanceTime, enterText, pressControl, renderApp, setConnected } from '@test/renderApp';
 
 async function openAddBike() {
   const { server, services } = await renderApp();
@@ -12,7 +12,7 @@ async function openAddBike() {
   server.handlers['POST /v1/bikes'] = createBike;
   await pressControl('Add a bike by hand');
   const listSentBikes = () => server.listRequestBodies('POST /v1/bikes');
-  return { services, createBike, listSentBikes };
+  return { server, services, createBike, listSentBikes };
 }
 
 async function fillRequiredFields() {
@@ -142,4 +142,25 @@ test('discarding returns to the garage', async () => {
   await pressControl('Discard');
 
   expect(screen.getByText('No bikes yet')).toBeOnTheScreen();
+});
+
+test('a preset that is saved after its picker was closed keeps the distance typed since', async () => {
+  const { server } = await openAddBike();
+  const savePreset = server.handlers['PUT /v1/presets/{id}'];
+  server.handlers['PUT /v1/presets/{id}'] = (request) =>
+    new Promise((resolve) => setTimeout(() => resolve(savePreset(request)), 10_000));
+  await fillRequiredFields();
+  await pressControl(/^Wax:/);
+  await pressControl(/Make your own/);
+  await userEvent.paste(screen.getAllByLabelText('Name').at(-1), 'Candle wax');
+  await enterText('Reapply every', '150');
+  await pressControl('Save preset');
+  await pressControl('Cancel');
+  await pressControl('Discard');
+  await pressControl('Close');
+
+  await enterText('Since last wax', '120');
+  await advanceTime(10_000);
+
+  expect(screen.getByLabelText('Since last wax')).toHaveDisplayValue('120');
 });

@@ -51,7 +51,9 @@ export function PresetPickerSheet({
   );
 
   function selectPreset(preset: Preset) {
-    sheetRef.current?.close();
+    // A new preset can finish saving after the picker was dismissed and the form was edited.
+    if (!sheetRef.current) return;
+    sheetRef.current.close();
     onSelect(preset);
   }
 
