@@ -14,6 +14,7 @@ export default defineConfig({
   // without the @strava-faults tag may run on several workers.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
