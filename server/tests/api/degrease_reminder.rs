@@ -197,3 +197,34 @@ async fn entered_distance_cannot_replace_logged_degrease(pool: PgPool) {
 
     assert_error(&response, 409, "later_event_exists");
 }
+
+#[sqlx::test]
+async fn date_entered_after_logged_degrease_keeps_initial_values(pool: PgPool) {
+    let owner = TestApp::new(pool).create_user("Alex").await;
+    let (bike, reminder_id) = create_oiled_bike(&owner).await;
+    let expected_reminder = owner.sync_reminder(bike, reminder_id).await;
+    let degrease_id = owner.log_event(bike, json!({ "kind": "degrease" })).await;
+    let fields = json!({ "type": "degrease", "distanceM": 500_000, "lastDoneAt": Utc::now() });
+    read_success(owner.put_reminder(bike, reminder_id, fields).await);
+
+    let payload = read_success(owner.remove_event(bike, degrease_id).await);
+
+    assert_eq!(payload["reminders"][0], expected_reminder);
+}
+
+#[sqlx::test]
+async fn entered_distance_replaces_correction_for_removed_ride(pool: PgPool) {
+    let owner = TestApp::new(pool).create_user("Alex").await;
+    let (bike, reminder_id) = create_oiled_bike(&owner).await;
+    let put_distance = |distance_m: i64| {
+        let fields = json!({ "type": "degrease", "distanceSinceDoneM": distance_m });
+        owner.put_reminder(bike, reminder_id, fields)
+    };
+    let ride_id = owner.log_ride(bike, 500_000, Utc::now()).await;
+    read_success(put_distance(50_000).await);
+    read_success(owner.remove_event(bike, ride_id).await);
+
+    let payload = read_success(put_distance(80_000).await);
+
+    assert_eq!(payload["reminders"][0]["distanceSinceDoneM"], 80_000);
+}

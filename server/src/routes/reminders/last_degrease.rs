@@ -8,7 +8,7 @@ use uuid::Uuid;
 use super::last_done::{LastDone, is_same_date, require_no_later_check};
 use crate::{
     db::recompute::load_bike_records,
-    domain::counters::{ChainCounters, Counters, compute_counters},
+    domain::counters::{BikeRecords, ChainCounters, Counters, compute_counters},
     http::error::{ApiError, ApiResult, ErrorCode},
 };
 
@@ -27,21 +27,24 @@ pub async fn store_last_degrease(
     Ok(())
 }
 
-/// A paused reminder has no chain, so its `done_at` is ignored.
+/// Ignores `done_at` while the reminder is paused, and once the chain has a logged degrease.
 async fn store_degrease_date(
     connection: &mut PgConnection,
     bike_id: Uuid,
     reminder_id: Uuid,
     done_at: DateTime<Utc>,
 ) -> ApiResult<()> {
-    let counters = load_counters(connection, bike_id).await?;
+    let records = load_bike_records(connection, bike_id).await?;
+    let counters = compute_counters(&records, Utc::now());
     if is_same_date(done_at, counters.reminders[&reminder_id].last_done_at) {
         return Ok(());
     }
     let Some((chain_id, chain)) = find_fitted_oiled_chain(&counters) else {
         return Ok(());
     };
-    require_no_later_check(done_at, chain.last_degreased_at)?;
+    if chain.last_degreased_at.is_some() {
+        return require_no_later_check(done_at, chain.last_degreased_at);
+    }
     // The initial distance was ridden before the chain was added, so a later degrease resets it.
     sqlx::query!(
         "
@@ -65,9 +68,9 @@ async fn store_degrease_distance(
     reminder_id: Uuid,
     since_done_m: i64,
 ) -> ApiResult<()> {
-    let counters = load_counters(connection, bike_id).await?;
-    let correction_m = since_done_m - counters.reminders[&reminder_id].distance_since_done_m;
-    if correction_m == 0 {
+    let records = load_bike_records(connection, bike_id).await?;
+    let counters = compute_counters(&records, Utc::now());
+    if since_done_m == counters.reminders[&reminder_id].distance_since_done_m {
         return Ok(());
     }
     let (chain_id, chain) = find_fitted_oiled_chain(&counters).ok_or_else(|| {
@@ -85,22 +88,21 @@ async fn store_degrease_distance(
         ));
     }
     sqlx::query!(
-        "
-        update chains
-        set initial_distance_since_degrease_m = initial_distance_since_degrease_m + $2
-        where id = $1
-        ",
+        "update chains set initial_distance_since_degrease_m = $2 where id = $1",
         chain_id,
-        correction_m,
+        since_done_m - compute_ridden_distance(records, chain_id),
     )
     .execute(connection)
     .await?;
     Ok(())
 }
 
-async fn load_counters(connection: &mut PgConnection, bike_id: Uuid) -> sqlx::Result<Counters> {
-    let records = load_bike_records(connection, bike_id).await?;
-    Ok(compute_counters(&records, Utc::now()))
+/// The part of the chain's degrease counter that comes from rides.
+fn compute_ridden_distance(mut records: BikeRecords, chain_id: &Uuid) -> i64 {
+    for chain in &mut records.chains {
+        chain.initial_distance_since_degrease_m = 0;
+    }
+    compute_counters(&records, Utc::now()).chains[chain_id].distance_since_degrease_m
 }
 
 fn find_fitted_oiled_chain(counters: &Counters) -> Option<(&Uuid, &ChainCounters)> {
