@@ -1,5 +1,8 @@
 //! The job queue. An athlete has at most one job of each kind, or one for each activity, and a
 //! lease on the athlete's connection makes them run one at a time across all server processes.
+//!
+//! Each insert selects its connection `for key share`, so it waits for an account deletion in
+//! progress and then inserts nothing, instead of violating the foreign key.
 
 use chrono::TimeDelta;
 use sqlx::{PgConnection, PgPool};
@@ -58,6 +61,7 @@ pub async fn queue_listings(
         select user_id, 'listing', $2, $3 from syncable_athletes
         where user_id = any($1)
         order by user_id
+        for key share
         on conflict (user_id, kind, activity_id) do update
         set request_count = strava_jobs.request_count + 1, is_poll = false,
             is_full_history = strava_jobs.is_full_history or excluded.is_full_history,
@@ -112,7 +116,9 @@ pub async fn queue_activity(pool: &PgPool, athlete_id: i64, activity_id: i64) ->
     }
     sqlx::query!(
         "
-        insert into strava_jobs (user_id, kind, activity_id) values ($1, 'activity', $2)
+        insert into strava_jobs (user_id, kind, activity_id)
+        select user_id, 'activity', $2 from strava_connections where user_id = $1
+        for key share
         on conflict (user_id, kind, activity_id) do update
         set request_count = strava_jobs.request_count + 1, run_at = least(strava_jobs.run_at, now())
         ",
@@ -131,6 +137,7 @@ pub async fn queue_access_check(pool: &PgPool, athlete_id: i64) -> sqlx::Result<
         select user_id, 'access_check'
         from strava_connections join users on users.id = user_id
         where strava_athlete_id = $1 and disconnected_at is null
+        for key share of strava_connections
         on conflict (user_id, kind, activity_id) do update
         set request_count = strava_jobs.request_count + 1
         ",

@@ -1,4 +1,4 @@
-use chrono::Utc;
+use chrono::{TimeDelta, Utc};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
@@ -8,12 +8,14 @@ use super::{browser::Browser, wait_for_revoked_token};
 use crate::{
     strava::support::{
         ATHLETE_ID, OVERLAP_DELAY, REVOKE_PATH, ROAD_GEAR_ID, StravaApp, TOKEN_PATH,
-        UNBOUNDED_DELAY, start_with_rider,
+        UNBOUNDED_DELAY, WEBHOOK_SECRET, start_with_bike, start_with_rider,
     },
     support::{
         TestApp, TestBike, TestUser, assert_error, get_time_days_ago, read_success, wait_until,
     },
 };
+
+const OWNER_DELETION: &str = "delete from users where display_name = 'Mira Holt'";
 
 async fn delete_account(user: &TestUser) {
     user.delete("/v1/me").await.assert_status_no_content();
@@ -224,4 +226,36 @@ async fn unreadable_tokens_do_not_block_deletion(pool: PgPool) {
         .await;
 
     user.delete("/v1/me").await.assert_status_no_content();
+}
+
+#[sqlx::test]
+async fn helper_sync_waiting_behind_owner_deletion_succeeds(pool: PgPool) {
+    let (app, _, bike) = start_with_bike(pool).await;
+    let helper = app.api.create_helper(bike, "Sam").await;
+    // Makes the sync queue a listing for the owner.
+    app.advance_time(TimeDelta::days(1)).await;
+    let request = helper.post("/v1/sync", json!({}));
+
+    let response = app
+        .api
+        .send_during_transaction(OWNER_DELETION, request)
+        .await;
+
+    assert_eq!(read_success(response)["bikeIds"], json!([]));
+}
+
+#[sqlx::test]
+async fn webhook_event_waiting_behind_deletion_is_accepted(pool: PgPool) {
+    for object_type in ["activity", "athlete"] {
+        let (app, rider, _) = start_with_bike(pool.clone()).await;
+        let request =
+            rider.post_webhook_event(WEBHOOK_SECRET, json!({ "object_type": object_type }));
+
+        let response = app
+            .api
+            .send_during_transaction(OWNER_DELETION, request)
+            .await;
+
+        response.assert_status_ok();
+    }
 }
