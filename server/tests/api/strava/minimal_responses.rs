@@ -1,4 +1,4 @@
-//! A Strava that omits every optional field and header. `upload_activity` omits them by default.
+//! A Strava that omits every optional field and header.
 
 use chrono::Utc;
 use quietlink_server::strava::tokens::load_tokens;
@@ -28,6 +28,19 @@ async fn sign_in_and_import_need_only_tokens_ids_and_distance(pool: PgPool) {
     assert_eq!(bike_list["bikes"][0]["name"], "Bike");
     assert_eq!(rider.get_odometer(bike).await, 500_000);
     assert_eq!(app.strava.count_requests(TOKEN_PATH).await, 1);
+}
+
+#[sqlx::test]
+async fn ride_needs_only_ids_distance_and_start_date(pool: PgPool) {
+    let (_app, rider, bike) = start_with_bike(pool).await;
+    let activity = json!({
+        "id": 1, "gear_id": ROAD_GEAR_ID, "distance": 40_000, "start_date": get_time_days_ago(2),
+    });
+    rider.update_athlete(|athlete| athlete.activities.insert(1, activity));
+
+    rider.sync_strava().await;
+
+    assert_eq!(rider.get_chain_distance(bike).await, 40_000);
 }
 
 #[sqlx::test]

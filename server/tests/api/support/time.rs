@@ -2,12 +2,14 @@ use std::time::Duration;
 
 use chrono::{DateTime, SubsecRound, TimeDelta, Utc};
 
-const WAIT_TIMEOUT: Duration = Duration::from_secs(20);
+/// Longer than a Strava job's lease, which must expire before an interrupted job runs again.
+const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
+const POLL_INTERVAL: Duration = Duration::from_millis(5);
 
 pub async fn wait_until(condition: impl AsyncFn() -> bool) {
     let poll = async {
         while !condition().await {
-            tokio::task::yield_now().await;
+            tokio::time::sleep(POLL_INTERVAL).await;
         }
     };
     tokio::time::timeout(WAIT_TIMEOUT, poll)

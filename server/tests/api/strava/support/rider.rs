@@ -29,22 +29,19 @@ impl Rider {
         self.app.strava.update_athlete(self.athlete_id, update)
     }
 
-    /// Uploads a ride on the road bike and returns its activity id. Its local time is fixed, or
-    /// a `start_at` that happens to be 00:00:01 would count as a hidden start time.
+    /// Uploads a ride on the road bike and returns its activity id.
     pub fn upload_ride(&self, distance_m: i64, start_at: DateTime<Utc>) -> i64 {
-        self.upload_activity(json!({
-            "distance": distance_m, "start_date": start_at,
-            "start_date_local": start_at.format("%FT12:00:00Z").to_string(),
-        }))
+        self.upload_activity(json!({ "distance": distance_m, "start_date": start_at }))
     }
 
-    /// `fields` are merged over a 10 km ride on the road bike that starts now.
+    /// `fields` are merged over a 10 km ride on the road bike that starts now. Its local time is
+    /// fixed, or a start that happens to be at 00:00:01 would count as a hidden start time.
     pub fn upload_activity(&self, fields: Value) -> i64 {
         self.update_athlete(|athlete| {
             let next_id = athlete.activities.keys().max().unwrap_or(&21_000_000_000) + 1;
             let defaults = json!({
                 "id": next_id, "distance": 10_000.0, "start_date": Utc::now(),
-                "gear_id": ROAD_GEAR_ID,
+                "start_date_local": "2027-01-06T12:00:00Z", "gear_id": ROAD_GEAR_ID,
             });
             let activity = merge_fields(defaults, fields);
             let id = activity["id"].as_i64().unwrap();
