@@ -1,5 +1,4 @@
 import type {
-  GearChanges,
   NewAthlete,
   NewGear,
   NewRide,
@@ -7,15 +6,11 @@ import type {
   RideChanges,
   WebhookOption,
 } from './control-schemas';
-import type { Athlete, Faults, Gear, Ride, StravaState, WebhookEvent } from './state';
+import type { Athlete, Faults, Gear, Ride, WebhookEvent } from './state';
 
 /** Calls the fake Strava's control API. A call returns once its webhook event is delivered. */
 export class StravaControlClient {
   constructor(private readonly stravaUrl: string) {}
-
-  getState(): Promise<StravaState> {
-    return this.sendRequest('GET', '/state');
-  }
 
   createAthlete(athlete: NewAthlete): Promise<Athlete> {
     return this.sendRequest('POST', '/athletes', athlete);
@@ -27,10 +22,6 @@ export class StravaControlClient {
 
   addBike(athleteId: string, bike: NewGear): Promise<Gear> {
     return this.sendRequest('POST', `/athletes/${athleteId}/bikes`, bike);
-  }
-
-  editBike(athleteId: string, gearId: string, changes: GearChanges): Promise<Gear> {
-    return this.sendRequest('PATCH', `/athletes/${athleteId}/bikes/${gearId}`, changes);
   }
 
   addRide(athleteId: string, ride: NewRide): Promise<Ride> {
@@ -54,10 +45,6 @@ export class StravaControlClient {
   /** Sends an event without changing any data, as a forged or late event would. */
   sendWebhookEvent(event: NewWebhookEvent): Promise<WebhookEvent> {
     return this.sendRequest('POST', '/webhook-events', event);
-  }
-
-  repeatWebhookEvent(): Promise<WebhookEvent> {
-    return this.sendRequest('POST', '/webhook-events/repeat');
   }
 
   private async sendRequest<Result>(method: string, path: string, body?: object): Promise<Result> {

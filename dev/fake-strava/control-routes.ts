@@ -32,8 +32,6 @@ export function createControlRoutes(state: StravaState): Hono {
   const routes = new Hono();
   const getAthlete = (id: string) => findById(state.athletes, id, 'athleteNotFound');
 
-  routes.get('/state', (context) => context.json(state));
-
   routes.post('/athletes', async (context) => {
     const { id, bikes, ...profile } = await parseBody(context, newAthleteSchema);
     requireUnusedId(state.athletes, id);

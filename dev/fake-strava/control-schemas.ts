@@ -68,7 +68,6 @@ export const faultsSchema = z
 
 export type NewAthlete = z.input<typeof newAthleteSchema>;
 export type NewGear = z.input<typeof newBikeSchema>;
-export type GearChanges = z.input<typeof bikeChangesSchema>;
 export type NewRide = z.input<typeof newRideSchema>;
 export type RideChanges = z.input<typeof rideChangesSchema>;
 export type WebhookOption = z.input<typeof webhookOptionSchema>;

@@ -7,6 +7,7 @@ import { stringify } from 'lossless-json';
 import { getGearDistanceM, type Athlete, type Gear, type Ride } from './state';
 
 const SPEED_M_PER_SECOND = 7;
+const HIDDEN_START_TIME = 'T00:00:01Z';
 const DEPRECATED_TYPES: Record<string, string> = {
   MountainBikeRide: 'Ride',
   GravelRide: 'Ride',
@@ -67,14 +68,20 @@ export function toDetailedGear(athlete: Athlete, gear: Gear) {
   };
 }
 
-/** Strava reports a hidden start time as one second past midnight, in both fields. */
+/**
+ * Strava reports a hidden start time as one second past midnight, in both fields. A visible start
+ * at that second gets a local time one second earlier, so that it is never read as hidden.
+ */
 export function toStartDates(ride: Ride) {
   const localStart = formatDateTime(addSeconds(ride.startAt, ride.utcOffsetSeconds));
   if (ride.isStartTimeHidden) {
-    const hiddenStart = localStart.replace(/T.*/, 'T00:00:01Z');
+    const hiddenStart = localStart.replace(/T.*/, HIDDEN_START_TIME);
     return { start_date: hiddenStart, start_date_local: hiddenStart };
   }
-  return { start_date: formatDateTime(new Date(ride.startAt)), start_date_local: localStart };
+  return {
+    start_date: formatDateTime(new Date(ride.startAt)),
+    start_date_local: localStart.replace(HIDDEN_START_TIME, 'T00:00:00Z'),
+  };
 }
 
 export function toSummaryActivity(athlete: Athlete, ride: Ride) {

@@ -159,6 +159,17 @@ describe('API', () => {
     expect(await response.text()).toContain('"id":9007199254740993,');
   });
 
+  test('a visible start at one second past midnight is not reported as hidden', async () => {
+    await addRide({ id: '1', startAt: '2024-05-01T00:00:01Z' });
+
+    const response = await fetchApi('/activities/1', await connectAthlete());
+
+    expect(await response.json()).toMatchObject({
+      start_date: '2024-05-01T00:00:01Z',
+      start_date_local: '2024-05-01T00:00:00Z',
+    });
+  });
+
   test('a rate-limited read gives 429 with usage headers', async () => {
     await control.setFaults({ isRateLimited: true, readLimit: 100 });
 

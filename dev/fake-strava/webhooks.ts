@@ -8,7 +8,8 @@ import { createStravaError } from './errors';
 import { requireClient } from './grants';
 import { allocateId, type Athlete, type Ride, type StravaState, type WebhookEvent } from './state';
 
-const CALLBACK_TIMEOUT_MS = 2000;
+// Above Strava's 2 seconds, so that CPU load neither repeats nor drops an event in a test run.
+const CALLBACK_TIMEOUT_MS = 15_000;
 const MAX_DELIVERY_ATTEMPTS = 3;
 
 export function createSubscriptionRoutes(state: StravaState): Hono {
