@@ -86,6 +86,10 @@ define_text!(
     /// A flag's text or an event's note.
     ShortText, 1..=280
 );
+define_text!(
+    /// A typed share code, a sign-in code or a PKCE verifier. The maximum is that of RFC 7636.
+    CodeText, 1..=128
+);
 define_text!(NicknameText, 1..=40);
 define_text!(NotesText, 0..=4000, std::convert::identity);
 

@@ -15,6 +15,7 @@ use crate::{
     http::{
         error::{ApiError, ApiResult, ErrorCode},
         extract::{Query, ValidJson},
+        validation::CodeText,
     },
     state::AppState,
     strava::{
@@ -185,8 +186,8 @@ async fn issue_code(
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct CreateSessionRequest {
-    code: String,
-    code_verifier: String,
+    code: CodeText,
+    code_verifier: CodeText,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -217,8 +218,8 @@ async fn create_session(
         where code_hash = $1 and code_challenge = $2 and expires_at > now()
         returning user_id
         ",
-        compute_digest(&request.code),
-        compute_digest(&request.code_verifier),
+        compute_digest(&request.code.0),
+        compute_digest(&request.code_verifier.0),
     )
     .fetch_optional(&mut *transaction)
     .await?

@@ -15,6 +15,7 @@ use crate::{
         error::{ApiError, ApiResult, ErrorCode},
         extract::ValidJson,
         session::CurrentUser,
+        validation::CodeText,
     },
     models::Bike,
     state::AppState,
@@ -32,7 +33,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 #[derive(Deserialize, ToSchema)]
 struct JoinRequest {
     /// As typed: case, spaces and dashes are ignored, 0 is read as O and 1 as I.
-    code: String,
+    code: CodeText,
 }
 
 /// All that a code reveals before its holder joins.
@@ -62,7 +63,7 @@ async fn preview_join(
     user: CurrentUser,
     ValidJson(request): ValidJson<JoinRequest>,
 ) -> ApiResult<Json<JoinPreview>> {
-    let (transaction, bike) = begin_join(&state.pool, user.id, &request.code).await?;
+    let (transaction, bike) = begin_join(&state.pool, user.id, &request.code.0).await?;
     transaction.commit().await?;
     if bike.owner_id == user.id {
         return Err(ApiError::new(
@@ -94,7 +95,7 @@ async fn join_bike(
     user: CurrentUser,
     ValidJson(request): ValidJson<JoinRequest>,
 ) -> ApiResult<Json<Bike>> {
-    let (mut transaction, bike) = begin_join(&state.pool, user.id, &request.code).await?;
+    let (mut transaction, bike) = begin_join(&state.pool, user.id, &request.code.0).await?;
     if bike.is_member {
         let access = lock_bike(&mut transaction, bike.id, user.id).await?;
         return commit_unchanged_bike(transaction, access).await.map(Json);

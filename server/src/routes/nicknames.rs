@@ -1,7 +1,7 @@
 //! A nickname is private: it changes no revision and sends no push message.
 
 use axum::{extract::State, response::NoContent};
-use serde::Deserialize;
+use serde::{Deserialize, Deserializer, de::Error};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -26,8 +26,17 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Path)]
 struct NicknamePath {
+    #[serde(deserialize_with = "deserialize_target_type")]
     target_type: NicknameTarget,
     target_id: Uuid,
+}
+
+/// axum's error for an unknown enum variant omits the parameter's name.
+fn deserialize_target_type<'de, D: Deserializer<'de>>(
+    deserializer: D,
+) -> Result<NicknameTarget, D::Error> {
+    NicknameTarget::deserialize(deserializer)
+        .map_err(|error| D::Error::custom(format!("targetType: {error}")))
 }
 
 #[derive(Deserialize, ToSchema)]

@@ -3,6 +3,7 @@ use std::collections::HashMap;
 use chrono::Utc;
 use serde_json::{Value, json};
 use sqlx::PgPool;
+use uuid::Uuid;
 
 use crate::support::{TestApp, TestBike, TestUser, assert_error, get_time_days_ago, read_success};
 
@@ -68,7 +69,12 @@ async fn account_export_holds_presets_mutes_and_nicknames(pool: PgPool) {
 #[sqlx::test]
 async fn account_export_holds_only_own_entries_of_shared_bike(pool: PgPool) {
     let (owner, helper, bike) = TestApp::new(pool).create_shared_bike().await;
-    owner.create_flag(bike, "From the owner").await;
+    let owner_flag_id = owner.create_flag(bike, "From the owner").await;
+    read_success(
+        helper
+            .post_resolve(bike, owner_flag_id, Uuid::new_v4())
+            .await,
+    );
     helper.create_flag(bike, "From the helper").await;
 
     let account = export_account(&helper).await;

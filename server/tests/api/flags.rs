@@ -1,17 +1,9 @@
-use axum_test::TestRequest;
 use chrono::Utc;
 use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::support::{
-    TestApp, TestBike, TestUser, assert_error, get_time_days_ago, list_field, read_success,
-};
-
-fn post_resolve(user: &TestUser, bike: TestBike, flag_id: Uuid, resolve_id: Uuid) -> TestRequest {
-    let path = bike.build_path(&format!("/flags/{flag_id}/resolve"));
-    user.post(&path, json!({ "id": resolve_id, "at": Utc::now() }))
-}
+use crate::support::{TestApp, assert_error, get_time_days_ago, list_field, read_success};
 
 #[sqlx::test]
 async fn retried_flag_is_stored_once_with_its_own_time(pool: PgPool) {
@@ -31,7 +23,7 @@ async fn resolve_closes_flag_and_copies_its_text(pool: PgPool) {
     let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let flag_id = owner.create_flag(bike, "Creaks").await;
 
-    let payload = read_success(post_resolve(&owner, bike, flag_id, Uuid::new_v4()).await);
+    let payload = read_success(owner.post_resolve(bike, flag_id, Uuid::new_v4()).await);
 
     assert_eq!(payload["flags"], json!([]));
     assert_eq!(payload["events"][0]["kind"], "resolve");
@@ -43,7 +35,7 @@ async fn removing_resolve_reopens_flag(pool: PgPool) {
     let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let flag_id = owner.create_flag(bike, "Creaks").await;
     let resolve_id = Uuid::new_v4();
-    read_success(post_resolve(&owner, bike, flag_id, resolve_id).await);
+    read_success(owner.post_resolve(bike, flag_id, resolve_id).await);
 
     let payload = read_success(owner.remove_event(bike, resolve_id).await);
 
@@ -54,9 +46,9 @@ async fn removing_resolve_reopens_flag(pool: PgPool) {
 async fn second_resolve_changes_nothing(pool: PgPool) {
     let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let flag_id = owner.create_flag(bike, "Creaks").await;
-    let expected_bike = read_success(post_resolve(&owner, bike, flag_id, Uuid::new_v4()).await);
+    let expected_bike = read_success(owner.post_resolve(bike, flag_id, Uuid::new_v4()).await);
 
-    let response = post_resolve(&owner, bike, flag_id, Uuid::new_v4()).await;
+    let response = owner.post_resolve(bike, flag_id, Uuid::new_v4()).await;
 
     assert_eq!(read_success(response), expected_bike);
 }
@@ -66,11 +58,11 @@ async fn retried_second_resolve_leaves_reopened_flag_open(pool: PgPool) {
     let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let flag_id = owner.create_flag(bike, "Creaks").await;
     let (first_id, second_id) = (Uuid::new_v4(), Uuid::new_v4());
-    read_success(post_resolve(&owner, bike, flag_id, first_id).await);
-    read_success(post_resolve(&owner, bike, flag_id, second_id).await);
+    read_success(owner.post_resolve(bike, flag_id, first_id).await);
+    read_success(owner.post_resolve(bike, flag_id, second_id).await);
     read_success(owner.remove_event(bike, first_id).await);
 
-    let payload = read_success(post_resolve(&owner, bike, flag_id, second_id).await);
+    let payload = read_success(owner.post_resolve(bike, flag_id, second_id).await);
 
     assert_eq!(list_field(&payload["flags"], "id"), json!([flag_id]));
 }
@@ -81,7 +73,7 @@ async fn resolve_of_removed_flag_changes_nothing(pool: PgPool) {
     let flag_id = owner.create_flag(bike, "Creaks").await;
     let expected_bike = read_success(owner.remove_event(bike, flag_id).await);
 
-    let response = post_resolve(&owner, bike, flag_id, Uuid::new_v4()).await;
+    let response = owner.post_resolve(bike, flag_id, Uuid::new_v4()).await;
 
     assert_eq!(read_success(response), expected_bike);
 }
@@ -90,7 +82,7 @@ async fn resolve_of_removed_flag_changes_nothing(pool: PgPool) {
 async fn removing_flag_removes_its_resolve(pool: PgPool) {
     let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     let flag_id = owner.create_flag(bike, "Creaks").await;
-    read_success(post_resolve(&owner, bike, flag_id, Uuid::new_v4()).await);
+    read_success(owner.post_resolve(bike, flag_id, Uuid::new_v4()).await);
 
     let payload = read_success(owner.remove_event(bike, flag_id).await);
 
@@ -115,7 +107,7 @@ async fn flag_of_another_bike_is_not_found(pool: PgPool) {
     let flag_id = owner.create_flag(owner.create_bike().await, "Creaks").await;
     let expected_account = owner.sync_account().await;
 
-    let response = post_resolve(&owner, bike, flag_id, Uuid::new_v4()).await;
+    let response = owner.post_resolve(bike, flag_id, Uuid::new_v4()).await;
 
     assert_error(&response, 404, "not_found");
     assert_eq!(owner.sync_account().await, expected_account);

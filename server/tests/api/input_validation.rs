@@ -78,6 +78,26 @@ async fn blank_nested_text_names_its_path(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn blank_code_names_its_field_and_stores_nothing(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user("Alex").await;
+    let expected_rows = app.dump_database().await;
+
+    for (path, field) in [
+        ("/v1/join", "code"),
+        ("/v1/join/preview", "code"),
+        ("/v1/sessions", "code"),
+        ("/v1/sessions", "codeVerifier"),
+    ] {
+        let defaults = json!({ "code": "K7M4QX", "codeVerifier": "verifier" });
+        let body = merge_fields(defaults, json!({ field: " " }));
+        assert_invalid_field(&user.post(path, body).await, &format!("{field}:"));
+    }
+
+    assert_eq!(app.dump_database().await, expected_rows);
+}
+
+#[sqlx::test]
 async fn blank_optional_text_is_absent(pool: PgPool) {
     let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
     owner.create_reminder(bike, json!({ "label": "" })).await;

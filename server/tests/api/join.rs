@@ -111,7 +111,7 @@ async fn join_by_member_returns_bike_and_writes_nothing(pool: PgPool) {
 async fn malformed_code_matches_no_bike(pool: PgPool) {
     let (_, invitee) = create_owner_and_invitee(&TestApp::new(pool)).await;
 
-    for code in ["", "K7M4Q", "K7M4QXX", "K7M%", "🚲"] {
+    for code in ["-", "K7M4Q", "K7M4QXX", "K7M%", "🚲"] {
         assert_error(&invitee.post_join(code).await, 404, "invalid_share_code");
     }
 }

@@ -1,7 +1,7 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::support::{TestApp, assert_error};
+use crate::support::{TestApp, assert_error, assert_invalid_field};
 
 #[sqlx::test]
 async fn nickname_replaces_previous_one(pool: PgPool) {
@@ -28,6 +28,15 @@ async fn nickname_must_have_1_to_40_characters(pool: PgPool) {
             "invalid_input",
         );
     }
+}
+
+#[sqlx::test]
+async fn unknown_target_type_names_its_parameter(pool: PgPool) {
+    let (owner, bike) = TestApp::new(pool).create_owner_and_bike().await;
+
+    let response = owner.put_nickname("chain", bike.chain_id, "Red one").await;
+
+    assert_invalid_field(&response, "targetType");
 }
 
 #[sqlx::test]

@@ -67,6 +67,7 @@ struct ExportedEntry {
     distance_m: Option<i64>,
     #[schema(required)]
     wear_percent: Option<f64>,
+    /// Null on a `resolve`, whose note is the text of a flag that anyone may have raised.
     #[schema(required)]
     note: Option<String>,
 }
@@ -146,7 +147,7 @@ async fn load_entries_on_shared_bikes(
             event.kind as "kind: _", event.at,
             (select type from reminders where id = event.reminder_id) as "reminder_type: _",
             event.preset_name, event.quick_link_split, event.distance_m, event.wear_percent,
-            event.note
+            case when event.kind <> 'resolve' then event.note end as note
         from service_events event
         join bikes on bikes.id = event.bike_id
         join memberships on memberships.bike_id = bikes.id and memberships.user_id = $1

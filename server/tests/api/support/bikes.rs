@@ -94,6 +94,11 @@ impl TestUser {
         id
     }
 
+    pub fn post_resolve(&self, bike: TestBike, flag_id: Uuid, resolve_id: Uuid) -> TestRequest {
+        let path = bike.build_path(&format!("/flags/{flag_id}/resolve"));
+        self.post(&path, json!({ "id": resolve_id, "at": Utc::now() }))
+    }
+
     /// Builds the request for a 1,000 km tire reminder.
     pub fn put_reminder(&self, bike: TestBike, reminder_id: Uuid, fields: Value) -> TestRequest {
         let defaults = json!({
