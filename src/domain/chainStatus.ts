@@ -3,8 +3,11 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Bike, Chain, Preset } from '@/api/types';
 
 import { isChainWornOut } from './chainWear';
+import { getLimitTolerance } from './limitTolerance';
 
+const NEXT_RIDE_MIN_PERCENT = 50;
 const DUE_PERCENT = 90;
+const OVERDUE_PERCENT = 100;
 const QUICK_LINK_WARNING_SPLITS = 5;
 /** A rate this low gives a date too distant to mean anything. */
 const MAX_FORECAST_DAYS = 3650;
@@ -60,14 +63,18 @@ export function isQuickLinkNearLimit(chain: Chain): boolean {
 }
 
 export function getDueDistance(preset: Preset): number {
-  return (preset.intervalM * DUE_PERCENT) / 100;
+  return getThresholdDistance(preset, DUE_PERCENT);
+}
+
+export function getOverdueDistance(preset: Preset): number {
+  return getThresholdDistance(preset, OVERDUE_PERCENT);
 }
 
 export function getChainStatus(chain: Chain, preset: Preset | undefined): ChainStatus {
   if (chain.state === 'retired') return 'retired';
   if (chain.state === 'shelf') return isChainReady(chain) ? 'ready' : 'used';
   if (!preset) return 'no_preset';
-  if (chain.distanceSinceApplyM >= preset.intervalM) return 'overdue';
+  if (chain.distanceSinceApplyM >= getOverdueDistance(preset)) return 'overdue';
   return chain.distanceSinceApplyM >= getDueDistance(preset) ? 'due' : 'on_track';
 }
 
@@ -87,7 +94,14 @@ export function getExpectedDueDate(chain: Chain, preset: Preset, now: Date): Dat
  * and the longest recent riding day would reach the rest.
  */
 export function getNextRideDistance(bike: Bike, preset: Preset): number {
-  return Math.max(preset.intervalM / 2, preset.intervalM - bike.maxRecentDailyDistanceM);
+  return Math.max(
+    getThresholdDistance(preset, NEXT_RIDE_MIN_PERCENT),
+    getOverdueDistance(preset) - bike.maxRecentDailyDistanceM,
+  );
+}
+
+function getThresholdDistance({ intervalM }: Preset, percent: number): number {
+  return (intervalM * percent) / 100 - getLimitTolerance(intervalM);
 }
 
 function isChainReady(chain: Chain): boolean {

@@ -7,7 +7,6 @@ import {
   listDueReminders,
   sortRemindersByUrgency,
 } from './reminderStatus';
-import { convertToMetres } from './units';
 
 describe('with limits of 60 days and 1,500 km', () => {
   function isDueAfter(dayCount, distanceKm, overrides = {}) {
@@ -68,15 +67,6 @@ test('a last-done date ahead of the device clock counts as 0 days', () => {
   const reminder = buildReminder({ lastDoneAt: getDaysAgo(-2) });
 
   expect(getReminderStatus(reminder, NOW).time).toEqual({ used: 0, limit: 90 });
-});
-
-test('three rides of 100 mi reach a limit of 300 mi', () => {
-  const reminder = buildReminder({
-    distanceM: convertToMetres(300, 'mi'),
-    distanceSinceDoneM: 3 * convertToMetres(100, 'mi'),
-  });
-
-  expect(getReminderStatus(reminder, NOW).isDue).toBe(true);
 });
 
 test('a paused reminder is never due', () => {

@@ -5,12 +5,8 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { Bike, Chain, Reminder, ReminderType } from '@/api/types';
 
 import { findFittedChain, forecastDate } from './chainStatus';
-
-/**
- * A distance this close to its limit equals it. Each ride is rounded to whole metres, so three of
- * 100 mi fall 1 m short of 300 mi, and a remainder below 0.1 km cannot be displayed.
- */
-const LIMIT_TOLERANCE_M = 100;
+import { getLimitTolerance } from './limitTolerance';
+import { MIN_DISPLAYED_DISTANCE_M } from './units';
 
 /** Metres for a distance limit, calendar days for a time limit. */
 export interface LimitProgress {
@@ -92,6 +88,8 @@ export function getUsedRatio(progress: LimitProgress | null): number {
 }
 
 function getDistanceProgress(usedM: number, limitM: number): LimitProgress {
-  const isAtLimit = Math.abs(limitM - usedM) < LIMIT_TOLERANCE_M;
-  return { used: isAtLimit ? limitM : usedM, limit: limitM };
+  const isReached = usedM >= limitM - getLimitTolerance(limitM);
+  // A smaller excess would read "0 km over".
+  const isExceeded = usedM >= limitM + MIN_DISPLAYED_DISTANCE_M;
+  return { used: isReached && !isExceeded ? limitM : usedM, limit: limitM };
 }

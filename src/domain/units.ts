@@ -2,6 +2,8 @@ import type { DistanceUnit } from '@/api/types';
 import { i18n, t } from '@/i18n';
 
 const METRES_PER_UNIT = { km: 1000, mi: 1609.344 } as const;
+/** Shown as 0.1 in either unit. */
+export const MIN_DISPLAYED_DISTANCE_M = 100;
 /** From this many units up, a distance is shown as a whole number. */
 const WHOLE_NUMBER_THRESHOLD = 99.95;
 

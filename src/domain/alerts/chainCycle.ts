@@ -11,6 +11,7 @@ import {
   getDueDistance,
   getExpectedDueDate,
   getNextRideDistance,
+  getOverdueDistance,
 } from '../chainStatus';
 import { formatDistance } from '../units';
 
@@ -59,7 +60,7 @@ export function getChainCycle(tracked: TrackedChain, context: AlertContext): Ale
       // A stage is reached no later than the one above it.
       createThreshold('next_ride', Math.min(getNextRideDistance(bike, preset), dueDistanceM)),
       createThreshold('due', dueDistanceM),
-      createThreshold('overdue', preset.intervalM),
+      createThreshold('overdue', getOverdueDistance(preset)),
     ],
   };
 }
