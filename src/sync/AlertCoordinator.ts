@@ -70,6 +70,7 @@ class AlertCoordinator {
     const plan = planAlerts({
       bikes: Object.values(snapshot.bikesById),
       account: snapshot.account,
+      pendingWrites: snapshot.pendingWrites,
       records,
       now: new Date(),
       syncedAt: new Date(snapshot.syncedAt),

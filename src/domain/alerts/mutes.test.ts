@@ -4,6 +4,7 @@ import {
   buildChain,
   buildEvent,
   buildFlag,
+  buildPreset,
   buildReminder,
   getDaysAgo,
   SAM,
@@ -121,6 +122,16 @@ describe('a muted helper’s entry on the viewer’s bike', () => {
 
   test('a fitted chain alerts once Strava rides make it due', () => {
     expect(createPlanner()(buildRefittedBike(1275), MUTED).shownStages).toEqual(['due']);
+  });
+
+  test('the viewer’s later change of the interval alerts', () => {
+    const planBike = createPlanner();
+    const bike = buildUnlinkedBike(240, [samsRide]);
+    planBike(bike, MUTED);
+
+    const editedBike = { ...bike, presets: [buildPreset({ intervalM: 250_000 })] };
+
+    expect(planBike(editedBike, MUTED).shownStages).toEqual(['due']);
   });
 });
 

@@ -8,17 +8,21 @@ import { estimateRemoval } from '../pendingWrites/estimateRemoval';
 
 import { listCycles, listReachedKeys } from './bikeCycles';
 import { getFlagCycle } from './flagCycle';
-import type { AlertContext } from './types';
+import type { AlertContext, BikeRecord } from './types';
 
 /** The server lists mutes oldest first, so one in force is the last of its person. */
-export function findLatestMute(mutes: Mute[], userId: string): Mute | undefined {
+export function findLatestMute(mutes: Mute[], userId: string | null): Mute | undefined {
   return mutes.filter(({ mutedUserId }) => mutedUserId === userId).at(-1);
 }
 
-/** Lists the keys of the alerts that a muted person's actions caused. */
-export function listMutedActionKeys(bike: Bike, context: AlertContext): string[] {
+/** Lists the keys of the alerts that a muted person's flags, distances and fits caused. */
+export function listMutedActionKeys(
+  bike: Bike,
+  stored: BikeRecord,
+  context: AlertContext,
+): string[] {
   if (context.account.mutes.length === 0) return [];
-  return [...listMutedFlagKeys(bike, context), ...listMutedThresholdKeys(bike, context)];
+  return [...listMutedFlagKeys(bike, context), ...listMutedThresholdKeys(bike, stored, context)];
 }
 
 /**
@@ -42,8 +46,12 @@ function listMutedFlagKeys(bike: Bike, context: AlertContext): string[] {
 }
 
 /** Lists the keys of the thresholds that are reached only because of a muted person's entries. */
-function listMutedThresholdKeys(bike: Bike, context: AlertContext): string[] {
-  const events = listLatestMutedEvents(bike, context.account.mutes);
+function listMutedThresholdKeys(bike: Bike, stored: BikeRecord, context: AlertContext): string[] {
+  // The previous plan has accounted for the entries that it found.
+  const knownIds = new Set(stored.timeline?.events.map(({ id }) => id));
+  const events = listLatestMutedEvents(bike, context.account.mutes).filter(
+    ({ id }) => !knownIds.has(id),
+  );
   if (!events[0]) return [];
   const revertedBike = events.reduce(estimateRemoval, bike);
   // The reverted distance can also be part of the longest recent day.
@@ -74,7 +82,7 @@ function listLatestMutedEvents(bike: Bike, mutes: Mute[]): ServiceEvent[] {
 }
 
 /** True while `userId` is muted, and afterwards for an `instant` during that mute. */
-function isMuted(mutes: Mute[], userId: string | null, instant: string): boolean {
+export function isMuted(mutes: Mute[], userId: string | null, instant: string): boolean {
   return mutes.some(
     ({ mutedUserId, since, endedAt }) =>
       mutedUserId === userId &&

@@ -145,7 +145,7 @@ describe('once per cycle', () => {
 });
 
 describe('first appearance', () => {
-  const neglectedBike = buildRiddenBike(
+  const overdueBike = buildRiddenBike(
     320,
     {},
     {
@@ -156,11 +156,11 @@ describe('first appearance', () => {
   );
 
   test('what is already true is not shown', () => {
-    expect(createPlanner(null)(neglectedBike).notifications).toEqual([]);
+    expect(createPlanner(null)(overdueBike).notifications).toEqual([]);
   });
 
   test('what was already true is not shown by a later plan', () => {
-    expect(createPlanner(neglectedBike)(neglectedBike).notifications).toEqual([]);
+    expect(createPlanner(overdueBike)(overdueBike).notifications).toEqual([]);
   });
 
   test('what is ahead is scheduled', () => {

@@ -91,7 +91,8 @@ function toNotification({
 
 function toBikeRecord(plan: BikePlan, fireTimesMs: FireTimes): BikeRecord {
   const currentRecords = plan.cyclePlans.map((cyclePlan) => toCycleRecord(cyclePlan, fireTimesMs));
-  return { muteEndedAt: plan.muteEndedAt, cycles: [...currentRecords, ...plan.inactiveRecords] };
+  const { muteEndedAt, inactiveRecords, timeline } = plan;
+  return { muteEndedAt, cycles: [...currentRecords, ...inactiveRecords], timeline };
 }
 
 /** An alert that did not fit in the schedule gets no key, so it never counts as delivered. */

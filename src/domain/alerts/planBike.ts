@@ -1,9 +1,10 @@
 import type { Bike } from '@/api/types';
 
 import { listCycles, listReachedKeys } from './bikeCycles';
+import { createTimelineRecord, listMutedChangeKeys } from './mutedChanges';
 import { findLatestMute, listKeysReachedAt, listMutedActionKeys } from './mutes';
 import { planCycle, markFiredStages, type CyclePlan } from './planCycle';
-import type { AlertContext, AlertCycle, BikeRecord, CycleRecord } from './types';
+import type { AlertContext, AlertCycle, BikeRecord, CycleRecord, TimelineRecord } from './types';
 
 /** An inactive cycle returns with an Undo, or when its chain is fitted again. */
 export const MAX_INACTIVE_CYCLE_COUNT = 50;
@@ -13,6 +14,7 @@ export interface BikePlan {
   muteEndedAt: string | null;
   cyclePlans: CyclePlan[];
   inactiveRecords: CycleRecord[];
+  timeline: TimelineRecord | undefined;
 }
 
 /** `stored` is undefined when the bike first appears on this phone. */
@@ -28,7 +30,10 @@ export function planBike(
 
   function listSuppressedKeys(): string[] {
     if (isSilenced || !stored) return listReachedKeys(cycles);
-    const actionKeys = listMutedActionKeys(bike, context);
+    const actionKeys = [
+      ...listMutedActionKeys(bike, stored, context),
+      ...listMutedChangeKeys(bike, stored, context),
+    ];
     if (muteEndedAt === null || muteEndedAt === stored.muteEndedAt) return actionKeys;
     return [...actionKeys, ...listKeysReachedAt(new Date(muteEndedAt), bike, context)];
   }
@@ -45,6 +50,7 @@ export function planBike(
     muteEndedAt,
     cyclePlans,
     inactiveRecords: listInactiveRecords(storedRecords, cycles, context.now),
+    timeline: createTimelineRecord(bike, context.account.mutes),
   };
 }
 

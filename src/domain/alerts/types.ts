@@ -1,5 +1,7 @@
-import type { Account } from '@/api/types';
+import type { Account, Bike, ServiceEvent } from '@/api/types';
 import type { NotificationChannel } from '@/services/notifications';
+
+import type { PendingWrite } from '../pendingWrites/types';
 
 export type ChainAlertStage = 'next_ride_forecast' | 'forecast' | 'next_ride' | 'due' | 'overdue';
 export type AlertStage =
@@ -13,6 +15,8 @@ export interface AlertText {
 /** What the alerts of a bike depend on, besides the bike. */
 export interface AlertContext {
   account: Pick<Account, 'user' | 'mutes' | 'nicknames'>;
+  /** The viewer's unsent writes, which the bike already includes. */
+  pendingWrites?: PendingWrite[];
   now: Date;
   /** The counters hold no ride that reached the server after this instant. */
   syncedAt: Date;
@@ -50,11 +54,21 @@ export interface CycleRecord {
   fireTimesMs: Partial<Record<AlertStage, number>>;
 }
 
+/** A bike's timeline and distances as a plan found them. */
+export interface TimelineRecord extends Pick<
+  Bike,
+  'odometerM' | 'maxRecentDailyDistanceM' | 'hasOlderEvents'
+> {
+  events: (Pick<ServiceEvent, 'id' | 'at' | 'flagId'> & { isActorMuted: boolean })[];
+}
+
 export interface BikeRecord {
   /** The end of the latest mute of the bike's owner that has been accounted for. */
   muteEndedAt: string | null;
   /** Current cycles, then inactive ones from the most recently current. */
   cycles: CycleRecord[];
+  /** Stored only while someone on the bike is muted. */
+  timeline?: TimelineRecord;
 }
 
 /** By bike id. A bike without an entry is appearing on this phone for the first time. */

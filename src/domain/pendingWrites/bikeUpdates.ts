@@ -66,6 +66,11 @@ export function addDistance(
   }));
 }
 
+/** The phone has no dates for Strava rides, so they count for the chain that is fitted in `bike`. */
+export function addStravaDistance(bike: Bike, distanceM: number): Bike {
+  return addDistance(bike, findFittedChain(bike)?.id, distanceM);
+}
+
 /** True when `event` gives the chain its `presetId`, which is null once that preset is deleted. */
 export function assignsPreset(event: ServiceEvent, chain: Chain): boolean {
   if (event.kind === chain.kind) return event.presetId !== null || event.presetName !== null;

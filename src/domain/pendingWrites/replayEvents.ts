@@ -6,7 +6,7 @@ import type { Bike, ServiceEvent } from '@/api/types';
 import { findFittedChain } from '../chainStatus';
 import { compareNewestFirst } from '../eventOrder';
 
-import { addDistance, isAtOrAfter } from './bikeUpdates';
+import { addStravaDistance, isAtOrAfter } from './bikeUpdates';
 import { estimateEvent } from './estimateEvent';
 import { estimateRemoval } from './estimateRemoval';
 
@@ -65,10 +65,6 @@ function replayEvents(pastBike: Bike, revertedEvents: RevertedEvent[], removedId
     const isRemoved = event.id === removedId || event.flagId === removedId;
     return addStravaDistance(isRemoved ? bike : appendEvent(bike, event), stravaDistanceAfterM);
   }, pastBike);
-}
-
-function addStravaDistance(bike: Bike, distanceM: number): Bike {
-  return addDistance(bike, findFittedChain(bike)?.id, distanceM);
 }
 
 /** Applies `event` as the bike's newest, and gives it its odometer and previous counters. */
