@@ -26,3 +26,17 @@ test('a lost connection reaches the listener', () => {
 
   expect(listener).toHaveBeenCalledWith(false);
 });
+
+test.each([
+  ['a repeated state is reported once', 'WIFI', 1],
+  ['a change of network type is reported', 'CELLULAR', 2],
+])('%s', (_title, nextType, expectedCallCount) => {
+  const listener = jest.fn();
+  network.onChange(listener);
+  const [emitState] = addNetworkStateListener.mock.lastCall;
+
+  emitState({ type: 'WIFI', isConnected: true, isInternetReachable: true });
+  emitState({ type: nextType, isConnected: true, isInternetReachable: true });
+
+  expect(listener).toHaveBeenCalledTimes(expectedCallCount);
+});

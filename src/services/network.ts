@@ -17,5 +17,14 @@ function hasConnection(state: NetworkState): boolean {
 
 export const network: NetworkService = {
   isConnected: async () => hasConnection(await getNetworkStateAsync()),
-  onChange: (listener) => addNetworkStateListener((state) => listener(hasConnection(state))),
+  onChange(listener) {
+    // Android repeats the state whenever a capability changes, such as the signal strength.
+    let previousKey: string | undefined;
+    return addNetworkStateListener((state) => {
+      const key = [state.type, state.isConnected, state.isInternetReachable].join();
+      if (key === previousKey) return;
+      previousKey = key;
+      listener(hasConnection(state));
+    });
+  },
 };
