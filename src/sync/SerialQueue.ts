@@ -7,4 +7,9 @@ export class SerialQueue {
     this.tail = Promise.allSettled([result]);
     return result;
   }
+
+  /** Resolves once the tasks added so far have settled. */
+  async waitForTasks(): Promise<void> {
+    await this.tail;
+  }
 }

@@ -87,6 +87,11 @@ export class SessionManager {
     await this.eraseDeletedAccount(credentials);
   }
 
+  /** Resolves once every sign-in, sign-out and erasure that was requested has finished. */
+  waitForTransitions(): Promise<void> {
+    return this.transitions.waitForTasks();
+  }
+
   private async startSession(credentials: Credentials, isNewUser: boolean): Promise<void> {
     const cache = await UserCache.open(this.database, credentials.userId);
     const engine = new SyncEngine(this.services, cache, {

@@ -1,6 +1,6 @@
 import { buildRiddenBike, getDaysAhead } from '@test/alertPlanner';
 import { createFakeServices } from '@test/fakes/services';
-import { InMemoryServer } from '@test/InMemoryServer';
+import { createErrorResponse, InMemoryServer } from '@test/InMemoryServer';
 import { startSession } from '@test/startSession';
 
 import { syncAndScheduleAlerts } from './syncAndScheduleAlerts';
@@ -126,4 +126,16 @@ test('makes no request when nobody is signed in', async () => {
   await syncAndScheduleAlerts(createFakeServices(server));
 
   expect(server.requests).toEqual([]);
+});
+
+test('after a deletion elsewhere, the alerts are cancelled before the task ends', async () => {
+  const { server, services, notifications, runTask } = await createClosedPhone();
+  server.handlers['POST /v1/sync'] = () => createErrorResponse(401, 'account_deleted');
+  // The keychain is slower than the other services.
+  services.secureStore.removeItem = () => new Promise((resolve) => setTimeout(resolve, 100));
+
+  const scheduledAtEnd = runTask().then(() => notifications.listScheduled());
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(await scheduledAtEnd).toEqual([]);
 });

@@ -17,6 +17,8 @@ export async function syncAndScheduleAlerts(services: AppServices): Promise<bool
 
   async function syncAndReplan(): Promise<boolean> {
     const hasSucceeded = await engine.requestSync();
+    // The sync can start erasing a deleted account, and the system suspends the app after the task.
+    await manager.waitForTransitions();
     await coordinator.requestReplan();
     return hasSucceeded;
   }
