@@ -132,6 +132,30 @@ describe('a failed write', () => {
     expect(engine.snapshot?.bikesById['bike-1'].name).toBe('Race Bike');
   });
 
+  test('a 500 marks the queue as blocked while the app is online', async () => {
+    const { server, engine } = await startPhone();
+    mockEventHandler(server).mockReturnValueOnce(createErrorResponse(500, 'internal'));
+
+    await enqueueAndSync(engine, buildRideWrite(1000));
+
+    expect(engine.snapshot).toMatchObject({ connection: 'online', isQueueBlocked: true });
+  });
+
+  test.each([
+    ['accepted', () => buildBike()],
+    ['refused', () => createErrorResponse(422, 'bike_linked')],
+  ])('the queue is no longer blocked once the write is %s', async (_outcome, createResponse) => {
+    const { server, engine } = await startPhone();
+    mockEventHandler(server)
+      .mockReturnValueOnce(createErrorResponse(500, 'internal'))
+      .mockImplementationOnce(createResponse);
+    await enqueueAndSync(engine, buildRideWrite(1000));
+
+    await engine.requestSync();
+
+    expect(engine.snapshot?.isQueueBlocked).toBe(false);
+  });
+
   test('a refused write is not retried and blocks nothing', async () => {
     const { server, engine } = await startPhone();
     mockEventHandler(server).mockReturnValueOnce(createErrorResponse(422, 'bike_linked'));

@@ -30,7 +30,7 @@ export interface SessionToken {
 }
 
 /**
- * Keeps one user's cache and the server in step. Every request that changes the cache runs in one
+ * Synchronizes one user's cache with the server. Every request that changes the cache runs in one
  * serial queue, so a slow response cannot overwrite a newer one.
  */
 export class SyncEngine {
@@ -45,6 +45,8 @@ export class SyncEngine {
   private readonly requests = new SerialQueue();
   private readonly abortController = new AbortController();
   private queuedSync: Promise<boolean> | null = null;
+  /** The latest write that got a retryable response. */
+  private retriedWriteId?: string;
 
   constructor(
     private readonly services: AppServices,
@@ -129,7 +131,7 @@ export class SyncEngine {
   /** Aborts the requests in progress and waits for the queue to drain. */
   stopRequests(): Promise<void> {
     this.abortController.abort();
-    return this.requests.runTask(() => Promise.resolve());
+    return this.requests.waitForTasks();
   }
 
   private async runRequest<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -188,7 +190,10 @@ export class SyncEngine {
       } catch (error) {
         const hasResponse = error instanceof RequestError && error.code !== 'network';
         if (!hasResponse || error.status === 401) throw error;
-        if (error.isRetryable) return false;
+        if (error.isRetryable) {
+          this.retriedWriteId = write.id;
+          return false;
+        }
         await this.recordRefusal(write, error);
       }
     }
@@ -224,7 +229,7 @@ export class SyncEngine {
   }
 
   private publishSnapshot(): void {
-    this.snapshot = createSnapshot(this.cache.state, this.connection);
+    this.snapshot = createSnapshot(this.cache.state, this.connection, this.retriedWriteId);
     this.changes.emit();
   }
 }

@@ -20,10 +20,16 @@ export interface Snapshot {
   lostBikes: LostBike[];
   syncedAt: string;
   connection: Connection;
+  /** The next write got a retryable response, such as a 5xx, and the later ones wait for it. */
+  isQueueBlocked: boolean;
 }
 
 /** Returns null until the first sync. */
-export function createSnapshot(state: CacheState, connection: Connection): Snapshot | null {
+export function createSnapshot(
+  state: CacheState,
+  connection: Connection,
+  retriedWriteId?: string,
+): Snapshot | null {
   const { lastSync, bikes, pendingWrites, lostBikes } = state;
   if (!lastSync) return null;
   const { account, syncedAt } = lastSync;
@@ -43,6 +49,9 @@ export function createSnapshot(state: CacheState, connection: Connection): Snaps
     lostBikes,
     syncedAt,
     connection,
+    isQueueBlocked: pendingWrites.some(
+      ({ id, errorCode }) => id === retriedWriteId && errorCode === null,
+    ),
   };
 }
 
