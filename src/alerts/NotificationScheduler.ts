@@ -1,7 +1,7 @@
 import type { AlertPlan } from '@/domain/alerts/planAlerts';
 import type { NotificationService } from '@/services/notifications';
 
-/** Stands for the content of any notification that has been shown. */
+/** A sentinel for the content of any notification that has been shown. */
 const PRESENTED = 'presented';
 
 /** Makes the system's notifications match a plan. Calls must not overlap. */
