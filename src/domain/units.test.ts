@@ -7,6 +7,7 @@ test.each([
   [275_400, 'km', '275 km'],
   [123_456_000, 'km', '123,456 km'],
   [0, 'mi', '0 mi'],
+  [1, 'mi', '0 mi'],
   [16_090, 'mi', '10.0 mi'],
   [160_934, 'mi', '100 mi'],
 ])('%d m in %s reads %s', (distanceM, unit, expected) => {

@@ -4,6 +4,8 @@ import { i18n, t } from '@/i18n';
 const METRES_PER_UNIT = { km: 1000, mi: 1609.344 } as const;
 /** Shown as 0.1 in either unit. */
 export const MIN_DISPLAYED_DISTANCE_M = 100;
+/** Below this many units, a distance is shown as 0. */
+const ZERO_THRESHOLD = 0.05;
 /** From this many units up, a distance is shown as a whole number. */
 const WHOLE_NUMBER_THRESHOLD = 99.95;
 
@@ -24,7 +26,7 @@ export function convertFromMetres(distanceM: number, unit: DistanceUnit): number
 /** The number alone: "275", "12.5", "8,412". */
 export function formatDistanceValue(distanceM: number, unit: DistanceUnit): string {
   const value = convertFromMetres(distanceM, unit);
-  const isWhole = value === 0 || value >= WHOLE_NUMBER_THRESHOLD;
+  const isWhole = value < ZERO_THRESHOLD || value >= WHOLE_NUMBER_THRESHOLD;
   return (isWhole ? wholeFormat : shortDistanceFormats[unit]).format(value);
 }
 
