@@ -6,8 +6,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { StartupGate } from '@/features/auth/StartupGate';
-import { CrashBoundary } from '@/features/settings/CrashBoundary';
+import { CrashBoundary } from '@/features/startup/CrashBoundary';
+import { StartupGate } from '@/features/startup/StartupGate';
 import { SessionRouter } from '@/navigation/SessionRouter';
 import type { AppServices } from '@/services/appServices';
 import { ServicesContext } from '@/services/ServicesContext';

@@ -3,13 +3,13 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, ScreenScrollView } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { ErrorCard } from '@/components/StateCards';
+import { Screen } from '@/components/Screen';
 import { useServices } from '@/services/ServicesContext';
 import { SessionManagerContext } from '@/sync/SessionContext';
 import { getSessionManager, type SessionManager } from '@/sync/SessionManager';
 import { fontAssets } from '@/theme/fontAssets';
+
+import { FailureScreen } from './FailureScreen';
 
 type Startup =
   { status: 'loading' } | { status: 'failed' } | { status: 'ready'; manager: SessionManager };
@@ -25,13 +25,17 @@ export function StartupGate({ children }: PropsWithChildren) {
       hideSplashScreen();
       return;
     }
-    Promise.all([getSessionManager(services), loadFonts(fontAssets)]).then(
-      ([manager]) => setStartup({ status: 'ready', manager }),
-      (error) => {
-        services.crashReporter.reportError(error);
-        setStartup({ status: 'failed' });
-      },
-    );
+    const fontsLoaded = loadFonts(fontAssets);
+    Promise.all([getSessionManager(services), fontsLoaded])
+      // The failure screen needs the fonts too.
+      .finally(() => fontsLoaded)
+      .then(
+        ([manager]) => setStartup({ status: 'ready', manager }),
+        (error) => {
+          services.crashReporter.reportError(error);
+          setStartup({ status: 'failed' });
+        },
+      );
   }, [services, startup.status]);
 
   switch (startup.status) {
@@ -41,16 +45,15 @@ export function StartupGate({ children }: PropsWithChildren) {
       return <SessionManagerContext value={startup.manager}>{children}</SessionManagerContext>;
     case 'failed':
       return (
-        <Screen>
-          <ScreenHeader title={t('common.appName')} />
-          <ScreenScrollView>
-            <ErrorCard
-              title={t('common.startup.title')}
-              message={t('common.startup.message')}
-              onRetry={() => setStartup({ status: 'loading' })}
-            />
-          </ScreenScrollView>
-        </Screen>
+        <FailureScreen
+          title={t('common.startup.title')}
+          message={t('common.startup.message')}
+          action={{
+            icon: 'refresh',
+            label: t('common.retry'),
+            onPress: () => setStartup({ status: 'loading' }),
+          }}
+        />
       );
   }
 }

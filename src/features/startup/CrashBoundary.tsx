@@ -1,11 +1,7 @@
 import { Component, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { IconTile } from '@/components/IconTile';
-import { Screen, ScreenScrollView } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { EmptyCard } from '@/components/StateCards';
+import { FailureScreen } from './FailureScreen';
 
 type CrashBoundaryProps = PropsWithChildren<{ onError: (error: unknown) => void }>;
 
@@ -30,22 +26,10 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { hasCrashed: b
 function CrashScreen({ onRestart }: { onRestart: () => void }) {
   const { t } = useTranslation();
   return (
-    <Screen>
-      <ScreenHeader title={t('common.appName')} />
-      <ScreenScrollView>
-        <EmptyCard
-          graphic={<IconTile icon="link-variant-off" tone="critical" />}
-          title={t('settings.crash.title')}
-          message={t('settings.crash.message')}
-        >
-          <Button
-            variant="filled"
-            icon="restart"
-            label={t('settings.crash.restart')}
-            onPress={onRestart}
-          />
-        </EmptyCard>
-      </ScreenScrollView>
-    </Screen>
+    <FailureScreen
+      title={t('settings.crash.title')}
+      message={t('settings.crash.message')}
+      action={{ icon: 'restart', label: t('settings.crash.restart'), onPress: onRestart }}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildBike } from '@test/factories';
 import { pressControl, renderApp } from '@test/renderApp';
 
-jest.mock('./SettingsScreen', () => ({
+jest.mock('@/features/settings/SettingsScreen', () => ({
   SettingsScreen() {
     throw new Error('render failed');
   },
