@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFlag, buildSharedBike } from '@test/factories';
-import { enterText, pressControl, renderApp } from '@test/renderApp';
+import { advanceTime, enterText, pressControl, renderApp } from '@test/renderApp';
 
 async function openBike(flags = []) {
   const { server, services } = await renderApp({ bikes: [buildSharedBike({ flags })] });
@@ -62,6 +62,16 @@ test('Resolve closes the flag', async () => {
   await pressControl('Resolve: Rear brake rubs');
 
   expect(screen.queryByText('Rear brake rubs')).toBeNull();
+});
+
+test('a double tap on Resolve does not resolve the next flag', async () => {
+  await openBike(['Brake', 'Tire'].map((text) => buildFlag({ id: text, text })));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Resolve: Brake' }));
+  await advanceTime(150);
+  await pressControl('Resolve: Tire');
+
+  expect(screen.getByText('Tire')).toBeOnTheScreen();
 });
 
 test('Undo reopens a resolved flag', async () => {

@@ -2,14 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@/features/common/showErrorToast';
 import { useLogWrites } from '@/features/common/useLogEvents';
+import { useDoubleTapGuard } from '@/features/reminders/useDoubleTapGuard';
 
 /** Returns a function that resolves a flag in one step, with Undo. */
 export function useResolveFlag(bikeId: string): (flagId: string) => void {
   const { t } = useTranslation();
   const logWrites = useLogWrites(bikeId);
-  return function resolveFlag(flagId) {
+
+  function resolveFlag(flagId: string) {
     logWrites([{ type: 'resolve_flag', bikeId, flagId }], t('flags.resolved')).catch(
       showErrorToast,
     );
-  };
+  }
+
+  return useDoubleTapGuard(resolveFlag);
 }

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Bike, Reminder } from '@/api/types';
@@ -9,8 +8,7 @@ import { findReminderChain } from '@/domain/reminderStatus';
 import { showErrorToast } from '@/features/common/showErrorToast';
 import { useLogEvents } from '@/features/common/useLogEvents';
 
-/** A check reorders the list, so the second tap of a double tap would reset another reminder. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 /** Returns a function that logs a reminder's check and confirms with a toast that offers Undo. */
 export function useCheckReminder(bike: Bike) {
@@ -28,11 +26,5 @@ export function useCheckReminder(bike: Bike) {
 /** As `useCheckReminder`, for the Done buttons of one list. */
 export function useOneTapCheck(bike: Bike) {
   const checkReminder = useCheckReminder(bike);
-  const lastTapTimeRef = useRef(-Infinity);
-  return function checkReminderNow(reminder: Reminder): void {
-    const tapTime = performance.now();
-    if (tapTime - lastTapTimeRef.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastTapTimeRef.current = tapTime;
-    checkReminder(reminder).catch(showErrorToast);
-  };
+  return useDoubleTapGuard((reminder: Reminder) => checkReminder(reminder).catch(showErrorToast));
 }
