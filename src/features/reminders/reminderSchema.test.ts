@@ -32,7 +32,11 @@ describe('limits', () => {
     expect(request).toMatchObject({ useDistance: false, distanceM: undefined });
   });
 
-  test.each(['0', '-5', '1.5', '3651'])('%s days is refused', (days) => {
+  test.each([' 60 ', '60 days', '60 Days ', '60d'])('"%s" is 60 days', (days) => {
+    expect(parseForm({ days }).request.days).toBe(60);
+  });
+
+  test.each(['0', '-5', '1.5', '3651', '3 months'])('a time limit of %s is refused', (days) => {
     expect(parseForm({ days }).errorMessage).toBe('Enter a whole number of days from 1 to 3,650');
   });
 

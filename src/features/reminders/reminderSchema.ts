@@ -29,7 +29,10 @@ import {
   type ReminderFormValues,
 } from './reminderForm';
 
-export type SaveReminderRequest = Schemas['SaveReminderRequest'];
+const DAYS_SUFFIX = /(days?|d)\s*$/i;
+const NO_LETTERS = /^\P{L}*$/u;
+
+type SaveReminderRequest = Schemas['SaveReminderRequest'];
 export type ReminderForm = UseFormReturn<ReminderFormValues, unknown, SaveReminderRequest>;
 
 /** Form values in, request out. It depends on `values`, because hidden fields are not validated. */
@@ -66,7 +69,12 @@ function createLimitSchema(valueSchema: z.ZodType<number, string>, isEnabled: bo
 function createDaysSchema() {
   const { min, max } = REMINDER_DAYS_RANGE;
   const message = t('reminders.editor.daysInvalid', { min, max });
-  return createNumberSchema().pipe(z.int(message).min(min, message).max(max, message));
+  return z
+    .string()
+    .overwrite((text) => text.replace(DAYS_SUFFIX, ''))
+    .regex(NO_LETTERS, message)
+    .pipe(createNumberSchema())
+    .pipe(z.int(message).min(min, message).max(max, message));
 }
 
 /** The `lastDoneAt` to send; null when the server's own value is the one that the form shows. */
