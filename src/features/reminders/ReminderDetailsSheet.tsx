@@ -2,7 +2,6 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
@@ -17,7 +16,8 @@ import { useOwnerName } from '@/features/common/useDisplayNames';
 import { useUnit } from '@/sync/queries';
 import { spacing } from '@/theme';
 
-import { describeLimits, describePauseReason } from './describeReminder';
+import { describeLimits } from './describeReminder';
+import { PausedBanner } from './PausedBanner';
 import type { ReminderSheetProps } from './props';
 import { ReminderProgress } from './ReminderProgress';
 import { ReminderSummary } from './ReminderSummary';
@@ -46,11 +46,7 @@ export function ReminderDetailsSheet({ bike, reminder, onClose }: ReminderSheetP
       onClose={onClose}
     >
       {reminder.isPaused ? (
-        <Banner
-          icon="pause"
-          message={t('reminders.paused.tag')}
-          detail={describePauseReason(bike)}
-        />
+        <PausedBanner bike={bike} />
       ) : (
         <Card tone={getReminderStatus(reminder, now).isDue ? 'due' : undefined}>
           <ReminderSummary bike={bike} reminder={reminder} now={now} />

@@ -4,7 +4,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Bike, Reminder, ReminderType } from '@/api/types';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -16,9 +15,9 @@ import { useRecordId } from '@/features/common/useRecordId';
 import { useUnit } from '@/sync/queries';
 
 import { DeleteReminderDialog } from './DeleteReminderDialog';
-import { describePauseReason } from './describeReminder';
 import { LastDoneFields } from './LastDoneFields';
 import { LimitFields } from './LimitFields';
+import { PausedBanner } from './PausedBanner';
 import { changeReminderType, getInitialValues, type EditorContext } from './reminderForm';
 import { useSaveReminder } from './reminderMutations';
 import { createReminderSchema, type ReminderForm } from './reminderSchema';
@@ -72,13 +71,7 @@ export function ReminderEditorSheet({ bike, reminder, onClose }: ReminderEditorS
         selection={type}
         onSelect={selectType}
       />
-      {type === 'degrease' && !findReminderChain(bike, type) && (
-        <Banner
-          icon="pause"
-          message={t('reminders.paused.tag')}
-          detail={describePauseReason(bike)}
-        />
-      )}
+      {type === 'degrease' && !findReminderChain(bike, type) && <PausedBanner bike={bike} />}
       <LimitFields form={form} />
       <LastDoneFields form={form} bike={context.bike} type={type} />
       <FormTextField
