@@ -180,6 +180,15 @@ describe('the change notice', () => {
     expect(listSentTexts()).toEqual([]);
   });
 
+  test('does not offer to replace the notes with an empty text', async () => {
+    const { receiveEdit } = await openNotes({ notes: '' });
+    await receiveEdit('Seatpost 5 Nm');
+
+    await pressControl(NOTICE);
+
+    expect(screen.getByRole('button', { name: 'Use this text' })).toBeDisabled();
+  });
+
   test('is removed by saving an edit', async () => {
     const { receiveEdit } = await openNotes();
     await receiveEdit('Seatpost 5 Nm');

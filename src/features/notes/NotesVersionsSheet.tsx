@@ -50,6 +50,7 @@ export function NotesVersionsSheet({
       onCancel={dismissNotice}
       confirm={{
         label: t('notes.versions.restore'),
+        isDisabled: version.text === '',
         onPress: hasDraft ? () => setIsConfirmingDiscard(true) : restoreVersion,
       }}
     />
