@@ -194,6 +194,16 @@ describe('camera', () => {
     expect(listPreviewedCodes()).toEqual([]);
   });
 
+  test('the camera stops while an alert’s bike covers Join', async () => {
+    const { services } = await openJoinScreen('granted');
+    const target = { bikeId: 'bike-1', tab: 'Chains' };
+
+    act(() => services.notifications.tapNotification({ target }));
+    await advanceTime();
+
+    expect(screen.queryByTestId('qr-scanner', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('a camera that fails to start asks for the typed code', async () => {
     await openJoinScreen('granted');
 

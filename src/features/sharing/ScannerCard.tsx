@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -89,6 +90,8 @@ interface ViewfinderProps extends Pick<ScannerCardProps, 'onScanCode'> {
 function Viewfinder({ onScanCode, onError }: ViewfinderProps) {
   const { t } = useTranslation();
   const { QrScanner } = useServices();
+  // The stack keeps a covered screen mounted, where the camera would stay on.
+  const isFocused = useIsFocused();
   const [isForeignQr, setIsForeignQr] = useState(false);
 
   useEffect(() => {
@@ -105,7 +108,7 @@ function Viewfinder({ onScanCode, onError }: ViewfinderProps) {
 
   return (
     <Card style={styles.card}>
-      <QrScanner onScan={handleScan} onError={onError} />
+      {isFocused && <QrScanner onScan={handleScan} onError={onError} />}
       <View style={[styles.frame, isForeignQr && styles.invalidFrame]}>
         <Icon name="qrcode-scan" size={48} color="controlBorder" />
       </View>
