@@ -75,6 +75,43 @@ describe('list', () => {
   });
 });
 
+describe('a list of seven people', () => {
+  const bikes = ['Ana', 'Ben', 'Cleo', 'Dev', 'Eli', 'Fay', 'Zoë O’Neill'].map((name, index) =>
+    buildSharedBike({
+      id: `bike-${index}`,
+      name: `Cargo ${index}`,
+      members: [buildMember({ id: name, displayName: name }, 'owner'), buildMember(ALEX, 'helper')],
+    }),
+  );
+  const nicknames = [{ targetType: 'user', targetId: 'Fay', text: 'Neighbour' }];
+
+  test('starts with five', async () => {
+    await openSettings({ bikes });
+
+    expect(screen.getAllByRole('switch')).toHaveLength(5);
+  });
+
+  test('shows the others on request', async () => {
+    await openSettings({ bikes });
+
+    await pressControl('Show 2 more people');
+
+    expect(screen.getAllByRole('switch')).toHaveLength(7);
+  });
+
+  test.each([
+    [" o'neill ZOE ", 'Zoë O’Neill'],
+    ['neigh', 'Neighbour (Fay)'],
+    ['cargo 3', 'Dev'],
+  ])('is searched for "%s", which finds only %s', async (query, expectedName) => {
+    await openSettings({ bikes, nicknames });
+
+    await enterText('Person or bike', query);
+
+    expect(screen.getByRole('switch')).toHaveAccessibleName(`Mute ${expectedName}`);
+  });
+});
+
 describe('two helpers with the same name', () => {
   const otherSam = { ...buildMember(SAM, 'helper'), userId: 'user-other', joinedAt: getDaysAgo(3) };
   const bikes = [

@@ -4,21 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Layout';
-import { ListCard } from '@/components/List';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { getPersonName } from '@/domain/displayNames';
-import { hasDuplicateName, listPeople, type Person } from '@/domain/people';
-import { useBikes, useIsOnline, useNicknames, useUser } from '@/sync/queries';
+import { listPeople, type Person } from '@/domain/people';
+import { useBikes, useNicknames, useUser } from '@/sync/queries';
 
 import { NicknameSheet } from './NicknameSheet';
-import { PersonRow } from './PersonRow';
+import { PeopleList } from './PeopleList';
 
 /** Everyone with whom the user shares a bike, each with a nickname and a mute switch. */
 export function PeopleSection() {
   const { t } = useTranslation();
   const nicknames = useNicknames();
-  const isOnline = useIsOnline();
   const people = listPeople(useBikes(), useUser().id, nicknames);
   const [editedPerson, setEditedPerson] = useState<Person | null>(null);
 
@@ -33,21 +31,7 @@ export function PeopleSection() {
           </Row>
         </Card>
       ) : (
-        <Column gap="small">
-          <ListCard>
-            {people.map((person) => (
-              <PersonRow
-                key={person.userId}
-                person={person}
-                isNameAmbiguous={hasDuplicateName(person, people)}
-                onEditNickname={() => setEditedPerson(person)}
-              />
-            ))}
-          </ListCard>
-          <Text variant="caption">
-            {t(isOnline ? 'sharing.people.muteExplanation' : 'sharing.people.offline')}
-          </Text>
-        </Column>
+        <PeopleList people={people} onEditNickname={setEditedPerson} />
       )}
       {editedPerson && (
         <NicknameSheet

@@ -87,6 +87,11 @@ export const sharing = {
     muteExplanation:
       'Muting stops alerts from a person and their bikes. Status symbols still show, and they aren’t told.',
     offline: 'Muting and nicknames need a connection.',
+    search: 'Person or bike',
+    noMatch: 'Nobody matches. Try part of a name, a nickname or a bike.',
+    showMore_one: 'Show {{count, number}} more person',
+    showMore_other: 'Show {{count, number}} more people',
+    showFewer: 'Show fewer people',
     owns: 'Owns {{bikes}}',
     helpsWith: 'Helps with {{bikes}}',
     twoBikes: '{{first}} and {{second}}',

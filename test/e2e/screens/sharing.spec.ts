@@ -110,3 +110,17 @@ test('people, nicknames and leaving', async ({ page, rider, secondRider, createR
   await expect(page.getByText('Leave this bike?')).toBeVisible();
   await checkScreen(page, 'leave-bike');
 });
+
+test('the people of a mechanic', async ({ page, rider, createRider }) => {
+  for (const firstName of ['Ana', 'Ben', 'Cleo', 'Dev', 'Eli', 'Fay', 'Zoë']) {
+    await createSharedBike(await createRider({ firstName, lastName: 'Marsh' }), [rider]);
+  }
+  await openApp(page, rider);
+  await openTab(page, 'Settings');
+  await expect(getButton(page, 'Show 2 more people')).toBeVisible();
+  await checkScreen(page, 'people-many');
+
+  await page.getByLabel('Person or bike').fill('tandem');
+  await expect(page.getByText(/^Nobody matches/)).toBeVisible();
+  await checkScreen(page, 'people-no-match');
+});
