@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Locator } from '@playwright/test';
 
-import { expect, getButton, openApp, openTab, pressButton, signIn, test } from './support';
+import { expect, getButton, openApp, openTab, signIn, test } from './support';
 
 /** The browser's stand-in for the share sheet downloads the file. */
 async function readSharedFile(button: Locator) {
@@ -45,10 +45,7 @@ test('the service history is CSV in which a formula stays text', async ({ page, 
   await openApp(page, rider);
   await openTab(page, 'Settings');
 
-  await pressButton(page, /^Export history/);
-  const csv = await readSharedFile(
-    page.getByRole('dialog').getByRole('button', { name: 'Road Bike' }),
-  );
+  const csv = await readSharedFile(getButton(page, /^Export history/));
 
   expect(csv).toContain("'=1+1");
 });

@@ -1,16 +1,14 @@
-import { useState } from 'react';
-
 import type { Bike } from '@/api/types';
 import { removeInvalidCharacters } from '@/domain/fieldSchemas';
-import { showErrorToast } from '@/features/common/showErrorToast';
 import { usePendingWrites } from '@/sync/queries';
 import { useSyncEngine } from '@/sync/SessionContext';
-import { useStoredValue } from '@/sync/useStoredValue';
+
+import { useNotesDraft } from './notesDraft';
 
 /** The field shows the draft, or else a refused edit, or else the bike's notes. */
 export function useNotesEditor(bike: Bike) {
   const engine = useSyncEngine();
-  const [draft, setDraft] = useDraft(bike.id);
+  const [draft, setDraft] = useNotesDraft(bike.id);
   const writes = usePendingWrites(bike.id).filter((write) => write.type === 'edit_notes');
   const refusedWrites = writes.filter((write) => write.errorCode !== null);
   const isRefused = refusedWrites.length > 0;
@@ -39,18 +37,4 @@ export function useNotesEditor(bike: Bike) {
     saveText,
     discardEdits,
   };
-}
-
-/** The draft is undefined while it is read, and null when there is none. */
-function useDraft(bikeId: string) {
-  const [storedDraft, storeDraft] = useStoredValue<string>(`notesDraft:${bikeId}`);
-  // The stored value updates asynchronously, which would move the caret of a controlled input.
-  const [typedDraft, setTypedDraft] = useState<string | null>();
-
-  function setDraft(draft: string | null) {
-    setTypedDraft(draft);
-    storeDraft(draft).catch(showErrorToast);
-  }
-
-  return [typedDraft === undefined ? storedDraft : typedDraft, setDraft] as const;
 }

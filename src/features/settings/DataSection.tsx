@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readBody, type ApiClient } from '@/api/client';
+import type { Bike } from '@/api/types';
 import { ActionSheet } from '@/components/ActionSheet';
 import { ListCard } from '@/components/List';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -65,6 +66,8 @@ function HistoryExportRow() {
   const offlineReason = useOfflineReason();
   const { mutate, isPending } = useExport();
   const [isChoosingBike, setIsChoosingBike] = useState(false);
+  const onlyBike = bikes.length === 1 ? bikes[0] : undefined;
+  const exportHistory = (bike: Bike) => mutate(createHistoryExport(bike, unit));
   return (
     <>
       <SettingsRow
@@ -74,7 +77,7 @@ function HistoryExportRow() {
         trailingIcon="chevron-right"
         disabledReason={offlineReason}
         isLoading={isPending}
-        onPress={() => setIsChoosingBike(true)}
+        onPress={() => (onlyBike ? exportHistory(onlyBike) : setIsChoosingBike(true))}
       />
       {isChoosingBike && (
         <ActionSheet
@@ -84,7 +87,7 @@ function HistoryExportRow() {
             icon: 'bike',
             label: formatBikeName(bike, nicknames),
             description: bike.role === 'helper' ? formatOwnerName(bike, nicknames) : undefined,
-            onPress: () => mutate(createHistoryExport(bike, unit)),
+            onPress: () => exportHistory(bike),
           }))}
           onClose={() => setIsChoosingBike(false)}
         />

@@ -1,5 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Account } from '@/api/types';
 import { Avatar } from '@/components/Avatar';
@@ -14,6 +15,7 @@ import { showErrorToast } from '@/features/common/showErrorToast';
 import { t } from '@/i18n';
 import { useAccountMutation } from '@/sync/mutations';
 import { useBikes, useIsOnline, useStravaState, useUser } from '@/sync/queries';
+import { spacing } from '@/theme';
 
 /** Who is signed in and when Strava was last read. `StravaNotices` states any problem. */
 export function ProfileCard() {
@@ -23,10 +25,12 @@ export function ProfileCard() {
   const strava = useStravaState();
   const now = useNow();
   const isNarrow = useIsNarrow();
+  const resyncButton = strava.status !== 'reconnect_required' && (
+    <ResyncButton isDisabled={!isOnline} />
+  );
   return (
     <ListCard>
       <ListRow
-        isContentSized={isNarrow}
         leading={<Avatar name={displayName} />}
         title={<Text variant="cardTitle">{displayName}</Text>}
         subtitle={
@@ -35,8 +39,9 @@ export function ProfileCard() {
             {!isOnline && <Text variant="caption">{t('settings.strava.resyncOffline')}</Text>}
           </>
         }
-        trailing={strava.status !== 'reconnect_required' && <ResyncButton isDisabled={!isOnline} />}
+        trailing={!isNarrow && resyncButton}
       />
+      {isNarrow && resyncButton && <View style={styles.buttonLine}>{resyncButton}</View>}
     </ListCard>
   );
 }
@@ -73,3 +78,7 @@ function describeStravaSync({ status, lastSyncedAt }: Account['strava'], now: Da
     ? t('settings.strava.syncedToday', { time })
     : t('settings.strava.syncedEarlier', { date: formatShortDate(lastSyncedAt, now), time });
 }
+
+const styles = StyleSheet.create({
+  buttonLine: { paddingBottom: spacing.card },
+});

@@ -84,7 +84,6 @@ describe('export', () => {
     await pressControl('Miles', 'radio');
 
     await pressControl(/^Export history/);
-    await pressControl('Road Bike');
 
     expect(services.sharing.shareFile).toHaveBeenCalledWith({
       name: 'quietlink-road-bike-2027-01-08.csv',
@@ -92,6 +91,20 @@ describe('export', () => {
       content: '\uFEFFOdometer (mi)',
       encoding: 'utf8',
     });
+  });
+
+  test('with several bikes, the chosen one is shared', async () => {
+    const bikes = [buildBike(), buildBike({ id: 'bike-2', name: 'Town Bike', chains: [] })];
+    const { server, services } = await renderApp({ bikes });
+    server.handlers['GET /v1/bikes/{bikeId}/export'] = () => new Response('');
+    await pressControl('Settings', 'tab');
+
+    await pressControl(/^Export history/);
+    await pressControl('Town Bike');
+
+    expect(services.sharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'quietlink-town-bike-2027-01-08.csv' }),
+    );
   });
 
   test('a failed download says so and shares nothing', async () => {
@@ -135,6 +148,19 @@ describe('sign out', () => {
     await signOutWithUnsentWrite();
 
     expect(screen.getByText(/1 change on this phone hasn’t been sent/)).toBeOnTheScreen();
+  });
+
+  test('with a notes draft, it asks first and names the bike', async () => {
+    await renderApp({ bikes: [buildBike()] });
+    await pressControl(/^Road Bike/);
+    await pressControl('Notes', 'tab');
+    await enterText('Bike notes', 'Saddle height 742 mm');
+    await pressControl('Back');
+    await pressControl('Settings', 'tab');
+
+    await pressControl('Sign out');
+
+    expect(screen.getByLabelText('Sign out now?')).toHaveTextContent(/haven’t saved.*Road Bike/);
   });
 
   test('confirming signs out', async () => {

@@ -33,6 +33,7 @@ export const settings = {
       '{{count}} change on this phone hasn’t been sent yet. Signing out discards it for good.',
     message_other:
       '{{count, number}} changes on this phone haven’t been sent yet. Signing out discards them for good.',
+    unsavedNotes: 'Notes you haven’t saved',
     confirm_zero: 'Sign out',
     confirm_one: 'Discard and sign out',
     confirm_other: 'Discard and sign out',
