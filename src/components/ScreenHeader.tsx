@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/theme';
@@ -8,6 +9,7 @@ import { colors, sizes, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { headerHeightChanges } from './Toast';
 
 interface ScreenHeaderProps {
   title: ReactNode;
@@ -27,10 +29,12 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const reportLayout = useHeightReporter();
   return (
     <Row
       wrap={canWrapActions}
       justify="flex-end"
+      onLayout={reportLayout}
       style={[styles.header, { paddingTop: insets.top + spacing.small }]}
     >
       <Row style={[styles.main, !onBack && styles.withoutBack]}>
@@ -56,6 +60,19 @@ export function ScreenHeader({
       {actions && <Row style={styles.actions}>{actions}</Row>}
     </Row>
   );
+}
+
+/** Returns an `onLayout` handler that keeps toasts below this header while it has the focus. */
+function useHeightReporter() {
+  // Undefined on the start-up screens, which render outside the navigator.
+  const navigation = use(NavigationContext);
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const emitHeight = () => headerHeightChanges.emit(height);
+    if (navigation?.isFocused()) emitHeight();
+    return navigation?.addListener('focus', emitHeight);
+  }, [navigation, height]);
+  return (event: LayoutChangeEvent) => setHeight(event.nativeEvent.layout.height);
 }
 
 const styles = StyleSheet.create({

@@ -28,6 +28,7 @@ import { Column, Row } from './Layout';
 import { Portal } from './Portal';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import { hideToast } from './Toast';
 
 const ANIMATION = { duration: 220 };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -74,8 +75,11 @@ export function Sheet({
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
-  // The keyboard of a field beneath the sheet would cover it.
-  useEffect(() => void KeyboardController.dismiss(), []);
+  // An earlier toast, or the keyboard of a field beneath the sheet, would cover it.
+  useEffect(() => {
+    hideToast();
+    void KeyboardController.dismiss();
+  }, []);
 
   function closeSheet() {
     void KeyboardController.dismiss();

@@ -1,62 +1,113 @@
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfigParams } from 'react-native-toast-message';
 
-import { colors, radii, sizes, spacing } from '@/theme';
+import { Emitter } from '@/services/subscription';
+import { colors, getToneBorder, radii, sizes, spacing, toneColors } from '@/theme';
 
-import { Banner, type BannerProps } from './Banner';
+import type { BannerProps } from './Banner';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-const TOP_OFFSET = 6;
 const DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
+/** The padding and border below a header's buttons. */
+const HEADER_OVERLAP = 7;
 
-export interface ToastOptions extends Partial<BannerProps> {
+export interface ToastOptions extends Partial<Pick<BannerProps, 'tone' | 'icon' | 'action'>> {
   message: string;
 }
 
+/** `ScreenHeader` emits its height here while its screen has the focus. */
+export const headerHeightChanges = new Emitter<number>();
+
 /** Confirms a success by default. A toast with an action or a problem stays longer. */
-export function showToast({ tone = 'ok', icon, ...options }: ToastOptions): void {
-  const isSuccess = tone === 'ok';
-  const props: BannerProps = {
-    tone,
-    icon: icon ?? (isSuccess ? 'check-circle-outline' : 'alert-circle-outline'),
-    ...options,
-  };
+export function showToast(options: ToastOptions): void {
+  const { tone = 'ok', action, message } = options;
   ToastMessage.show({
-    type: 'banner',
-    props,
-    visibilityTime: isSuccess && !options.action ? DURATION_MS : LONG_DURATION_MS,
+    type: 'themed',
+    props: options,
+    visibilityTime: tone === 'ok' && !action ? DURATION_MS : LONG_DURATION_MS,
   });
-  AccessibilityInfo.announceForAccessibility(options.message);
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Toasts cover the screen header, except for Back, so the card that changed stays visible. */
-export function ToastHost({ hasBackButton }: { hasBackButton: boolean }) {
-  const insets = useSafeAreaInsets();
+export function hideToast(): void {
+  ToastMessage.hide();
+}
 
-  function renderToast({ props, isVisible, hide }: ToastConfigParams<BannerProps>) {
+/** Shows toasts below the header's title, clear of its buttons and of the first card's. */
+export function ToastHost({ hasBackButton }: { hasBackButton: boolean }) {
+  const [headerHeight, setHeaderHeight] = useState(0);
+  useEffect(() => headerHeightChanges.subscribe(setHeaderHeight).remove, []);
+
+  function renderToast({ props, isVisible }: ToastConfigParams<ToastOptions>) {
     if (!isVisible) return null;
-    const { action } = props;
-    const runAction = () => {
-      hide();
-      action?.onPress();
-    };
     return (
-      <View style={[styles.toast, hasBackButton && styles.besideBackButton]}>
-        <Banner {...props} action={action && { ...action, onPress: runAction }} />
+      <View style={[styles.frame, hasBackButton && styles.afterBackButton]}>
+        <Toast {...props} />
       </View>
     );
   }
 
-  return <ToastMessage config={{ banner: renderToast }} topOffset={insets.top + TOP_OFFSET} />;
+  return (
+    <View style={[styles.host, { top: headerHeight - HEADER_OVERLAP }]}>
+      <ToastMessage config={{ themed: renderToast }} topOffset={0} />
+    </View>
+  );
+}
+
+/** A tap dismisses it. Only the action is a control, so that none contains another. */
+function Toast({ tone = 'ok', icon, message, action }: ToastOptions) {
+  const defaultIcon = tone === 'ok' ? 'check-circle-outline' : 'alert-circle-outline';
+
+  function runAction() {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <Touchable
+      role={tone === 'critical' ? 'alert' : 'status'}
+      accessible={false}
+      tabIndex={-1}
+      onPress={hideToast}
+      style={[styles.toast, { borderColor: getToneBorder(tone) }]}
+    >
+      <Icon name={icon ?? defaultIcon} size={19} color={toneColors[tone]} />
+      <Text variant="secondary" color="textPrimary" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="text" {...action} onPress={runAction} style={styles.action} />}
+    </Touchable>
+  );
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    alignSelf: 'stretch',
-    marginHorizontal: spacing.small,
-    borderRadius: radii.control,
-    boxShadow: `0 6px 20px ${colors.backdrop}`,
+  // Clipped, so that a toast slides out from behind the header instead of across its buttons.
+  host: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
   },
-  besideBackButton: { marginLeft: sizes.touchTarget },
+  frame: { alignSelf: 'flex-start', marginHorizontal: spacing.page },
+  afterBackButton: { marginLeft: sizes.touchTarget + spacing.tiny },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    paddingHorizontal: spacing.medium,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    backgroundColor: colors.insetBackground,
+    boxShadow: `0 6px 12px ${colors.backdrop}`,
+  },
+  message: { paddingVertical: 9 },
+  // The touch target is taller than a toast of one line.
+  action: { marginVertical: -spacing.tiny, marginLeft: spacing.tiny },
 });
