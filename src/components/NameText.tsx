@@ -1,22 +1,26 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+
 import type { DisplayName } from '@/domain/displayNames';
-import { fonts } from '@/theme';
+import { colors, fonts } from '@/theme';
 
 import { Text, type TextProps } from './Text';
 
 /** "Nickname (Real name)". It wraps and never truncates, so the real name stays visible. */
 export function NameText({
   name,
-  variant = 'cardTitle',
   ...props
 }: { name: DisplayName } & Omit<TextProps, 'numberOfLines'>) {
   return (
-    <Text variant={variant} {...props}>
+    <Text variant="cardTitle" {...props}>
       {name.nickname ?? name.realName}
+      {/* Inherits the size and `maxFontSizeMultiplier`, which a nested `Text` would reset. */}
       {name.nickname !== null && (
-        <Text variant={variant} color="textSecondary" style={{ fontFamily: fonts.regular }}>
-          {` (${name.realName})`}
-        </Text>
+        <NativeText style={styles.realName}>{` (${name.realName})`}</NativeText>
       )}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  realName: { fontFamily: fonts.regular, color: colors.textSecondary },
+});

@@ -4,15 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { DisplayName } from '@/domain/displayNames';
 import { colors, sizes, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { NameText } from './NameText';
 import { Text } from './Text';
 import { headerHeightChanges } from './Toast';
 
+/** The header does not scroll, so its text grows as little as the tab bar's. */
+const MAX_FONT_SCALE = 1.25;
+
 interface ScreenHeaderProps {
-  title: ReactNode;
+  title: string | DisplayName;
   subtitle?: string;
   onBack?: () => void;
   actions?: ReactNode;
@@ -32,6 +37,7 @@ export function ScreenHeader({
   const reportLayout = useHeightReporter();
   return (
     <Row
+      testID="screen-header"
       wrap={canWrapActions}
       justify="flex-end"
       onLayout={reportLayout}
@@ -47,14 +53,17 @@ export function ScreenHeader({
           />
         )}
         <Column style={styles.titles}>
-          {typeof title === 'string' ? (
-            <Text variant={onBack ? 'cardTitle' : 'title'} role="heading">
-              {title}
+          <NameText
+            role="heading"
+            variant={onBack ? 'cardTitle' : 'title'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            name={typeof title === 'string' ? { realName: title, nickname: null } : title}
+          />
+          {subtitle && (
+            <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {subtitle}
             </Text>
-          ) : (
-            title
           )}
-          {subtitle && <Text variant="caption">{subtitle}</Text>}
         </Column>
       </Row>
       {actions && <Row style={styles.actions}>{actions}</Row>}

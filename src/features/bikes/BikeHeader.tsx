@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
-import { NameText } from '@/components/NameText';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { formatOwnerName, getBikeName } from '@/domain/displayNames';
 import { formatDistance } from '@/domain/units';
@@ -87,7 +86,7 @@ export function BikeHeader() {
   return (
     <>
       <ScreenHeader
-        title={<NameText role="heading" name={getBikeName(bike, nicknames)} />}
+        title={getBikeName(bike, nicknames)}
         subtitle={getSubtitle()}
         onBack={() => navigation.dispatch(StackActions.pop())}
         actions={actions}

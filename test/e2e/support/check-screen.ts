@@ -52,14 +52,14 @@ async function setFontScale(page: Page, fontScale: number): Promise<void> {
   await waitUntilStable(page);
 }
 
-/** Approximates a system font scale of 200%, with the caps that `Text` and the tab bar set. */
+/** Approximates a system font scale of 200%, with the caps of `Text`, the header and the tab bar. */
 function enlargeText(): HTMLStyleElement {
   const rules = [...document.querySelectorAll<HTMLElement>('#root *')].map((element, index) => {
     const { fontFamily, fontSize } = getComputedStyle(element);
     if (!fontFamily.includes('Inter')) return '';
     const size = parseFloat(fontSize);
     const textScale = size >= 20 ? 1.5 : 2;
-    const scale = element.closest('[role=tab]') ? 1.25 : textScale;
+    const scale = element.closest('[role=tab], [data-testid=screen-header]') ? 1.25 : textScale;
     element.dataset.textIndex = String(index);
     return `[data-text-index="${index}"] { font-size: ${size * scale}px !important; line-height: 1.35 !important }`;
   });
