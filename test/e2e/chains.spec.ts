@@ -34,7 +34,7 @@ test('acceptance 4: a shelf chain past its interval never alerts', async ({ page
   await rider.addRide(bike, { distanceM: 40_000 });
 
   await expect(getChainCard(page, 'Chain A')).toContainText('40 km since wax');
-  await expect(getChainCard(page, 'Chain B')).toContainText(/Used.*400 \/ 300 km/);
+  await expect(getChainCard(page, 'Chain B')).toContainText(/Used.*400 \/\s300\skm/);
   await expect(page.getByText(/^(Overdue|Wax due)$/)).toHaveCount(0);
   expect(await listDeliveredNotifications(page)).toEqual([]);
   expect(await listScheduledNotifications(page)).toEqual([]);
@@ -74,8 +74,8 @@ test('each chain of a rotation keeps its distance, and only the fitted one alert
   await pressButton(page, 'Fit Chain A');
   await rider.addRide(bike, { distanceM: 40_000 });
 
-  await expect(getChainCard(page, 'Chain A')).toContainText(/Wax due.*290 \/ 300 km/);
-  await expect(getChainCard(page, 'Chain B')).toContainText(/Used.*280 \/ 300 km/);
+  await expect(getChainCard(page, 'Chain A')).toContainText(/Wax due.*290 \/\s300\skm/);
+  await expect(getChainCard(page, 'Chain B')).toContainText(/Used.*280 \/\s300\skm/);
   await expect(page.getByText('570 km · Strava')).toBeVisible();
   await expect
     .poll(async () => (await listDeliveredNotifications(page)).at(-1)?.body)
@@ -156,7 +156,7 @@ test('a used chain is added and fitted in one save', async ({ page, rider }) => 
   await closeSheetWith(page, 'Save chain');
   await rider.addRide(bike, { distanceM: 30_000 });
 
-  await expect(getChainCard(page, 'Chain C')).toContainText(/Fitted.*150 \/ 300 km/);
+  await expect(getChainCard(page, 'Chain C')).toContainText(/Fitted.*150 \/\s300\skm/);
 });
 
 test('changing a chain to oil clears its wax preset and shows a degrease counter', async ({

@@ -21,12 +21,12 @@ async function importWaxedBike(rider: Rider, distanceSinceApplyM: number, name =
 test('a ride that is deleted on Strava leaves the counter', async ({ page, rider }) => {
   const ride = await rider.addRide(await importWaxedBike(rider, 230_000), { distanceM: 50_000 });
   await openApp(page, rider);
-  await expect(getBikeCard(page)).toContainText(/Wax due.*280 \/ 300 km/);
+  await expect(getBikeCard(page)).toContainText(/Wax due.*280 \/\s300\skm/);
 
   await rider.deleteRide(ride);
   await pressSyncButton(page);
 
-  await expect(getBikeCard(page)).toContainText(/On track.*230 \/ 300 km/);
+  await expect(getBikeCard(page)).toContainText(/On track.*230 \/\s300\skm/);
 });
 
 test('a cropped ride counts with its new distance', async ({ page, rider }) => {

@@ -37,8 +37,8 @@ export const timeline = {
     toShelf: '{{chain}} to shelf',
     onChain: 'on {{chain}}',
     wear: '{{percent, number}}% wear',
-    afterSplits_one: 'after {{count}} split',
-    afterSplits_other: 'after {{count}} splits',
+    afterSplits_one: 'after {{count}}\u00a0split',
+    afterSplits_other: 'after {{count}}\u00a0splits',
   },
   sheet: { date: 'Date', time: 'Time', odometer: 'Odometer' },
   empty: {
