@@ -7,6 +7,7 @@ import {
   buildFlag,
   buildReminder,
   buildSharedBike,
+  getDaysAgo,
   SAM,
 } from '@test/factories';
 import { createErrorResponse } from '@test/InMemoryServer';
@@ -14,6 +15,9 @@ import { enterText, pressControl, renderApp } from '@test/renderApp';
 
 const dueChain = buildChain({ distanceSinceApplyM: 275_000 });
 const readyChain = buildChain({ id: 'chain-b', label: 'Chain B', state: 'shelf' });
+const wornOutChain = buildChain({
+  latestWear: { wearPercent: 0.5, at: getDaysAgo(1), totalDistanceM: 0 },
+});
 
 function getCard() {
   return screen.getByTestId('bike-card');
@@ -61,6 +65,12 @@ test('a due reminder shows a tag', async () => {
   expect(getCard()).toHaveTextContent(/Brake pads due/);
 });
 
+test('a worn-out chain shows a tag', async () => {
+  await renderApp({ bikes: [buildBike({ chains: [wornOutChain] })] });
+
+  expect(getCard()).toHaveTextContent(/Replace chain/);
+});
+
 test('two taps log a wax', async () => {
   await renderApp({ bikes: [buildBike({ chains: [dueChain] })] });
 
@@ -94,6 +104,12 @@ test('a due chain is swapped for the Ready one in one tap', async () => {
   await pressControl(/^Fit Chain B/);
 
   expect(screen.getByText('Chain B · Hot wax')).toBeOnTheScreen();
+});
+
+test('a worn-out chain offers a swap to the Ready one', async () => {
+  await renderApp({ bikes: [buildBike({ chains: [wornOutChain, readyChain] })] });
+
+  expect(screen.getByRole('button', { name: /^Fit Chain B/ })).toBeOnTheScreen();
 });
 
 test('a chain on track offers no swap', async () => {

@@ -2,13 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { Bike } from '@/api/types';
 import { Tag } from '@/components/Tag';
+import { findFittedChain } from '@/domain/chainStatus';
+import { isChainWornOut } from '@/domain/chainWear';
+import { WearTag } from '@/features/chains/WearTag';
 import { PendingTag } from '@/features/common/PendingTag';
 import { DueRemindersTag } from '@/features/reminders/DueRemindersTag';
 import { usePendingWrites } from '@/sync/queries';
 
-/** What needs attention besides the chain. Its parent lays the tags out. */
+/** What needs attention besides wax or oil. Its parent lays the tags out. */
 export function BikeTags({ bike }: { bike: Bike }) {
   const { t } = useTranslation();
+  const chain = findFittedChain(bike);
   const writes = usePendingWrites(bike.id);
   const refusedCount = writes.filter((write) => write.errorCode !== null).length;
   return (
@@ -20,6 +24,7 @@ export function BikeTags({ bike }: { bike: Bike }) {
           label={t('garage.card.openFlags', { count: bike.flags.length })}
         />
       )}
+      {chain && isChainWornOut(chain) && <WearTag status="worn_out" />}
       <DueRemindersTag bike={bike} />
       {refusedCount > 0 && (
         <Tag

@@ -9,7 +9,7 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { useNow } from '@/components/useNow';
-import { findChainPreset, findReadyChain, getChainStatus } from '@/domain/chainStatus';
+import { findChainPreset, getChainStatus } from '@/domain/chainStatus';
 import { joinDetails } from '@/domain/joinDetails';
 import { ChainCounter } from '@/features/chains/ChainCounter';
 import { ChainProgress } from '@/features/chains/ChainProgress';
@@ -18,6 +18,7 @@ import {
   describeNextRideWarning,
   describeRemainingDistance,
 } from '@/features/chains/describeChain';
+import { findSwapChain } from '@/features/chains/findSwapChain';
 import { useFitChain } from '@/features/chains/useFitChain';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
 import { useUnit } from '@/sync/queries';
@@ -52,12 +53,12 @@ export function FittedChainSummary({ bike, chain, onOpenSheet }: BikeCardProps &
         onPress: () => onOpenSheet({ name: 'preset', bikeId: bike.id, chainId: chain.id }),
       };
     }
-    const readyChain = isDue && findReadyChain(bike);
-    if (!readyChain) return null;
+    const swapChain = findSwapChain(bike, chain);
+    if (!swapChain) return null;
     return {
       icon: 'swap-horizontal',
-      label: t('chains.fit.named', { chain: readyChain.label }),
-      onPress: () => fitChain(readyChain),
+      label: t('chains.fit.named', { chain: swapChain.label }),
+      onPress: () => fitChain(swapChain),
     };
   }
 
@@ -93,7 +94,7 @@ export function FittedChainSummary({ bike, chain, onOpenSheet }: BikeCardProps &
         </Text>
         <BikeTags bike={bike} />
       </Row>
-      {nextRideWarning && <InlineWarning icon="road-variant" message={nextRideWarning} />}
+      {nextRideWarning && <InlineWarning icon="bike-fast" message={nextRideWarning} />}
       {hasButtonRow && (
         <Row wrap align="stretch">
           {secondaryAction && <CardButton bike={bike} style={styles.grow} {...secondaryAction} />}

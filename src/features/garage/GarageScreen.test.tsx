@@ -115,7 +115,7 @@ test('a search without a match offers all bikes again', async () => {
   expect(listCards()).toHaveLength(7);
 });
 
-test('the attention filter keeps only bikes with something due or flagged', async () => {
+test('the attention filter lists the bikes that need work, most urgent first', async () => {
   const bikes = buildSharedBikes(30);
   bikes[20].chains = dueChains;
   bikes[29].flags = [buildFlag()];
@@ -123,6 +123,8 @@ test('the attention filter keeps only bikes with something due or flagged', asyn
 
   await pressControl('Needs attention · 2', 'radio');
 
-  expect(listCards()).toHaveLength(2);
-  expect(screen.getAllByText(/^Bike (20|29)$/)).toHaveLength(2);
+  const cards = listCards();
+  expect(cards).toHaveLength(2);
+  expect(cards[0]).toHaveTextContent(/^Bike 29/);
+  expect(cards[1]).toHaveTextContent(/^Bike 20/);
 });

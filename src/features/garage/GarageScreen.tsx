@@ -11,7 +11,7 @@ import { StravaNotices } from '@/features/strava/StravaNotices';
 import { useRefresh } from '@/sync/mutations';
 import { useBikes, useNicknames } from '@/sync/queries';
 
-import { findMostUrgentBike, needsAttention } from './attention';
+import { listBikesNeedingAttention } from './attention';
 import { BikeCard } from './BikeCard';
 import { EMPTY_FILTER, filterBikes } from './bikeFilter';
 import { EmptyGarage } from './EmptyGarage';
@@ -41,7 +41,7 @@ function BikeList({ bikes }: { bikes: Bike[] }) {
   const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
   const hasFilter = bikes.length >= MIN_BIKE_COUNT_FOR_FILTER;
   const visibleBikes = hasFilter ? filterBikes(bikes, filter, nicknames, now) : bikes;
-  const mostUrgentBike = findMostUrgentBike(visibleBikes, now);
+  const [mostUrgentBike] = listBikesNeedingAttention(visibleBikes, now);
   const firstSharedBike = visibleBikes.find((bike) => bike.role === 'helper');
   const ownsLinkedBike = bikes.some(
     (bike) => bike.role === 'owner' && bike.stravaLinkStatus !== 'none',
@@ -58,7 +58,7 @@ function BikeList({ bikes }: { bikes: Bike[] }) {
           onChange={setFilter}
           bikeCounts={{
             all: bikes.length,
-            attention: bikes.filter((bike) => needsAttention(bike, now)).length,
+            attention: listBikesNeedingAttention(bikes, now).length,
           }}
         />
       )}

@@ -2,7 +2,7 @@ import type { Bike, Nickname } from '@/api/types';
 import { formatBikeName, formatOwnerName } from '@/domain/displayNames';
 import { normalizeText } from '@/domain/searchText';
 
-import { needsAttention } from './attention';
+import { listBikesNeedingAttention } from './attention';
 
 export interface BikeFilter {
   searchText: string;
@@ -18,12 +18,11 @@ export function filterBikes(
   now: Date,
 ): Bike[] {
   const terms = normalizeText(searchText).split(/\s+/);
-  return bikes
-    .filter((bike) => scope === 'all' || needsAttention(bike, now))
-    .filter((bike) => {
-      const text = normalizeText(getSearchableText(bike, nicknames));
-      return terms.every((term) => text.includes(term));
-    });
+  const scopedBikes = scope === 'all' ? bikes : listBikesNeedingAttention(bikes, now);
+  return scopedBikes.filter((bike) => {
+    const text = normalizeText(getSearchableText(bike, nicknames));
+    return terms.every((term) => text.includes(term));
+  });
 }
 
 /** The names that the bike's card shows. */

@@ -3,28 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FadingDivider } from '@/components/Divider';
-import type { IconName } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { ProgressBar } from '@/components/ProgressBar';
 import { StatRow } from '@/components/StatRow';
-import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useNow } from '@/components/useNow';
-import { getWearStatus, type WearStatus } from '@/domain/chainWear';
+import { getWearStatus } from '@/domain/chainWear';
 import { formatShortDate } from '@/domain/dates';
 import { formatDistance } from '@/domain/units';
 import { useUnit } from '@/sync/queries';
-import type { Tone } from '@/theme';
 
 import { ChainCardHeading } from '../ChainCardHeading';
 import type { ChainActionProps } from '../props';
-
-const APPEARANCES: Record<WearStatus, { tone: Tone; icon: IconName }> = {
-  unmeasured: { tone: 'neutral', icon: 'help-circle-outline' },
-  good: { tone: 'ok', icon: 'check' },
-  near_limit: { tone: 'due', icon: 'clock-outline' },
-  worn_out: { tone: 'critical', icon: 'alert-circle-outline' },
-};
+import { WEAR_APPEARANCES, WearTag } from '../WearTag';
 
 export function WearCard({ chain, onAction }: Omit<ChainActionProps, 'bike'>) {
   const { t } = useTranslation();
@@ -47,7 +38,7 @@ export function WearCard({ chain, onAction }: Omit<ChainActionProps, 'bike'>) {
   return (
     <Card isGlowing={isInUse && status === 'worn_out'}>
       <ChainCardHeading chain={chain} title={t('chains.wear.title')}>
-        <Tag label={t(`chains.wear.status.${status}`)} {...APPEARANCES[status]} />
+        <WearTag status={status} />
       </ChainCardHeading>
       <Row wrap justify="space-between">
         <Text variant="headline" color={latestWear ? 'textPrimary' : 'textSecondary'}>
@@ -68,7 +59,7 @@ export function WearCard({ chain, onAction }: Omit<ChainActionProps, 'bike'>) {
       </Row>
       <ProgressBar
         ratio={(latestWear?.wearPercent ?? 0) / wearLimitPercent}
-        tone={APPEARANCES[status].tone}
+        tone={WEAR_APPEARANCES[status].tone}
         accessibilityLabel={t('chains.wear.progress')}
       />
       {latestWear && (

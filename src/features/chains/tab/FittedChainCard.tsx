@@ -11,8 +11,7 @@ import { StatRow } from '@/components/StatRow';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useNow } from '@/components/useNow';
-import { findChainPreset, findReadyChain, getChainStatus } from '@/domain/chainStatus';
-import { isChainWornOut } from '@/domain/chainWear';
+import { findChainPreset, getChainStatus } from '@/domain/chainStatus';
 import { joinDetails } from '@/domain/joinDetails';
 import { formatDistance } from '@/domain/units';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
@@ -31,6 +30,7 @@ import {
   describeRemainingDistance,
 } from '../describeChain';
 import { EVENT_ICONS } from '../eventIcons';
+import { findSwapChain } from '../findSwapChain';
 import type { ChainActionProps, ChainProps } from '../props';
 import { useFitChain } from '../useFitChain';
 
@@ -44,8 +44,7 @@ export function FittedChainCard(props: ChainActionProps) {
   const now = useNow();
   const preset = findChainPreset(bike, chain);
   const status = getChainStatus(chain, preset);
-  const readyChain = findReadyChain(bike);
-  const needsSwap = status === 'due' || status === 'overdue' || isChainWornOut(chain);
+  const swapChain = findSwapChain(bike, chain);
   const subtitle = joinDetails(preset?.name, describeLastApplication(chain, now));
   return (
     <Card isGlowing role="group" aria-label={chain.label} style={styles.card}>
@@ -82,7 +81,7 @@ export function FittedChainCard(props: ChainActionProps) {
       <FadingDivider />
       <FittedChainStats bike={bike} chain={chain} />
       <FittedChainButtons {...props} />
-      {readyChain && needsSwap && <SwapOffer bike={bike} chain={readyChain} />}
+      {swapChain && <SwapOffer bike={bike} chain={swapChain} />}
     </Card>
   );
 }
