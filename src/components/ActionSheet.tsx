@@ -21,23 +21,11 @@ interface ActionSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'onCl
 }
 
 /** A menu. The chosen action runs after `onClose`, so it can open another sheet. */
-export function ActionSheet({ actions, onClose, ...sheetProps }: ActionSheetProps) {
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
   const sheetRef = useRef<SheetHandle>(null);
-  const chosenActionRef = useRef<SheetAction>(null);
   const visibleActions = actions.filter((action) => !action.isHidden);
-
-  function chooseAction(action: SheetAction) {
-    chosenActionRef.current = action;
-    sheetRef.current?.close();
-  }
-
-  function runChosenAction() {
-    onClose();
-    chosenActionRef.current?.onPress();
-  }
-
   return (
-    <Sheet ref={sheetRef} onClose={runChosenAction} {...sheetProps}>
+    <Sheet ref={sheetRef} {...sheetProps}>
       <Column>
         {visibleActions.map((action, index) => (
           <ListRow
@@ -53,7 +41,7 @@ export function ActionSheet({ actions, onClose, ...sheetProps }: ActionSheetProp
             titleColor={action.isCritical ? 'statusCritical' : 'textPrimary'}
             subtitle={action.disabledReason ?? action.description}
             isDisabled={action.disabledReason !== undefined}
-            onPress={() => chooseAction(action)}
+            onPress={() => sheetRef.current?.close(action.onPress)}
           />
         ))}
       </Column>

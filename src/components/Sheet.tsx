@@ -34,8 +34,8 @@ const ANIMATION = { duration: 220 };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 export interface SheetHandle {
-  /** Slides the sheet out, then calls `onClose`. */
-  close(): void;
+  /** Slides the sheet out, then calls `onClose` and `afterClose`, which can open another sheet. */
+  close(afterClose?: () => void): void;
 }
 
 export interface SheetProps extends PropsWithChildren {
@@ -69,6 +69,7 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomSheetRef = useRef<BottomSheet>(null);
+  const afterCloseRef = useRef<() => void>(undefined);
   const [hasOpened, setHasOpened] = useState(false);
   const [isClosing, setIsClosing] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -87,10 +88,18 @@ export function Sheet({
     setIsClosing(true);
   }
   const dismissSheet = onDismissAttempt ?? closeSheet;
-  useImperativeHandle(ref, () => ({ close: closeSheet }));
+  useImperativeHandle(ref, () => ({
+    close(afterClose) {
+      afterCloseRef.current = afterClose;
+      closeSheet();
+    },
+  }));
 
   // The library reports no close for a sheet that is still being laid out, so a timer ends it.
-  const finishClosing = useEffectEvent(onClose);
+  const finishClosing = useEffectEvent(() => {
+    onClose();
+    afterCloseRef.current?.();
+  });
   useEffect(() => {
     if (!isClosing) return;
     const timeout = setTimeout(() => finishClosing(), ANIMATION.duration);

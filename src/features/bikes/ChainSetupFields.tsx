@@ -2,13 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ChainKind } from '@/api/types';
-import { Field } from '@/components/Field';
 import { Column, Row } from '@/components/Layout';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { TextField, type TextFieldProps } from '@/components/TextField';
-import { CHAIN_KINDS } from '@/domain/chainKinds';
-import { CHAIN_KIND_ICONS } from '@/features/common/icons';
+import { ChainKindField } from '@/features/chains/ChainKindField';
 import { PresetField } from '@/features/presets/PresetField';
 import { useServices } from '@/services/ServicesContext';
 import { useUnit } from '@/sync/queries';
@@ -41,25 +38,17 @@ export function ChainSetupFields({
   const distanceWidth = distanceError ? '100%' : MIN_DISTANCE_WIDTH * fontScale;
 
   function selectKind(kind: ChainKind) {
-    if (kind === value?.kind) return;
     const keptValues = value ?? { id: crypto.createUuid(), distanceSinceApplyM: '' };
     onChange({ ...keptValues, kind, presetId: null });
   }
 
   return (
     <>
-      <Field label={t('bikes.chainSetup.kind')}>
-        <SegmentedControl
-          accessibilityLabel={t('bikes.chainSetup.kind')}
-          options={CHAIN_KINDS.map((kind) => ({
-            value: kind,
-            label: t(`bikes.chainSetup.${kind}.option`),
-            icon: CHAIN_KIND_ICONS[kind],
-          }))}
-          selection={value?.kind ?? null}
-          onSelect={selectKind}
-        />
-      </Field>
+      <ChainKindField
+        label={t('bikes.chainSetup.kind')}
+        value={value?.kind ?? null}
+        onChange={selectKind}
+      />
       {value && (
         <Row wrap gap="medium" align="flex-start">
           <Column style={[styles.preset, { flexBasis: MIN_PRESET_WIDTH * fontScale }]}>

@@ -73,7 +73,7 @@ export function AddChainSheet({ bike, onClose }: { bike: Bike; onClose: () => vo
       onClose={onClose}
     >
       <FormTextField control={control} name="label" label={t('chains.form.name')} />
-      <ChainKindField value={kindField.value} onChange={changeKind} />
+      <ChainKindField label={t('chains.form.kind')} value={kindField.value} onChange={changeKind} />
       <PresetField
         label={t('chains.preset.field')}
         bike={bike}

@@ -7,18 +7,19 @@ import { CHAIN_KINDS } from '@/domain/chainKinds';
 import { CHAIN_KIND_ICONS } from '@/features/common/icons';
 
 interface ChainKindFieldProps {
-  value: ChainKind;
+  label: string;
+  value: ChainKind | null;
   hint?: string;
   /** Not called when the selected kind is pressed again. */
   onChange: (kind: ChainKind) => void;
 }
 
-export function ChainKindField({ value, hint, onChange }: ChainKindFieldProps) {
+export function ChainKindField({ label, value, hint, onChange }: ChainKindFieldProps) {
   const { t } = useTranslation();
   return (
-    <Field label={t('chains.form.kind')} hint={hint}>
+    <Field label={label} hint={hint}>
       <SegmentedControl
-        accessibilityLabel={t('chains.form.kind')}
+        accessibilityLabel={label}
         options={CHAIN_KINDS.map((kind) => ({
           value: kind,
           label: t(`chains.kind.${kind}`),

@@ -63,6 +63,7 @@ export function EditChainSheet({ bike, chain, onClose }: ChainSheetProps) {
     >
       <FormTextField control={control} name="label" label={t('chains.form.name')} />
       <ChainKindField
+        label={t('chains.form.kind')}
         value={kindField.value}
         hint={
           kindField.value === initial.kind

@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { ErrorBanner, type BannerProps } from '@/components/Banner';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { ConnectionRequiredBanner } from '@/features/common/ConnectionBanner';
 import { useIsOnline } from '@/sync/queries';
+
+import { ConnectionRequiredBanner } from './ConnectionBanner';
 
 interface SaveFooterProps extends Pick<ButtonProps, 'label' | 'isLoading' | 'onPress'> {
   /** Disables the button, and is shown above it. */

@@ -30,32 +30,20 @@ export function EntrySheet({ bike, event, onRemove, onClose }: EntrySheetProps) 
   const { id: userId, unit } = useUser();
   const nicknames = useNicknames();
   const sheetRef = useRef<SheetHandle>(null);
-  const isRemovalRequestedRef = useRef(false);
   const note = getEventNote(event);
-
-  function requestRemoval() {
-    isRemovalRequestedRef.current = true;
-    sheetRef.current?.close();
-  }
-
-  function finishClosing() {
-    onClose();
-    if (isRemovalRequestedRef.current) onRemove(event.id);
-  }
-
   return (
     <Sheet
       ref={sheetRef}
       title={formatEventTitle(event, bike, unit)}
       subtitle={formatEventByline(event, bike, unit, nicknames)}
-      onClose={finishClosing}
+      onClose={onClose}
       footer={
         canRemoveEvent(event, bike, userId) && (
           <Button
             variant="critical"
             icon="trash-can-outline"
             label={t('timeline.remove.action')}
-            onPress={requestRemoval}
+            onPress={() => sheetRef.current?.close(() => onRemove(event.id))}
           />
         )
       }

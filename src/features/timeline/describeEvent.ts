@@ -5,6 +5,7 @@ import { formatPersonName } from '@/domain/displayNames';
 import { formatEventTitle, getChainLabel } from '@/domain/eventTitles';
 import { joinDetails } from '@/domain/joinDetails';
 import { formatDistance } from '@/domain/units';
+import { EVENT_ICONS } from '@/features/chains/eventIcons';
 import { CHAIN_KIND_ICONS, REMINDER_ICONS } from '@/features/common/icons';
 import { t } from '@/i18n';
 import type { Tone } from '@/theme';
@@ -17,16 +18,16 @@ interface Appearance {
 const APPEARANCES: Record<EventKind, Appearance> = {
   wax: { icon: CHAIN_KIND_ICONS.wax, tone: 'brand' },
   oil: { icon: CHAIN_KIND_ICONS.oil, tone: 'brand' },
-  degrease: { icon: REMINDER_ICONS.degrease, tone: 'brand' },
-  fit: { icon: 'swap-horizontal', tone: 'brand' },
-  shelve: { icon: 'tray-arrow-down', tone: 'brand' },
-  replace_quick_link: { icon: 'link-variant-plus', tone: 'brand' },
+  degrease: { icon: EVENT_ICONS.degrease, tone: 'brand' },
+  fit: { icon: EVENT_ICONS.fit, tone: 'brand' },
+  shelve: { icon: EVENT_ICONS.shelve, tone: 'brand' },
+  replace_quick_link: { icon: EVENT_ICONS.replace_quick_link, tone: 'brand' },
   measure_wear: { icon: 'ruler', tone: 'brand' },
   check: { icon: 'check', tone: 'ok' },
   resolve: { icon: 'flag-checkered', tone: 'ok' },
   flag: { icon: 'flag-outline', tone: 'critical' },
   ride: { icon: 'bike', tone: 'neutral' },
-  retire: { icon: 'archive-outline', tone: 'neutral' },
+  retire: { icon: EVENT_ICONS.retire, tone: 'neutral' },
   set_preset: { icon: 'tune-variant', tone: 'neutral' },
   change_kind: { icon: 'autorenew', tone: 'neutral' },
 };

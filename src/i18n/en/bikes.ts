@@ -18,13 +18,11 @@ export const bikes = {
     kind: 'Its chain is',
     kindRequired: 'Choose waxed or oiled',
     wax: {
-      option: 'Waxed',
       preset: 'Wax',
       distance: 'Since last wax',
       presetHint: 'Choose a wax to be warned before it’s due.',
     },
     oil: {
-      option: 'Oiled',
       preset: 'Oil',
       distance: 'Since last oil',
       presetHint: 'Choose an oil to be warned before it’s due.',
