@@ -9,6 +9,7 @@ import { Text } from './Text';
 
 /** At a font scale of 1. With less room beside it, the action moves below the message. */
 const MIN_CONTENT_WIDTH = 150;
+const MIN_CONTENT_WIDTH_WITH_DETAIL = 190;
 
 export interface BannerProps {
   icon: IconName;
@@ -20,6 +21,7 @@ export interface BannerProps {
 
 export function Banner({ icon, message, detail, tone = 'neutral', action }: BannerProps) {
   const { fontScale } = useWindowDimensions();
+  const minContentWidth = detail ? MIN_CONTENT_WIDTH_WITH_DETAIL : MIN_CONTENT_WIDTH;
   return (
     <Row
       wrap
@@ -32,7 +34,7 @@ export function Banner({ icon, message, detail, tone = 'neutral', action }: Bann
         tone === 'brand' && styles.brand,
       ]}
     >
-      <Row style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
+      <Row style={[styles.content, { flexBasis: minContentWidth * fontScale }]}>
         <Icon name={icon} size={19} color={toneColors[tone]} />
         <Column fill>
           <Text variant="secondary" color="textPrimary">
