@@ -10,16 +10,14 @@ import { EMPTY_FILTER, type BikeFilter } from './bikeFilter';
 
 interface FilterProps {
   filter: BikeFilter;
+  /** Of the bikes that match `filter.searchText`. */
+  bikeCounts: Record<BikeFilter['scope'], number>;
   onChange: (filter: BikeFilter) => void;
 }
 
 const SCOPES: BikeFilter['scope'][] = ['all', 'attention'];
 
-export function GarageFilter({
-  filter,
-  onChange,
-  bikeCounts,
-}: FilterProps & { bikeCounts: Record<BikeFilter['scope'], number> }) {
+export function GarageFilter({ filter, onChange, bikeCounts }: FilterProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -42,19 +40,19 @@ export function GarageFilter({
   );
 }
 
-export function NoMatchingBikes({ filter, onChange }: FilterProps) {
+export function NoMatchingBikes({ filter, onChange, bikeCounts }: FilterProps) {
   const { t } = useTranslation();
-  const clearButton = (
-    <Button label={t('garage.filter.clear')} onPress={() => onChange(EMPTY_FILTER)} />
-  );
-  if (filter.searchText.trim() === '') {
+  if (bikeCounts.all > 0) {
     return (
       <EmptyCard
         graphic={<IconTile icon="check" tone="ok" />}
         title={t('garage.filter.allFineTitle')}
         message={t('garage.filter.allFineMessage')}
       >
-        {clearButton}
+        <Button
+          label={t('garage.filter.showMatches', { count: bikeCounts.all })}
+          onPress={() => onChange({ ...filter, scope: 'all' })}
+        />
       </EmptyCard>
     );
   }
@@ -64,7 +62,7 @@ export function NoMatchingBikes({ filter, onChange }: FilterProps) {
       title={t('garage.filter.noMatchTitle')}
       message={t('garage.filter.noMatchMessage')}
     >
-      {clearButton}
+      <Button label={t('garage.filter.clear')} onPress={() => onChange(EMPTY_FILTER)} />
     </EmptyCard>
   );
 }

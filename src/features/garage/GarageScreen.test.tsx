@@ -128,3 +128,13 @@ test('the attention filter lists the bikes that need work, most urgent first', a
   expect(cards[0]).toHaveTextContent(/^Bike 29/);
   expect(cards[1]).toHaveTextContent(/^Bike 20/);
 });
+
+test('a match that the attention filter hides is shown in one tap', async () => {
+  await renderApp({ bikes: buildSharedBikes(7) });
+  await pressControl('Needs attention · 0', 'radio');
+  await enterText('Bike or owner', 'bike 5');
+
+  await pressControl('Show 1 bike');
+
+  expect(screen.getByTestId('bike-card')).toHaveTextContent(/^Bike 5/);
+});

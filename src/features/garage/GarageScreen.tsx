@@ -13,7 +13,7 @@ import { useBikes, useNicknames } from '@/sync/queries';
 
 import { listBikesNeedingAttention } from './attention';
 import { BikeCard } from './BikeCard';
-import { EMPTY_FILTER, filterBikes } from './bikeFilter';
+import { EMPTY_FILTER, searchBikes } from './bikeFilter';
 import { EmptyGarage } from './EmptyGarage';
 import { GarageActions } from './GarageActions';
 import { GarageFilter, NoMatchingBikes } from './GarageFilter';
@@ -40,8 +40,12 @@ function BikeList({ bikes }: { bikes: Bike[] }) {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
   const hasFilter = bikes.length >= MIN_BIKE_COUNT_FOR_FILTER;
-  const visibleBikes = hasFilter ? filterBikes(bikes, filter, nicknames, now) : bikes;
-  const [mostUrgentBike] = listBikesNeedingAttention(visibleBikes, now);
+  const { searchText, scope } = hasFilter ? filter : EMPTY_FILTER;
+  const matchingBikes = searchBikes(bikes, searchText, nicknames);
+  const attentionBikes = listBikesNeedingAttention(matchingBikes, now);
+  const bikeCounts = { all: matchingBikes.length, attention: attentionBikes.length };
+  const visibleBikes = scope === 'all' ? matchingBikes : attentionBikes;
+  const [mostUrgentBike] = attentionBikes;
   const firstSharedBike = visibleBikes.find((bike) => bike.role === 'helper');
   const ownsLinkedBike = bikes.some(
     (bike) => bike.role === 'owner' && bike.stravaLinkStatus !== 'none',
@@ -52,16 +56,7 @@ function BikeList({ bikes }: { bikes: Bike[] }) {
       <ConnectionBanner />
       {ownsLinkedBike && <StravaNotices ignoredPermission="bike_list" />}
       <GarageActions />
-      {hasFilter && (
-        <GarageFilter
-          filter={filter}
-          onChange={setFilter}
-          bikeCounts={{
-            all: bikes.length,
-            attention: listBikesNeedingAttention(bikes, now).length,
-          }}
-        />
-      )}
+      {hasFilter && <GarageFilter filter={filter} bikeCounts={bikeCounts} onChange={setFilter} />}
     </Column>
   );
 
@@ -71,7 +66,9 @@ function BikeList({ bikes }: { bikes: Bike[] }) {
         data={visibleBikes}
         refresh={refresh}
         ListHeaderComponent={listHeader}
-        ListEmptyComponent={<NoMatchingBikes filter={filter} onChange={setFilter} />}
+        ListEmptyComponent={
+          <NoMatchingBikes filter={filter} bikeCounts={bikeCounts} onChange={setFilter} />
+        }
         renderItem={({ item: bike }) => (
           <Column gap="medium">
             {bike === firstSharedBike && <SectionHeader title={t('garage.sharedWithMe')} />}

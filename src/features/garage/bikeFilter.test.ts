@@ -1,6 +1,6 @@
-import { buildBike, buildSharedBike, NOW, SAM } from '@test/factories';
+import { buildBike, buildSharedBike, SAM } from '@test/factories';
 
-import { filterBikes } from './bikeFilter';
+import { searchBikes } from './bikeFilter';
 
 const bikes = [
   buildBike({ id: 'own', name: 'Dad’s Cervélo' }),
@@ -21,7 +21,7 @@ test.each([
   ['sam gravel', ['shared']],
   ['sam cervelo', []],
 ])('searching for "%s" returns %j', (searchText, expectedIds) => {
-  const matches = filterBikes(bikes, { searchText, scope: 'all' }, nicknames, NOW);
+  const matches = searchBikes(bikes, searchText, nicknames);
 
   expect(matches.map((bike) => bike.id)).toEqual(expectedIds);
 });

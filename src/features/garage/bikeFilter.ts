@@ -2,8 +2,6 @@ import type { Bike, Nickname } from '@/api/types';
 import { formatBikeName, formatOwnerName } from '@/domain/displayNames';
 import { normalizeText } from '@/domain/searchText';
 
-import { listBikesNeedingAttention } from './attention';
-
 export interface BikeFilter {
   searchText: string;
   scope: 'all' | 'attention';
@@ -11,15 +9,9 @@ export interface BikeFilter {
 
 export const EMPTY_FILTER: BikeFilter = { searchText: '', scope: 'all' };
 
-export function filterBikes(
-  bikes: Bike[],
-  { searchText, scope }: BikeFilter,
-  nicknames: Nickname[],
-  now: Date,
-): Bike[] {
+export function searchBikes(bikes: Bike[], searchText: string, nicknames: Nickname[]): Bike[] {
   const terms = normalizeText(searchText).split(/\s+/);
-  const scopedBikes = scope === 'all' ? bikes : listBikesNeedingAttention(bikes, now);
-  return scopedBikes.filter((bike) => {
+  return bikes.filter((bike) => {
     const text = normalizeText(getSearchableText(bike, nicknames));
     return terms.every((term) => text.includes(term));
   });

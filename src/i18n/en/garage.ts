@@ -28,6 +28,8 @@ export const garage = {
     noMatchMessage: 'Try part of the bike’s name, its nickname or its owner’s name.',
     allFineTitle: 'Nothing needs attention',
     allFineMessage: 'No chain or reminder is due, and no flag is open.',
+    showMatches_one: 'Show {{count}} bike',
+    showMatches_other: 'Show {{count}} bikes',
     clear: 'Show all bikes',
   },
   card: {
