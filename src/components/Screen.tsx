@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme';
 
-export interface Refresh {
+interface Refresh {
   isRefreshing: boolean;
   onRefresh: () => void;
 }

@@ -6,7 +6,7 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { useIsNarrow } from './useIsNarrow';
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string;
 }

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-export interface TagProps {
+interface TagProps {
   label: string;
   tone?: Tone;
   icon?: IconName;

@@ -16,7 +16,7 @@ const LONG_DURATION_MS = 7000;
 /** The padding and border below a header's buttons. */
 const HEADER_OVERLAP = 7;
 
-export interface ToastOptions extends Partial<Pick<BannerProps, 'tone' | 'icon' | 'action'>> {
+interface ToastOptions extends Partial<Pick<BannerProps, 'tone' | 'icon' | 'action'>> {
   message: string;
 }
 
