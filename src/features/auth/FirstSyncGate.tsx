@@ -13,10 +13,7 @@ export function FirstSyncGate({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const engine = useSyncEngine();
   const hasSynced = useEmittedValue(engine.changes, () => engine.snapshot !== null);
-  const hasFailed = useEmittedValue(
-    engine.changes,
-    () => engine.snapshot === null && engine.connection !== 'online',
-  );
+  const connection = useEmittedValue(engine.changes, () => engine.connection);
   const retry = useMutation({ mutationFn: () => engine.requestSync() });
 
   if (hasSynced) return children;
@@ -24,10 +21,14 @@ export function FirstSyncGate({ children }: PropsWithChildren) {
     <Screen>
       <ScreenHeader title={t('common.appName')} />
       <ScreenScrollView>
-        {hasFailed ? (
+        {connection !== 'online' ? (
           <ErrorCard
             title={t('auth.firstSyncFailed')}
-            message={t('errors.network')}
+            message={t(
+              connection === 'storage_failed'
+                ? 'common.connection.storage_failed'
+                : 'errors.network',
+            )}
             isRetrying={retry.isPending}
             onRetry={retry.mutate}
           />

@@ -72,3 +72,15 @@ test('a failed first sync shows an error instead of an empty garage', async () =
 
   expect(screen.getByText('Couldn’t load your garage')).toBeOnTheScreen();
 });
+
+test('a first sync that cannot be stored asks for free storage', async () => {
+  const { services } = await launchSignedOut();
+  const database = await services.openDatabase();
+  await database.execAsync(
+    `create trigger disk_full before insert on sync_state begin select raise(fail, 'full'); end`,
+  );
+
+  await pressControl('Continue with Strava');
+
+  expect(screen.getByText(/Free some storage/)).toBeOnTheScreen();
+});
