@@ -53,7 +53,7 @@ export function ToastHost({ hasBackButton }: { hasBackButton: boolean }) {
   }
 
   return (
-    <View style={[styles.host, { top: headerHeight - HEADER_OVERLAP }]}>
+    <View testID="toast-host" style={[styles.host, { top: headerHeight - HEADER_OVERLAP }]}>
       <ToastMessage config={{ themed: renderToast }} topOffset={0} />
     </View>
   );

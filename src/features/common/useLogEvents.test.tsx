@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildBike } from '@test/factories';
 import { pressControl, renderApp } from '@test/renderApp';
@@ -10,6 +10,16 @@ async function logWax() {
   await pressControl(/^Log wax/);
   await pressControl('Save wax');
 }
+
+test('the confirmation starts where the header’s buttons end', async () => {
+  await logWax();
+
+  fireEvent(screen.getByTestId('screen-header'), 'layout', {
+    nativeEvent: { layout: { height: 107 } },
+  });
+
+  expect(screen.getByTestId('toast-host')).toHaveStyle({ top: 100 });
+});
 
 test('a tap dismisses the confirmation', async () => {
   await logWax();
