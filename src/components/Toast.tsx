@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { Emitter } from '@/services/subscription';
-import { colors, getToneBorder, radii, sizes, spacing, toneColors } from '@/theme';
+import { colors, radii, sizes, spacing, toneColors } from '@/theme';
 
 import type { BannerProps } from './Banner';
 import { Button } from './Button';
@@ -38,29 +39,30 @@ export function hideToast(): void {
   ToastMessage.hide();
 }
 
-/** Shows toasts below the header's title, clear of its buttons and of the first card's. */
+/**
+ * Keeps toasts clear of buttons. A main tab's header has room for one over its title. A header with
+ * Back can be full, so there it sits in the gap between the header and the first card's content.
+ */
 export function ToastHost({ hasBackButton }: { hasBackButton: boolean }) {
+  const insets = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(0);
   useEffect(() => headerHeightChanges.subscribe(setHeaderHeight).remove, []);
+  const top = hasBackButton ? headerHeight - HEADER_OVERLAP : insets.top + spacing.small;
 
   function renderToast({ props, isVisible }: ToastConfigParams<ToastOptions>) {
     if (!isVisible) return null;
-    return (
-      <View style={[styles.frame, hasBackButton && styles.afterBackButton]}>
-        <Toast {...props} />
-      </View>
-    );
+    return <Toast {...props} style={hasBackButton ? styles.belowHeader : styles.overTitle} />;
   }
 
   return (
-    <View testID="toast-host" style={[styles.host, { top: headerHeight - HEADER_OVERLAP }]}>
+    <View testID="toast-host" style={[styles.host, { top }]}>
       <ToastMessage config={{ themed: renderToast }} topOffset={0} />
     </View>
   );
 }
 
 /** A tap dismisses it. Only the action is a control, so that none contains another. */
-function Toast({ tone = 'ok', icon, message, action }: ToastOptions) {
+function Toast({ tone = 'ok', icon, message, action, style }: ToastOptions & { style: ViewStyle }) {
   const defaultIcon = tone === 'ok' ? 'check-circle-outline' : 'alert-circle-outline';
 
   function runAction() {
@@ -74,7 +76,7 @@ function Toast({ tone = 'ok', icon, message, action }: ToastOptions) {
       accessible={false}
       tabIndex={-1}
       onPress={hideToast}
-      style={[styles.toast, { borderColor: getToneBorder(tone) }]}
+      style={[styles.toast, { borderColor: colors[toneColors[tone]] }, style]}
     >
       <Icon name={icon ?? defaultIcon} size={19} color={toneColors[tone]} />
       <Text variant="secondary" color="textPrimary" style={styles.message}>
@@ -95,8 +97,13 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
-  frame: { alignSelf: 'flex-start', marginHorizontal: spacing.page },
-  afterBackButton: { marginLeft: sizes.touchTarget + spacing.tiny },
+  belowHeader: { marginHorizontal: spacing.page },
+  overTitle: {
+    alignSelf: 'stretch',
+    minHeight: sizes.touchTarget,
+    marginLeft: spacing.medium,
+    marginRight: sizes.touchTarget + spacing.small,
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -109,5 +116,5 @@ const styles = StyleSheet.create({
   },
   message: { paddingVertical: 9 },
   // The touch target is taller than a toast of one line.
-  action: { marginVertical: -spacing.tiny, marginLeft: spacing.tiny },
+  action: { marginVertical: -spacing.tiny, marginLeft: 'auto' },
 });

@@ -7,7 +7,8 @@ const CONFIRMATION = 'Waxed Chain A';
 
 async function logWax() {
   await renderApp({ bikes: [buildBike()] });
-  await pressControl(/^Log wax/);
+  await pressControl(/^Road Bike/);
+  await pressControl('Log wax');
   await pressControl('Save wax');
 }
 
@@ -33,7 +34,7 @@ test('opening a sheet dismisses the confirmation', async () => {
   await logWax();
   expect(screen.getByText(CONFIRMATION)).toBeOnTheScreen();
 
-  await pressControl(/^Add distance/);
+  await pressControl('Add distance');
 
   expect(screen.queryByText(CONFIRMATION)).toBeNull();
 });
