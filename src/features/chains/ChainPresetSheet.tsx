@@ -1,40 +1,44 @@
-import { useController, useForm } from 'react-hook-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/components/Text';
-import { joinDetails } from '@/domain/joinDetails';
-import { FormSheet } from '@/features/common/FormSheet';
-import { useBikeName } from '@/features/common/useDisplayNames';
-import { PresetField } from '@/features/presets/PresetField';
+import type { Preset } from '@/api/types';
+import { NoticeDialog } from '@/components/NoticeDialog';
+import { showToast } from '@/components/Toast';
+import { findChainPreset } from '@/domain/chainStatus';
+import { listPresetChoices } from '@/domain/presets';
+import { showErrorToast } from '@/features/common/showErrorToast';
+import { useOfflineReason } from '@/features/common/useOfflineReason';
+import { PresetPickerSheet } from '@/features/presets/PresetPickerSheet';
+import { usePresets } from '@/sync/queries';
 
 import { useUpdateChain } from './chainMutations';
 import type { ChainSheetProps } from './props';
 
+/** Assigns a preset to the chain as soon as one is picked. */
 export function ChainPresetSheet({ bike, chain, onClose }: ChainSheetProps) {
   const { t } = useTranslation();
-  const bikeName = useBikeName(bike);
+  const ownPresets = usePresets();
   const updateMutation = useUpdateChain(chain);
-  const form = useForm({ defaultValues: { presetId: chain.presetId } });
-  const { field, formState } = useController({ control: form.control, name: 'presetId' });
+  // Read once, so that a lost connection does not discard a preset that is being typed.
+  const [offlineReason] = useState(useOfflineReason());
+
+  function assignPreset({ id, name }: Preset) {
+    if (id === chain.presetId) return;
+    const message = t('chains.preset.saved', { chain: chain.label, preset: name });
+    updateMutation.mutateAsync({ presetId: id }).then(() => showToast({ message }), showErrorToast);
+  }
+
+  if (offlineReason) {
+    const title = t(chain.presetId ? 'chains.preset.change' : 'chains.preset.set');
+    return <NoticeDialog title={title} message={offlineReason} onClose={onClose} />;
+  }
   return (
-    <FormSheet
-      requiresConnection
-      title={t(formState.defaultValues?.presetId ? 'chains.preset.change' : 'chains.preset.set')}
-      subtitle={joinDetails(chain.label, bikeName)}
-      form={form}
-      submitLabel={t('chains.preset.save')}
-      isSubmitDisabled={field.value === chain.presetId}
-      onSubmit={(values) => updateMutation.mutateAsync(values)}
+    <PresetPickerSheet
+      kind={chain.kind}
+      initialChoices={listPresetChoices(chain.kind, ownPresets, bike)}
+      selection={findChainPreset(bike, chain)}
+      onSelect={assignPreset}
       onClose={onClose}
-    >
-      <PresetField
-        label={t('chains.preset.field')}
-        bike={bike}
-        kind={chain.kind}
-        value={field.value}
-        onChange={field.onChange}
-      />
-      <Text variant="secondary">{t('chains.preset.explanation')}</Text>
-    </FormSheet>
+    />
   );
 }

@@ -67,8 +67,7 @@ export const chains = {
     set: 'Set a preset',
     setFor: 'Set a preset for {{chain}}',
     change: 'Change preset',
-    explanation: 'The chain is due at 90% of the preset’s distance. Its counter stays as it is.',
-    save: 'Save preset',
+    saved: '{{chain}} now uses {{preset}}',
   },
   tab: {
     fitted: 'Fitted',

@@ -93,7 +93,8 @@ test('adding, editing and deleting a chain', async ({ page, rider }) => {
 
   await pressButton(page, 'Set a preset');
   await checkScreen(page, 'chains-set-preset');
-  await closeSheetWith(page, 'Cancel');
+  await closeSheetWith(page, /^Hot wax/);
+  await expect(getChainCard(page, 'Chain A')).toContainText('0 / 300 km');
 
   await chooseChainAction(page, 'Chain A', /^Edit chain/);
   await checkScreen(page, 'chains-edit');
