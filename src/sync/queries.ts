@@ -75,6 +75,10 @@ export function useIsOnline(): boolean {
   return useSnapshot(({ connection }) => connection === 'online');
 }
 
+export function useIsQueueBlocked(): boolean {
+  return useSnapshot(({ isQueueBlocked }) => isQueueBlocked);
+}
+
 export function useSyncedAt(): string {
   return useSnapshot(({ syncedAt }) => syncedAt);
 }

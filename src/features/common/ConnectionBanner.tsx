@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
+import { BlockedQueueBanner } from '@/features/offline/BlockedQueueBanner';
 import { useConnection } from '@/sync/queries';
 
 import { RefusedWritesBanner } from './RefusedWritesBanner';
 
-/** The top of every screen with synced data. It renders nothing while online with no refusal. */
+/** The top of every screen with synced data. It renders nothing while online with no failed write. */
 export function ConnectionBanner() {
   return (
     <>
@@ -18,7 +19,7 @@ export function ConnectionBanner() {
 export function OfflineBanner() {
   const { t } = useTranslation();
   const connection = useConnection();
-  if (connection === 'online') return null;
+  if (connection === 'online') return <BlockedQueueBanner />;
   return (
     <Banner
       icon="cloud-off-outline"

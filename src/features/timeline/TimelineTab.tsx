@@ -17,7 +17,7 @@ import { OfflineBanner } from '@/features/common/ConnectionBanner';
 import { showErrorToast } from '@/features/common/showErrorToast';
 import type { BikeTabParams } from '@/navigation/routes';
 import { useRefresh } from '@/sync/mutations';
-import { useIsOnline, useNicknames, useUser } from '@/sync/queries';
+import { useIsOnline, useIsQueueBlocked, useNicknames, useUser } from '@/sync/queries';
 import { spacing } from '@/theme';
 
 import { EntrySheet } from './EntrySheet';
@@ -37,6 +37,7 @@ export function TimelineTab() {
   const user = useUser();
   const nicknames = useNicknames();
   const isOnline = useIsOnline();
+  const isQueueBlocked = useIsQueueBlocked();
   const refresh = useRefresh();
   const { entries, events, older, refusedWrites, removeEvent, discardWrite } = useTimeline(bike);
   const [openEventId, setOpenEventId] = useState<string | null>(null);
@@ -85,7 +86,7 @@ export function TimelineTab() {
             )}
           </>
         }
-        ListHeaderComponentStyle={(!isOnline || hasRefusals) && styles.header}
+        ListHeaderComponentStyle={(!isOnline || isQueueBlocked || hasRefusals) && styles.header}
         ListEmptyComponent={<EmptyTimeline />}
         ListFooterComponent={<OlderEventsFooter older={older} />}
         onEndReached={older.hasMore && !older.error ? older.loadMore : undefined}

@@ -1,4 +1,12 @@
 export const offline = {
+  blockedQueue: {
+    message_one: '{{count}} change is waiting to be sent',
+    message_other: '{{count}} changes are waiting to be sent',
+    detail_one:
+      'Quietlink’s server can’t save it right now. It’s safe on this phone, and we’ll keep trying.',
+    detail_other:
+      'Quietlink’s server can’t save them right now. They’re safe on this phone, and we’ll keep trying.',
+  },
   lostBike: {
     title: 'A bike has left your garage',
     unshared: 'You no longer have access to {{bike}}. {{owner}} stopped sharing it or deleted it.',
