@@ -5,7 +5,6 @@ import { GarageScreen } from '@/features/garage/GarageScreen';
 import { PresetsScreen } from '@/features/presets/PresetsScreen';
 import { useCatalog } from '@/features/presets/useCatalog';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
-import { useUnitPreference } from '@/features/settings/useUnitPreference';
 
 import type { MainTabParams } from './routes';
 import { createTabOptions, TabBar } from './TabBar';
@@ -14,7 +13,6 @@ const Tabs = createBottomTabNavigator<MainTabParams>();
 
 export function MainTabs() {
   const { t } = useTranslation();
-  useUnitPreference();
   // Downloads the catalogue after launch, so that a picker has it offline.
   useCatalog();
   return (

@@ -8,7 +8,6 @@ import { SyncEngine } from './SyncEngine';
 import { UserCache } from './UserCache';
 
 export const SESSION_KEY = 'session';
-export const UNIT_KEY = 'unit';
 
 export interface Credentials {
   userId: string;
@@ -93,7 +92,11 @@ export class SessionManager {
   }
 
   private async startSession(credentials: Credentials, isNewUser: boolean): Promise<void> {
-    const cache = await UserCache.open(this.database, credentials.userId);
+    const cache = await UserCache.open(
+      this.database,
+      this.services.preferences,
+      credentials.userId,
+    );
     const engine = new SyncEngine(this.services, cache, {
       getToken: () => credentials.token,
       renewToken: (token) => this.renewToken(credentials, token),
@@ -127,7 +130,6 @@ export class SessionManager {
     if (session.status !== 'active') return;
     await this.endSession(nextSession);
     await session.engine.cache.eraseData();
-    await this.services.preferences.removeItem(UNIT_KEY);
     this.services.sharing.deleteSharedFiles();
   }
 

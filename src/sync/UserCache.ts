@@ -1,5 +1,6 @@
 import { StorageError } from '@/api/errors';
 import type { Database } from '@/services/database';
+import type { KeyValueStore } from '@/services/keyValueStores';
 
 import type { CacheState } from './cacheState';
 import {
@@ -10,7 +11,12 @@ import {
 } from './cacheTables';
 import { SerialQueue } from './SerialQueue';
 
-/** One user's data in SQLite, with a copy in memory that changes only after a commit. */
+export const UNIT_KEY = 'unit';
+
+/**
+ * One user's stored data: the unit in `preferences`, and the rest in SQLite. The copy in memory
+ * changes only after a commit.
+ */
 export class UserCache {
   // Statements on one connection would otherwise join whichever transaction is open.
   private readonly queue = new SerialQueue();
@@ -18,22 +24,30 @@ export class UserCache {
 
   private constructor(
     private readonly database: Database,
+    private readonly preferences: KeyValueStore,
     private readonly userId: string,
     public state: CacheState,
   ) {}
 
-  static async open(database: Database, userId: string): Promise<UserCache> {
+  static async open(
+    database: Database,
+    preferences: KeyValueStore,
+    userId: string,
+  ): Promise<UserCache> {
     await database.withTransactionAsync(() => deleteOtherUsersCaches(database, userId));
-    return new UserCache(database, userId, await readCacheState(database, userId));
+    const unit = (await preferences.getItem(UNIT_KEY)) === 'mi' ? 'mi' : 'km';
+    const state = await readCacheState(database, userId, unit);
+    return new UserCache(database, preferences, userId, state);
   }
 
   /** Applies a transition in one SQLite transaction. */
   updateState(getNextState: (state: CacheState) => CacheState): Promise<void> {
     return this.runWrite(async () => {
       const nextState = getNextState(this.state);
-      await this.runTransaction(() =>
-        writeCacheChanges(this.database, this.userId, this.state, nextState),
-      );
+      await this.runTransaction(async () => {
+        await writeCacheChanges(this.database, this.userId, this.state, nextState);
+        await this.writeUnitChange(nextState);
+      });
       this.state = nextState;
     });
   }
@@ -60,7 +74,16 @@ export class UserCache {
     return this.runWrite(async () => {
       await this.runTransaction(() => deleteUserRows(this.database, this.userId));
       this.isErased = true;
+      await this.preferences.removeItem(UNIT_KEY);
     });
+  }
+
+  /** Runs before the commit, so that a `set_unit` write is dequeued only once its unit is stored. */
+  private async writeUnitChange(nextState: CacheState): Promise<void> {
+    const unit = nextState.lastSync?.account.user.unit;
+    if (unit && unit !== this.state.lastSync?.account.user.unit) {
+      await this.preferences.setItem(UNIT_KEY, unit);
+    }
   }
 
   private async runTransaction(task: () => Promise<unknown>): Promise<void> {

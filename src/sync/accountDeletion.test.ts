@@ -1,7 +1,8 @@
 import { createErrorResponse } from '@test/InMemoryServer';
 import { startPhone } from '@test/startPhone';
 
-import { SESSION_KEY, UNIT_KEY } from './SessionManager';
+import { SESSION_KEY } from './SessionManager';
+import { UNIT_KEY } from './UserCache';
 
 const DELETED_SESSION = { status: 'signed_out', isAccountDeleted: true };
 

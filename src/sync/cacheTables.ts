@@ -1,4 +1,4 @@
-import type { Account, Bike } from '@/api/types';
+import type { Account, Bike, DistanceUnit } from '@/api/types';
 import type { PendingWrite } from '@/domain/pendingWrites/types';
 import type { Database } from '@/services/database';
 
@@ -8,7 +8,11 @@ const CACHE_TABLES = ['sync_state', 'bikes', 'stored_values'];
 /** Unsent writes, and the notices of those that were dropped. */
 const QUEUE_TABLES = ['pending_writes', 'lost_bikes'];
 
-export async function readCacheState(database: Database, userId: string): Promise<CacheState> {
+export async function readCacheState(
+  database: Database,
+  userId: string,
+  unit: DistanceUnit,
+): Promise<CacheState> {
   const [syncRow] = await database.getAllAsync<{
     syncToken: string;
     syncedAt: string;
@@ -30,7 +34,7 @@ export async function readCacheState(database: Database, userId: string): Promis
     [userId],
   );
   return {
-    lastSync: syncRow ? { ...syncRow, account: JSON.parse(syncRow.account) as Account } : null,
+    lastSync: syncRow ? { ...syncRow, account: parseAccount(syncRow.account, unit) } : null,
     bikes: new Map(bikeRows.map((row) => [row.id, JSON.parse(row.bike) as Bike])),
     pendingWrites: writeRows.map((row) => JSON.parse(row.write) as PendingWrite),
     lostBikes: noticeRows.map((row) => JSON.parse(row.notice) as LostBike),
@@ -48,7 +52,7 @@ export async function writeCacheChanges(
     const { syncToken, syncedAt, account } = next.lastSync;
     await database.runAsync(
       'replace into sync_state (user_id, sync_token, synced_at, account) values (?, ?, ?, ?)',
-      [userId, syncToken, syncedAt, JSON.stringify(account)],
+      [userId, syncToken, syncedAt, serializeAccount(account)],
     );
   }
 
@@ -100,6 +104,16 @@ export async function deleteUserRows(database: Database, userId: string): Promis
   for (const table of [...CACHE_TABLES, ...QUEUE_TABLES]) {
     await database.runAsync(`delete from ${table} where user_id = ?`, [userId]);
   }
+}
+
+/** Omits the unit, whose only copy on the phone is in AsyncStorage. */
+function serializeAccount(account: Account): string {
+  return JSON.stringify({ ...account, user: { ...account.user, unit: undefined } });
+}
+
+function parseAccount(json: string, unit: DistanceUnit): Account {
+  const account = JSON.parse(json) as Account;
+  return { ...account, user: { ...account.user, unit } };
 }
 
 function diffById<Item extends { id: string }>(previous: Item[], next: Item[]) {

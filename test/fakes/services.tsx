@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import type { AppServices } from '@/services/appServices';
 import type { DateTimePickerProps } from '@/services/DateTimePicker';
-import type { KeyValueStore } from '@/services/keyValueStores';
 import { Emitter } from '@/services/subscription';
 
 import type { InMemoryServer } from '../InMemoryServer';
 
 import { createFakeCamera, FakeQrScanner } from './camera';
 import { createTestDatabase } from './database';
+import { createMemoryStore } from './keyValueStore';
 import { createFakeLinks } from './links';
 import { FakeNotifications } from './notifications';
 import { RecordingPushChannel } from './pushChannel';
@@ -83,14 +83,5 @@ function createObservableFlag() {
       changes.emit(value);
     },
     onChange: (listener: (value: boolean) => void) => changes.subscribe(listener),
-  };
-}
-
-function createMemoryStore(): KeyValueStore {
-  const items = new Map<string, string>();
-  return {
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async (key) => void items.delete(key),
   };
 }
