@@ -81,3 +81,9 @@ test('a reminder is not due 1 m before a limit in kilometres', () => {
 
   expect(getReminderStatus(reminder, NOW).isDue).toBe(false);
 });
+
+test('a preset of 248 km is exact, although it also equals 154.1 mi', () => {
+  const chain = buildChain({ distanceSinceApplyM: 247_999 });
+
+  expect(getChainStatus(chain, buildPreset({ intervalM: 248_000 }))).toBe('due');
+});

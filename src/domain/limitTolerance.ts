@@ -10,6 +10,7 @@ const MILE_LIMIT_TOLERANCE_M = 80;
  */
 export function getLimitTolerance(limitM: number): number {
   const limitMiles = Number(convertFromMetres(limitM, 'mi').toFixed(1));
-  const isSetInMiles = convertToMetres(limitMiles, 'mi') === limitM;
+  const isWholeKilometres = Number.isInteger(convertFromMetres(limitM, 'km'));
+  const isSetInMiles = !isWholeKilometres && convertToMetres(limitMiles, 'mi') === limitM;
   return isSetInMiles ? MILE_LIMIT_TOLERANCE_M : 0;
 }
