@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { subHours } from 'date-fns/subHours';
@@ -25,6 +26,12 @@ async function importRotation(rider: Rider, fittedChain: NewChain = {}, shelfCha
   const bike = await rider.importBike({ chain: { presetId, ...fittedChain } });
   await rider.api.addChain(bike.id, { presetId, ...shelfChain });
   return bike;
+}
+
+/** Waits until the write has its time, so that the next ride starts after it. */
+async function fitChain(page: Page, label: string) {
+  await pressButton(page, `Fit ${label}`);
+  await expect(getChainCard(page, label)).toContainText('Fitted');
 }
 
 test('acceptance 4: a shelf chain past its interval never alerts', async ({ page, rider }) => {
@@ -69,9 +76,9 @@ test('each chain of a rotation keeps its distance, and only the fitted one alert
   await openChainsTab(page, rider);
 
   await rider.addRide(bike, { distanceM: 250_000 });
-  await pressButton(page, 'Fit Chain B');
+  await fitChain(page, 'Chain B');
   await rider.addRide(bike, { distanceM: 280_000 });
-  await pressButton(page, 'Fit Chain A');
+  await fitChain(page, 'Chain A');
   await rider.addRide(bike, { distanceM: 40_000 });
 
   await expect(getChainCard(page, 'Chain A')).toContainText(/Wax due.*290 \/\s300\skm/);
