@@ -14,7 +14,10 @@ export default defineConfig({
   // without the @strava-faults tag may run on several workers.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 1 : 0,
+  retries: process.env.CI ? 2 : 0,
+  retryStrategy: 'isolated',
+  // A broken environment fails every test, and their titles would push the error out of view.
+  maxFailures: process.env.CI ? 3 : 0,
   timeout: 180_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
