@@ -129,7 +129,7 @@ export function Sheet({
   );
 
   return (
-    <Portal>
+    <Portal onCloseRequest={dismissSheet}>
       <SheetContext value={{ footer: footerView, hasOpened }}>
         <View
           role="dialog"

@@ -1,15 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { getSessionManager } from '@/sync/SessionManager';
+import { buildBike } from '@test/factories';
 import { createFakeLinks } from '@test/fakes/links';
 import { createFakeServices } from '@test/fakes/services';
 import { InMemoryServer } from '@test/InMemoryServer';
-import { advanceTime, launchApp, pressControl } from '@test/renderApp';
+import { advanceTime, enterText, launchApp, pressControl, renderApp } from '@test/renderApp';
 import { startSession } from '@test/startSession';
+
+const PREVIEW = { bikeName: 'Gravel Bike', ownerName: 'Sam' };
 
 async function launchFromLink({ isSignedIn }) {
   const server = new InMemoryServer();
-  server.handlers['POST /v1/join/preview'] = () => ({ bikeName: 'Gravel Bike', ownerName: 'Sam' });
+  server.handlers['POST /v1/join/preview'] = () => PREVIEW;
   const services = {
     ...createFakeServices(server),
     links: createFakeLinks('quietlink://join/K7M4QX'),
@@ -71,4 +74,56 @@ test('a link is not opened again by the next sign-in', async () => {
   await pressControl('Continue with Strava');
 
   expect(screen.getByText('No bikes yet')).toBeOnTheScreen();
+});
+
+describe('over a sheet or a dialog', () => {
+  async function openBike() {
+    const { server, services } = await renderApp({ bikes: [buildBike()] });
+    server.handlers['POST /v1/join/preview'] = () => PREVIEW;
+    await pressControl(/^Road Bike/);
+    return services;
+  }
+
+  async function openLinkOverFlagSheet(typedText) {
+    const services = await openBike();
+    await pressControl('Flag a problem');
+    await enterText('What’s wrong?', typedText);
+    await openUrl(services, 'quietlink://join/K7M4QX');
+  }
+
+  test('a link closes an unedited sheet', async () => {
+    await openLinkOverFlagSheet('');
+
+    expect(screen.queryByText('Raise flag')).toBeNull();
+    expect(screen.getByText('Gravel Bike')).toBeOnTheScreen();
+  });
+
+  test('a link asks about typed text, which Keep editing retains', async () => {
+    await openLinkOverFlagSheet('Rear brake rubs');
+
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText('What’s wrong?')).toHaveDisplayValue('Rear brake rubs');
+  });
+
+  test('a link opens Join once the kept text is saved', async () => {
+    await openLinkOverFlagSheet('Rear brake rubs');
+    await pressControl('Keep editing');
+
+    await pressControl('Raise flag');
+
+    expect(screen.getByText('Gravel Bike')).toBeOnTheScreen();
+  });
+
+  test('a link waits for the answer to a dialog', async () => {
+    const services = await openBike();
+    await pressControl('Share bike');
+    await pressControl('Regenerate');
+    await openUrl(services, 'quietlink://join/K7M4QX');
+    expect(screen.queryByText('Gravel Bike', { includeHiddenElements: true })).toBeNull();
+
+    await pressControl('Cancel');
+
+    expect(screen.getByText('Gravel Bike')).toBeOnTheScreen();
+  });
 });

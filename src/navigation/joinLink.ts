@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useCloseOverlays } from '@/components/overlayStack';
 import { parseJoinLink } from '@/domain/shareCode';
 import { useServices } from '@/services/ServicesContext';
 
@@ -24,9 +25,10 @@ export function usePendingJoinLink(): PendingJoinLink {
 /** Opens Join once for each link. Mount it after the navigator, whose effects must run first. */
 export function JoinLinkRedirect({ code, clearCode }: PendingJoinLink) {
   const navigation = useNavigation();
+  const closeOverlays = useCloseOverlays();
   const openJoinScreen = useEffectEvent((linkCode: string) => {
-    navigation.navigate('Join', { code: linkCode });
     clearCode();
+    closeOverlays(() => navigation.navigate('Join', { code: linkCode }));
   });
   useEffect(() => {
     if (code !== null) openJoinScreen(code);

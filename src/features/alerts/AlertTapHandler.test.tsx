@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildBike } from '@test/factories';
 import { createFakeServices } from '@test/fakes/services';
 import { InMemoryServer } from '@test/InMemoryServer';
-import { advanceTime, launchApp, pressControl, renderApp } from '@test/renderApp';
+import { advanceTime, enterText, launchApp, pressControl, renderApp } from '@test/renderApp';
 import { startSession } from '@test/startSession';
 
 const bikes = [buildBike(), buildBike({ id: 'bike-2', name: 'Town Bike', chains: [] })];
@@ -52,6 +52,18 @@ test('a second tap returns from the tab that the rider switched to', async () =>
   await pressControl('Notes', 'tab');
 
   await tapAlert(services, TOWN_REMINDERS);
+
+  expectOpenTab('Town Bike', 'Reminders');
+});
+
+test('a tap asks before it discards the input of another bike’s sheet', async () => {
+  const { services } = await renderApp({ bikes });
+  await pressControl(/^Road Bike/);
+  await pressControl('Flag a problem');
+  await enterText('What’s wrong?', 'Rear brake rubs');
+
+  await tapAlert(services, TOWN_REMINDERS);
+  await pressControl('Discard');
 
   expectOpenTab('Town Bike', 'Reminders');
 });

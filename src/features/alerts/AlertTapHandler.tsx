@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { useCloseOverlays } from '@/components/overlayStack';
 import { useServices } from '@/services/ServicesContext';
 import { useSyncEngine } from '@/sync/SessionContext';
 
@@ -12,13 +13,15 @@ export function AlertTapHandler() {
   const navigation = useNavigation();
   const engine = useSyncEngine();
   const { notifications } = useServices();
+  const closeOverlays = useCloseOverlays();
 
   useEffect(() => {
     const subscription = notifications.onTap(({ bikeId, tab }) => {
-      if (engine.snapshot?.bikesById[bikeId]) navigation.navigate('Bike', { bikeId, screen: tab });
+      if (!engine.snapshot?.bikesById[bikeId]) return;
+      closeOverlays(() => navigation.navigate('Bike', { bikeId, screen: tab }));
     });
     return () => subscription.remove();
-  }, [engine, navigation, notifications]);
+  }, [closeOverlays, engine, navigation, notifications]);
 
   return null;
 }
