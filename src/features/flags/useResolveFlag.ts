@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@/features/common/showErrorToast';
+import { useDoubleTapGuard } from '@/features/common/useDoubleTapGuard';
 import { useLogWrites } from '@/features/common/useLogEvents';
-import { useDoubleTapGuard } from '@/features/reminders/useDoubleTapGuard';
 
 /** Returns a function that resolves a flag in one step, with Undo. */
 export function useResolveFlag(bikeId: string): (flagId: string) => void {

@@ -1,6 +1,6 @@
 import type { Bike, Nickname } from '@/api/types';
 import { formatBikeName, formatOwnerName } from '@/domain/displayNames';
-import { normalizeText } from '@/domain/searchText';
+import { matchesQuery } from '@/domain/searchText';
 
 export interface BikeFilter {
   searchText: string;
@@ -10,11 +10,7 @@ export interface BikeFilter {
 export const EMPTY_FILTER: BikeFilter = { searchText: '', scope: 'all' };
 
 export function searchBikes(bikes: Bike[], searchText: string, nicknames: Nickname[]): Bike[] {
-  const terms = normalizeText(searchText).split(/\s+/);
-  return bikes.filter((bike) => {
-    const text = normalizeText(getSearchableText(bike, nicknames));
-    return terms.every((term) => text.includes(term));
-  });
+  return bikes.filter((bike) => matchesQuery(getSearchableText(bike, nicknames), searchText));
 }
 
 /** The names that the bike's card shows. */

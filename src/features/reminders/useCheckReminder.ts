@@ -6,9 +6,8 @@ import type { EventInput } from '@/domain/pendingWrites/types';
 import { createCheckEvent } from '@/domain/reminderChecks';
 import { findReminderChain } from '@/domain/reminderStatus';
 import { showErrorToast } from '@/features/common/showErrorToast';
+import { useDoubleTapGuard } from '@/features/common/useDoubleTapGuard';
 import { useLogEvents } from '@/features/common/useLogEvents';
-
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 /** Returns a function that logs a reminder's check and confirms with a toast that offers Undo. */
 export function useCheckReminder(bike: Bike) {
